@@ -1,0 +1,53 @@
+import type Decimal from "decimal.js";
+
+import { CURRENCIES, type Currency } from "./currency";
+import { convertFromMinorUnits, ZERO } from "./money";
+
+/** Currencies are never added together. A currency with no activity is absent. */
+export type CurrencyTotals = Partial<Record<Currency, Decimal>>;
+
+export interface Money {
+  currency: Currency;
+  amount: Decimal;
+}
+
+export function getTotal(totals: CurrencyTotals, currency: Currency): Decimal {
+  return totals[currency] ?? ZERO;
+}
+
+/** The currencies that are present, in display order. */
+export function listTotals(totals: CurrencyTotals): Money[] {
+  return CURRENCIES.flatMap((currency) => {
+    const amount = totals[currency];
+    return amount ? [{ currency, amount }] : [];
+  });
+}
+
+export function sumByCurrency(items: readonly Money[]): CurrencyTotals {
+  const totals: CurrencyTotals = {};
+  for (const { currency, amount } of items) {
+    totals[currency] = getTotal(totals, currency).plus(amount);
+  }
+  return totals;
+}
+
+/** Totals of rows whose `amount` is in minor units, as SQLite returns them. */
+export function sumMinorUnitsByCurrency(
+  rows: readonly { currency: Currency; amount: number }[],
+): CurrencyTotals {
+  return sumByCurrency(
+    rows.map(({ currency, amount }) => ({
+      currency,
+      amount: convertFromMinorUnits(amount, currency),
+    })),
+  );
+}
+
+export function addTotals(...totalsList: readonly CurrencyTotals[]): CurrencyTotals {
+  return sumByCurrency(totalsList.flatMap(listTotals));
+}
+
+export function subtractTotals(left: CurrencyTotals, right: CurrencyTotals): CurrencyTotals {
+  const negated = listTotals(right).map((money) => ({ ...money, amount: money.amount.negated() }));
+  return sumByCurrency([...listTotals(left), ...negated]);
+}
