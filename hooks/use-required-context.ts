@@ -1,0 +1,11 @@
+import { useContext, type Context } from "react";
+
+/** Reads a context that has no default value. `contextName` names it in the error. */
+export function useRequiredContext<Value>(
+  context: Context<Value | null>,
+  contextName: string,
+): Value {
+  const value = useContext(context);
+  if (value === null) throw new Error(`${contextName} has no provider above this component`);
+  return value;
+}

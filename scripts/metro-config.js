@@ -1,0 +1,29 @@
+const path = require("node:path");
+const { getDefaultConfig } = require("expo/metro-config");
+const { withNativeWind } = require("nativewind/metro");
+
+const repositoryRoot = path.resolve(__dirname, "..");
+const UNBUNDLED_DIRECTORIES = ["server", "dist", "screenshots", "test-results"];
+
+function createDirectoryPattern(directoryName) {
+  const directory = path.join(repositoryRoot, directoryName, path.sep);
+  return new RegExp(`^${directory.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&")}`);
+}
+
+/** The Metro configuration of both Expo projects: the repository root and `dev/`. */
+function createMetroConfig(projectRoot) {
+  const config = getDefaultConfig(projectRoot);
+  config.watchFolders = [repositoryRoot];
+  config.resolver.blockList.push(...UNBUNDLED_DIRECTORIES.map(createDirectoryPattern));
+  // The browser's SQLite is a WebAssembly file.
+  config.resolver.assetExts.push("wasm");
+  return withNativeWind(config, {
+    input: path.join(repositoryRoot, "global.css"),
+    configPath: path.join(projectRoot, "tailwind.config"),
+    // NativeWind's default of 14 would make every rem size smaller on a phone than in a browser.
+    inlineRem: 16,
+    disableTypeScriptGeneration: true,
+  });
+}
+
+module.exports = { createMetroConfig };
