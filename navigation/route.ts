@@ -5,7 +5,8 @@ import type {
 } from "@react-navigation/native-stack";
 import type { NavigatorScreenParams, ParamListBase } from "@react-navigation/native";
 import type { ComponentType } from "react";
-import type { Role, TabName } from "./tabs";
+import type { Role } from "@/lib/api/generated";
+import type { TabName } from "./tabs";
 
 /**
  * Every route's parameters. Each file in `routes/` adds its own with `declare module`. Parameters

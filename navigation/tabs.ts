@@ -1,4 +1,4 @@
-export type Role = "merchant" | "rep" | "customer";
+import type { Role } from "@/lib/api/generated";
 
 export const TAB_ICONS = {
   home: "dashboard",
