@@ -4,8 +4,7 @@ export interface CodedError {
 }
 
 export type Result<Value, Failure extends CodedError = CodedError> =
-  | { ok: true; value: Value }
-  | { ok: false; error: Failure };
+  { ok: true; value: Value } | { ok: false; error: Failure };
 
 export function createSuccess<Value>(value: Value): Result<Value, never> {
   return { ok: true, value };
