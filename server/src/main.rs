@@ -1,7 +1,4 @@
-use utoipa::OpenApi;
-use wafi_server::openapi::ApiDescription;
-
 fn main() -> anyhow::Result<()> {
-    println!("{}", ApiDescription::openapi().to_pretty_json()?);
+    println!("{}", wafi_server::openapi::describe_api().to_pretty_json()?);
     Ok(())
 }

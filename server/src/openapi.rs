@@ -1,17 +1,51 @@
 //! The OpenAPI description, from which the app's API types are generated.
 
+use actix_web::App;
 use utoipa::OpenApi;
+use utoipa::openapi::security::{Http, HttpAuthScheme, SecurityScheme};
+use utoipa::openapi::{Content, Ref, ResponseBuilder};
+use utoipa_actix_web::AppExt;
 use wafi_protocol::{accounts, chat, errors, sync};
+
+use crate::routes::configure_routes;
 
 #[derive(OpenApi)]
 #[openapi(
-    info(title = "Wafi API"),
+    info(title = "Wafi API", description = "The API of the Wafi installment and debt ledger."),
+    security(("bearer" = [])),
     components(schemas(
-        accounts::CodeRequest, accounts::CodeResponse, accounts::VerifyRequest, accounts::VerifyResponse,
-        accounts::Session, accounts::SelectAccountRequest, accounts::OpenShopRequest, accounts::DeviceRegistration,
-        accounts::DeviceSession, accounts::Identities, accounts::LinkIdentityRequest, accounts::PushTokenRequest,
-        chat::ChatRequest, chat::ChatResponse, errors::ErrorResponse, sync::PushRequest, sync::PaymentRequest,
-        sync::PushResponse, sync::PullResponse, sync::LiveAuthentication, sync::LiveEvent,
+        accounts::DeviceRegistration, chat::ChatRequest, chat::ChatResponse, errors::ErrorResponse,
+        sync::PushRequest, sync::PaymentRequest, sync::PushResponse, sync::PullResponse,
+        sync::LiveAuthentication, sync::LiveEvent,
     ))
 )]
-pub struct ApiDescription;
+struct ApiDescription;
+
+pub fn describe_api() -> utoipa::openapi::OpenApi {
+    let (_, mut description) = App::new()
+        .into_utoipa_app()
+        .openapi(ApiDescription::openapi())
+        .configure(configure_routes)
+        .split_for_parts();
+    description.info.license = None;
+    description
+        .components
+        .get_or_insert_default()
+        .add_security_scheme("bearer", SecurityScheme::Http(Http::new(HttpAuthScheme::Bearer)));
+    add_error_responses(&mut description);
+    description
+}
+
+fn add_error_responses(description: &mut utoipa::openapi::OpenApi) {
+    let content = Content::new(Some(Ref::from_schema_name("ErrorResponse")));
+    let response = ResponseBuilder::new()
+        .description("The request failed.")
+        .content("application/json", content)
+        .build();
+    for path in description.paths.paths.values_mut() {
+        let operations = [&mut path.get, &mut path.post, &mut path.put, &mut path.delete];
+        for operation in operations.into_iter().flatten() {
+            operation.responses.responses.insert("default".into(), response.clone().into());
+        }
+    }
+}
