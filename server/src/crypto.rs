@@ -29,7 +29,9 @@ pub struct Keyring {
 impl Keyring {
     pub fn new(master_key: &SecretKey) -> Self {
         Self {
-            wrapping_cipher: XChaCha20Poly1305::new(&compute_hmac(master_key, b"key wrapping").into()),
+            wrapping_cipher: XChaCha20Poly1305::new(
+                &compute_hmac(master_key, b"key wrapping").into(),
+            ),
             lookup_key: compute_hmac(master_key, b"lookup"),
         }
     }
@@ -98,20 +100,34 @@ fn compute_hmac(key: &SecretKey, message: &[u8]) -> SecretKey {
 }
 
 /// Returns the random nonce followed by the ciphertext and its tag.
-fn encrypt_bytes(cipher: &XChaCha20Poly1305, plaintext: &[u8], shop_id: Uuid) -> Result<Vec<u8>, CryptoError> {
+fn encrypt_bytes(
+    cipher: &XChaCha20Poly1305,
+    plaintext: &[u8],
+    shop_id: Uuid,
+) -> Result<Vec<u8>, CryptoError> {
     let nonce: [u8; NONCE_LENGTH] = rand::random();
-    let payload = Payload { msg: plaintext, aad: shop_id.as_bytes() };
+    let payload = Payload {
+        msg: plaintext,
+        aad: shop_id.as_bytes(),
+    };
     let ciphertext = cipher
         .encrypt(&XNonce::from(nonce), payload)
         .map_err(|_| CryptoError::Encryption)?;
     Ok([nonce.as_slice(), &ciphertext].concat())
 }
 
-fn decrypt_bytes(cipher: &XChaCha20Poly1305, bytes: &[u8], shop_id: Uuid) -> Result<Vec<u8>, CryptoError> {
+fn decrypt_bytes(
+    cipher: &XChaCha20Poly1305,
+    bytes: &[u8],
+    shop_id: Uuid,
+) -> Result<Vec<u8>, CryptoError> {
     let (nonce, ciphertext) = bytes
         .split_first_chunk::<NONCE_LENGTH>()
         .ok_or(CryptoError::Decryption)?;
-    let payload = Payload { msg: ciphertext, aad: shop_id.as_bytes() };
+    let payload = Payload {
+        msg: ciphertext,
+        aad: shop_id.as_bytes(),
+    };
     cipher
         .decrypt(&XNonce::from(*nonce), payload)
         .map_err(|_| CryptoError::Decryption)

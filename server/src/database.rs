@@ -37,8 +37,13 @@ pub async fn open_database(url: &str, max_connection_count: u32) -> anyhow::Resu
         .acquire_timeout(CONNECT_TIMEOUT)
         .idle_timeout(IDLE_TIMEOUT)
         .connect_lazy_with(options);
-    PostgresStorage::setup(&pool).await.context("job queue migration failed")?;
-    MIGRATOR.run(&pool).await.context("database migration failed")?;
+    PostgresStorage::setup(&pool)
+        .await
+        .context("job queue migration failed")?;
+    MIGRATOR
+        .run(&pool)
+        .await
+        .context("database migration failed")?;
     Ok(pool)
 }
 
@@ -50,7 +55,11 @@ async fn create_missing_database(url: &str, options: &PgConnectOptions) -> sqlx:
         {
             let result = Postgres::create_database(url).await;
             // Another instance that starts at the same time may have created it first.
-            if Postgres::database_exists(url).await? { Ok(()) } else { result }
+            if Postgres::database_exists(url).await? {
+                Ok(())
+            } else {
+                result
+            }
         }
         Err(error) => Err(error),
     }

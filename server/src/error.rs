@@ -70,7 +70,9 @@ impl ApiError {
             Self::SessionRevoked => (Status::UNAUTHORIZED, Code::SessionRevoked),
             Self::AccountDeleted => (Status::UNAUTHORIZED, Code::AccountDeleted),
             Self::ServerRestored => (Status::CONFLICT, Code::ServerRestored),
-            Self::UnsupportedFileType => (Status::UNSUPPORTED_MEDIA_TYPE, Code::UnsupportedFileType),
+            Self::UnsupportedFileType => {
+                (Status::UNSUPPORTED_MEDIA_TYPE, Code::UnsupportedFileType)
+            }
             Self::FileStoreUnavailable(_) => (Status::BAD_GATEWAY, Code::FileStoreUnavailable),
             Self::ChatNotConfigured => (Status::NOT_IMPLEMENTED, Code::ChatNotConfigured),
             Self::ChatUnavailable(_) => (Status::BAD_GATEWAY, Code::ChatUnavailable),
@@ -81,8 +83,12 @@ impl ApiError {
 
     fn retry_after_seconds(&self) -> Option<i64> {
         match self {
-            Self::RateLimited { retry_after_seconds }
-            | Self::DestinationLocked { retry_after_seconds } => Some(*retry_after_seconds),
+            Self::RateLimited {
+                retry_after_seconds,
+            }
+            | Self::DestinationLocked {
+                retry_after_seconds,
+            } => Some(*retry_after_seconds),
             _ => None,
         }
     }
@@ -144,6 +150,9 @@ impl From<CryptoError> for ApiError {
 impl From<serde_json::Error> for ApiError {
     /// The message of `error` can quote the document, so only its category is kept.
     fn from(error: serde_json::Error) -> Self {
-        Self::Internal(anyhow::anyhow!("JSON conversion failed: {:?}", error.classify()))
+        Self::Internal(anyhow::anyhow!(
+            "JSON conversion failed: {:?}",
+            error.classify()
+        ))
     }
 }

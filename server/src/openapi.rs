@@ -31,7 +31,10 @@ pub fn describe_api() -> utoipa::openapi::OpenApi {
     description
         .components
         .get_or_insert_default()
-        .add_security_scheme("bearer", SecurityScheme::Http(Http::new(HttpAuthScheme::Bearer)));
+        .add_security_scheme(
+            "bearer",
+            SecurityScheme::Http(Http::new(HttpAuthScheme::Bearer)),
+        );
     add_error_responses(&mut description);
     description
 }
@@ -43,9 +46,17 @@ fn add_error_responses(description: &mut utoipa::openapi::OpenApi) {
         .content("application/json", content)
         .build();
     for path in description.paths.paths.values_mut() {
-        let operations = [&mut path.get, &mut path.post, &mut path.put, &mut path.delete];
+        let operations = [
+            &mut path.get,
+            &mut path.post,
+            &mut path.put,
+            &mut path.delete,
+        ];
         for operation in operations.into_iter().flatten() {
-            operation.responses.responses.insert("default".into(), response.clone().into());
+            operation
+                .responses
+                .responses
+                .insert("default".into(), response.clone().into());
         }
     }
 }

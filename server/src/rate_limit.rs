@@ -66,8 +66,11 @@ pub fn count_seconds_until(end: DateTime<Utc>, now: DateTime<Utc>) -> i64 {
 }
 
 pub async fn delete_ended_windows(state: &AppState) -> sqlx::Result<()> {
-    sqlx::query!("DELETE FROM rate_limit_windows WHERE ends_at <= $1", state.now())
-        .execute(&state.pool)
-        .await?;
+    sqlx::query!(
+        "DELETE FROM rate_limit_windows WHERE ends_at <= $1",
+        state.now()
+    )
+    .execute(&state.pool)
+    .await?;
     Ok(())
 }

@@ -45,7 +45,7 @@ impl AppState {
         Ok(Self {
             pool,
             keyring,
-            tokens: TokenSigner::new(&settings.token_secret),
+            tokens: TokenSigner::new(&settings.token_secret)?,
             services,
             rate_limits: settings.rate_limits,
             trusted_proxies: settings.trusted_proxies,

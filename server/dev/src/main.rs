@@ -44,8 +44,12 @@ async fn main() -> anyhow::Result<()> {
     settings.web_directory = arguments.web_directory;
     let state = Data::new(AppState::connect(settings, services).await?);
 
-    let listener = TcpListener::bind((arguments.host, arguments.port))
-        .with_context(|| format!("Cannot listen on port {}; set WAFI_PORT to a free one", arguments.port))?;
+    let listener = TcpListener::bind((arguments.host, arguments.port)).with_context(|| {
+        format!(
+            "Cannot listen on port {}; set WAFI_PORT to a free one",
+            arguments.port
+        )
+    })?;
     println!("Listening on http://{}", listener.local_addr()?);
     let app_state = state.clone();
     let server = HttpServer::new(move || {

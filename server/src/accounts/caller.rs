@@ -41,7 +41,11 @@ impl Caller {
         let now = state.now();
         self.claims
             .is_due_for_renewal(now)
-            .then(|| state.tokens.issue_session_token(self.account_id, self.session_id, now))
+            .then(|| {
+                state
+                    .tokens
+                    .issue_session_token(self.account_id, self.session_id, now)
+            })
             .transpose()
     }
 }
@@ -81,9 +85,12 @@ async fn load_session(state: &AppState, token: &str) -> Result<KnownSession, Api
     .fetch_optional(&state.pool)
     .await?;
     let Some(row) = row else {
-        let deleted_account = sqlx::query!("SELECT id FROM deleted_accounts WHERE id = $1", claims.account_id)
-            .fetch_optional(&state.pool)
-            .await?;
+        let deleted_account = sqlx::query!(
+            "SELECT id FROM deleted_accounts WHERE id = $1",
+            claims.account_id
+        )
+        .fetch_optional(&state.pool)
+        .await?;
         return Err(deleted_account.map_or(ApiError::TokenExpired, |_| ApiError::AccountDeleted));
     };
     let is_revoked = row.revoked_at.is_some();
@@ -112,7 +119,9 @@ fn extract_with_token<T>(
 ) -> Extraction<T> {
     let request = request.clone();
     Box::pin(async move {
-        let state = request.app_data::<Data<AppState>>().context("AppState is not registered")?;
+        let state = request
+            .app_data::<Data<AppState>>()
+            .context("AppState is not registered")?;
         let token = request
             .headers()
             .get(AUTHORIZATION)
@@ -127,7 +136,9 @@ impl FromRequest for Caller {
     type Future = Extraction<Self>;
 
     fn from_request(request: &HttpRequest, _: &mut Payload) -> Self::Future {
-        extract_with_token(request, async |state, token| authenticate(state, token).await)
+        extract_with_token(request, async |state, token| {
+            authenticate(state, token).await
+        })
     }
 }
 
@@ -138,7 +149,10 @@ impl FromRequest for RevokedCaller {
     fn from_request(request: &HttpRequest, _: &mut Payload) -> Self::Future {
         extract_with_token(request, async |state, token| {
             let session = load_session(state, token).await?;
-            session.is_revoked.then_some(Self(session.caller)).ok_or(ApiError::Forbidden)
+            session
+                .is_revoked
+                .then_some(Self(session.caller))
+                .ok_or(ApiError::Forbidden)
         })
     }
 }
@@ -148,6 +162,8 @@ impl FromRequest for KnownSession {
     type Future = Extraction<Self>;
 
     fn from_request(request: &HttpRequest, _: &mut Payload) -> Self::Future {
-        extract_with_token(request, async |state, token| load_session(state, token).await)
+        extract_with_token(request, async |state, token| {
+            load_session(state, token).await
+        })
     }
 }

@@ -28,8 +28,20 @@ pub async fn request_code(
     let destination = Destination::parse(&body.destination)?;
     let limits = state.rate_limits;
     let network = get_client_network(&request, &state.trusted_proxies).to_string();
-    enforce_rate_limit(&state, "codes per address", &network, limits.codes_per_address).await?;
-    enforce_rate_limit(&state, "codes per destination", destination.as_str(), limits.codes_per_destination).await?;
+    enforce_rate_limit(
+        &state,
+        "codes per address",
+        &network,
+        limits.codes_per_address,
+    )
+    .await?;
+    enforce_rate_limit(
+        &state,
+        "codes per destination",
+        destination.as_str(),
+        limits.codes_per_destination,
+    )
+    .await?;
 
     let code = format!("{:06}", rand::random_range(0..1_000_000));
     store_code(&state, &destination, &code).await?;
@@ -39,10 +51,16 @@ pub async fn request_code(
         .send_code(&destination, &code, body.language)
         .await
         .map_err(ApiError::CodeDeliveryFailed)?;
-    Ok(Json(CodeResponse { resend_after_seconds: RESEND_AFTER_SECONDS }))
+    Ok(Json(CodeResponse {
+        resend_after_seconds: RESEND_AFTER_SECONDS,
+    }))
 }
 
-async fn store_code(state: &AppState, destination: &Destination, code: &str) -> Result<(), ApiError> {
+async fn store_code(
+    state: &AppState,
+    destination: &Destination,
+    code: &str,
+) -> Result<(), ApiError> {
     let now = state.now();
     let mut transaction = state.pool.begin().await?;
     let locked_until = sqlx::query_scalar!(
@@ -68,7 +86,13 @@ pub(super) async fn consume_code(
 ) -> Result<(), ApiError> {
     let network = get_client_network(request, &state.trusted_proxies).to_string();
     let max_request_count = state.rate_limits.verifications_per_address;
-    enforce_rate_limit(state, "verifications per address", &network, max_request_count).await?;
+    enforce_rate_limit(
+        state,
+        "verifications per address",
+        &network,
+        max_request_count,
+    )
+    .await?;
 
     let now = state.now();
     let destination_hash = destination.compute_hash(&state.keyring);
@@ -86,9 +110,12 @@ pub(super) async fn consume_code(
     check_lock(row.locked_until, now)?;
 
     if row.expires_at > now && row.code_hash == Some(hash_code(state, destination, code)) {
-        sqlx::query!("DELETE FROM sign_in_codes WHERE destination_hash = $1", destination_hash)
-            .execute(&mut *transaction)
-            .await?;
+        sqlx::query!(
+            "DELETE FROM sign_in_codes WHERE destination_hash = $1",
+            destination_hash
+        )
+        .execute(&mut *transaction)
+        .await?;
         return Ok(transaction.commit().await?);
     }
 
@@ -127,5 +154,7 @@ fn check_lock(locked_until: Option<DateTime<Utc>>, now: DateTime<Utc>) -> Result
 }
 
 fn hash_code(state: &AppState, destination: &Destination, code: &str) -> Vec<u8> {
-    state.keyring.hash_value("code", &format!("{} {code}", destination.as_str()))
+    state
+        .keyring
+        .hash_value("code", &format!("{} {code}", destination.as_str()))
 }

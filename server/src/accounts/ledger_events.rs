@@ -8,7 +8,10 @@ use wafi_protocol::accounts::AccountSummary;
 use crate::crypto::ShopCipher;
 use crate::error::ApiError;
 
-pub async fn record_shop_opened(_connection: &mut PgConnection, _shop_id: Uuid) -> Result<(), ApiError> {
+pub async fn record_shop_opened(
+    _connection: &mut PgConnection,
+    _shop_id: Uuid,
+) -> Result<(), ApiError> {
     Ok(())
 }
 

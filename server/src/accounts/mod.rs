@@ -17,7 +17,7 @@ pub use caller::{Caller, RevokedCaller, authenticate};
 pub use codes::delete_stale_codes;
 pub use destination::Destination;
 pub use identities::load_identities;
-pub use record_accounts::{RecordAccount, link_record_account, revoke_record_account};
+pub use record_accounts::{RecordAccount, link_record_accounts};
 pub use tokens::TokenSigner;
 
 pub fn configure_routes(config: &mut ServiceConfig) {

@@ -1,11 +1,10 @@
-//! The accounts of representative and customer records. Call these while holding the shop's lock.
+//! The accounts of representative and customer records.
 
 use sqlx::PgConnection;
 use uuid::Uuid;
 use wafi_protocol::accounts::Role;
 
 use super::Destination;
-use super::identities::save_identity;
 use crate::crypto::{Keyring, ShopCipher};
 use crate::error::ApiError;
 
@@ -18,62 +17,61 @@ pub struct RecordAccount<'a> {
     pub phone: Option<&'a str>,
 }
 
-/// Creates or updates the record's account. A new phone revokes the sessions of the old one.
-pub async fn link_record_account(
+/// Creates, renames, relinks or deactivates the accounts of one shop's distinct records. Changing
+/// or removing a phone revokes its sessions. The transaction must hold the shop's lock.
+pub async fn link_record_accounts(
     connection: &mut PgConnection,
     keyring: &Keyring,
     cipher: &ShopCipher,
-    account: RecordAccount<'_>,
+    accounts: &[RecordAccount<'_>],
 ) -> Result<(), ApiError> {
-    let Some(phone) = account.phone else {
-        return revoke_record_account(connection, account.shop_id, account.record_id).await;
+    let Some(shop_id) = accounts.first().map(|account| account.shop_id) else {
+        return Ok(());
     };
-    let new_account_id = Uuid::now_v7();
-    let account_id = sqlx::query_scalar!(
-        "INSERT INTO accounts (id, shop_id, role, record_id, display_name) VALUES ($1, $2, $3, $4, $5)
-         ON CONFLICT (shop_id, role, record_id) DO UPDATE SET display_name = $5, is_active = true
-         RETURNING id",
-        new_account_id,
-        account.shop_id,
-        account.role as Role,
-        account.record_id,
-        cipher.encrypt_text(account.display_name)?,
-    )
-    .fetch_one(&mut *connection)
-    .await?;
-    let destination = Destination::Phone(phone.into());
-    let is_phone_changed = save_identity(connection, keyring, cipher, account_id, &destination).await?;
-    if is_phone_changed && account_id != new_account_id {
-        revoke_sessions(connection, account_id).await?;
+    let (mut ids, mut roles, mut record_ids) = (Vec::new(), Vec::new(), Vec::new());
+    let (mut names, mut hashes, mut phones) = (Vec::new(), Vec::new(), Vec::new());
+    for account in accounts {
+        let phone = account.phone;
+        ids.push(Uuid::now_v7());
+        roles.push(account.role);
+        record_ids.push(account.record_id);
+        names.push(cipher.encrypt_text(phone.map_or("", |_| account.display_name))?);
+        hashes.push(phone.map(|phone| Destination::Phone(phone.into()).compute_hash(keyring)));
+        phones.push(phone.map(|phone| cipher.encrypt_text(phone)).transpose()?);
     }
-    Ok(())
-}
-
-/// Ends sign-in to the record's account, if it has one, and revokes its sessions.
-pub async fn revoke_record_account(connection: &mut PgConnection, shop_id: Uuid, record_id: Uuid) -> Result<(), ApiError> {
-    let account_ids = sqlx::query_scalar!(
-        "UPDATE accounts SET is_active = false, display_name = ''
-         WHERE shop_id = $1 AND role IN ('rep', 'customer') AND record_id = $2 AND is_active
-         RETURNING id",
-        shop_id,
-        record_id,
-    )
-    .fetch_all(&mut *connection)
-    .await?;
-    for account_id in account_ids {
-        sqlx::query!("DELETE FROM identities WHERE account_id = $1", account_id)
-            .execute(&mut *connection)
-            .await?;
-        revoke_sessions(connection, account_id).await?;
-    }
-    Ok(())
-}
-
-async fn revoke_sessions(connection: &mut PgConnection, account_id: Uuid) -> sqlx::Result<()> {
+    // Every part of the statement sees `identities` as it was before the statement.
     sqlx::query!(
-        "UPDATE sessions SET revoked_at = now(), push_token = NULL
-         WHERE account_id = $1 AND revoked_at IS NULL",
-        account_id,
+        "WITH input AS (
+             SELECT * FROM unnest($2::uuid[], $3::text[], $4::uuid[], $5::bytea[], $6::bytea[], $7::bytea[])
+                 AS t (new_id, role, record_id, display_name, phone_hash, phone)
+         ), saved AS (
+             INSERT INTO accounts (id, shop_id, role, record_id, display_name, is_active)
+             SELECT new_id, $1, role, record_id, display_name, phone IS NOT NULL FROM input
+             ON CONFLICT (shop_id, role, record_id) DO UPDATE
+                 SET display_name = excluded.display_name, is_active = excluded.is_active
+             RETURNING id, role, record_id
+         ), changed AS (
+             SELECT saved.id, phone_hash, phone FROM saved JOIN input USING (role, record_id)
+             WHERE phone_hash IS DISTINCT FROM
+                 (SELECT destination_hash FROM identities WHERE account_id = saved.id AND kind = 'phone')
+         ), revoked AS (
+             UPDATE sessions SET revoked_at = now(), push_token = NULL
+             WHERE account_id = ANY (ARRAY(SELECT id FROM changed)) AND revoked_at IS NULL
+         ), unlinked AS (
+             DELETE FROM identities
+             WHERE account_id = ANY (ARRAY(SELECT id FROM changed WHERE phone IS NULL))
+         )
+         INSERT INTO identities (shop_id, account_id, kind, destination_hash, destination)
+         SELECT $1, id, 'phone', phone_hash, phone FROM changed WHERE phone IS NOT NULL
+         ON CONFLICT (account_id, kind) DO UPDATE
+             SET destination_hash = excluded.destination_hash, destination = excluded.destination",
+        shop_id,
+        &ids,
+        &roles as &[Role],
+        &record_ids,
+        &names,
+        &hashes as &[Option<Vec<u8>>],
+        &phones as &[Option<Vec<u8>>],
     )
     .execute(connection)
     .await?;

@@ -14,17 +14,26 @@ use crate::state::AppState;
 /// Ends the caller's session, also when it is expired or revoked.
 #[utoipa::path(responses((status = 204, description = "The session is ended.")))]
 #[post("/auth/sign-out")]
-pub async fn sign_out(state: Data<AppState>, session: KnownSession) -> Result<HttpResponse, ApiError> {
-    sqlx::query!("DELETE FROM sessions WHERE id = $1", session.caller.session_id)
-        .execute(&state.pool)
-        .await?;
+pub async fn sign_out(
+    state: Data<AppState>,
+    session: KnownSession,
+) -> Result<HttpResponse, ApiError> {
+    sqlx::query!(
+        "DELETE FROM sessions WHERE id = $1",
+        session.caller.session_id
+    )
+    .execute(&state.pool)
+    .await?;
     Ok(HttpResponse::NoContent().finish())
 }
 
 /// Lists the active sessions of the merchant and the representatives, newest first.
 #[utoipa::path(responses((status = 200, description = "The sessions.", body = Vec<DeviceSession>)))]
 #[get("/sessions")]
-pub async fn list_sessions(state: Data<AppState>, caller: Caller) -> Result<Json<Vec<DeviceSession>>, ApiError> {
+pub async fn list_sessions(
+    state: Data<AppState>,
+    caller: Caller,
+) -> Result<Json<Vec<DeviceSession>>, ApiError> {
     caller.require_merchant()?;
     let rows = sqlx::query!(
         r#"SELECT s.id, a.role AS "role: Role", a.record_id, s.device_name, s.device_code,
@@ -54,7 +63,11 @@ pub async fn list_sessions(state: Data<AppState>, caller: Caller) -> Result<Json
 /// Signs a device of the shop out. It can still submit its outbox to `POST /sync/held`.
 #[utoipa::path(responses((status = 204, description = "The session is revoked.")))]
 #[delete("/sessions/{id}")]
-pub async fn revoke_session(state: Data<AppState>, caller: Caller, id: Path<Uuid>) -> Result<HttpResponse, ApiError> {
+pub async fn revoke_session(
+    state: Data<AppState>,
+    caller: Caller,
+    id: Path<Uuid>,
+) -> Result<HttpResponse, ApiError> {
     caller.require_merchant()?;
     sqlx::query!(
         "UPDATE sessions SET revoked_at = coalesce(revoked_at, $3), push_token = NULL
@@ -72,7 +85,11 @@ pub async fn revoke_session(state: Data<AppState>, caller: Caller, id: Path<Uuid
 /// Stores where, and in which language, the session's device receives pushes.
 #[utoipa::path(responses((status = 204, description = "The token is stored.")))]
 #[put("/push-token")]
-pub async fn set_push_token(state: Data<AppState>, caller: Caller, body: Json<PushTokenRequest>) -> Result<HttpResponse, ApiError> {
+pub async fn set_push_token(
+    state: Data<AppState>,
+    caller: Caller,
+    body: Json<PushTokenRequest>,
+) -> Result<HttpResponse, ApiError> {
     sqlx::query!(
         "UPDATE sessions SET push_token = $2, push_platform = $3, language = $4
          WHERE id = $1 AND revoked_at IS NULL",

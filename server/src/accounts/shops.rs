@@ -16,10 +16,21 @@ use crate::state::AppState;
 /// Opens a shop and signs in as its merchant. Repeating the request signs in to the same shop.
 #[utoipa::path(security(()), responses((status = 200, description = "The merchant's session.", body = Session)))]
 #[post("/shops")]
-pub async fn open_shop(state: Data<AppState>, body: Json<OpenShopRequest>) -> Result<Json<Session>, ApiError> {
-    let destination = state.tokens.verify_selection_token(&body.selection_token, state.now())?;
+pub async fn open_shop(
+    state: Data<AppState>,
+    body: Json<OpenShopRequest>,
+) -> Result<Json<Session>, ApiError> {
+    let destination = state
+        .tokens
+        .verify_selection_token(&body.selection_token, state.now())?;
     let max_request_count = state.rate_limits.shops_per_identity;
-    enforce_rate_limit(&state, "shops per identity", destination.as_str(), max_request_count).await?;
+    enforce_rate_limit(
+        &state,
+        "shops per identity",
+        destination.as_str(),
+        max_request_count,
+    )
+    .await?;
     insert_missing_shop(&state, &destination, &body).await?;
     let account_id = sqlx::query_scalar!(
         "SELECT id FROM accounts WHERE shop_id = $1 AND role = 'merchant'",
@@ -27,10 +38,16 @@ pub async fn open_shop(state: Data<AppState>, body: Json<OpenShopRequest>) -> Re
     )
     .fetch_one(&state.pool)
     .await?;
-    Ok(Json(create_session(&state, &destination, account_id, &body.device_name).await?))
+    Ok(Json(
+        create_session(&state, &destination, account_id, &body.device_name).await?,
+    ))
 }
 
-async fn insert_missing_shop(state: &AppState, destination: &Destination, shop: &OpenShopRequest) -> Result<(), ApiError> {
+async fn insert_missing_shop(
+    state: &AppState,
+    destination: &Destination,
+    shop: &OpenShopRequest,
+) -> Result<(), ApiError> {
     let now = state.now();
     let wrapped_key = state.keyring.generate_wrapped_key(shop.id)?;
     let cipher = state.keyring.unwrap_key(shop.id, &wrapped_key)?;
@@ -59,7 +76,14 @@ async fn insert_missing_shop(state: &AppState, destination: &Destination, shop: 
     )
     .execute(&mut *transaction)
     .await?;
-    save_identity(&mut transaction, &state.keyring, &cipher, account_id, destination).await?;
+    save_identity(
+        &mut transaction,
+        &state.keyring,
+        &cipher,
+        account_id,
+        destination,
+    )
+    .await?;
     ledger_events::record_shop_opened(&mut transaction, shop.id).await?;
     Ok(transaction.commit().await?)
 }

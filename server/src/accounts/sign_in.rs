@@ -26,14 +26,18 @@ pub async fn verify_code(
     consume_code(&state, &request, &destination, &body.code).await?;
     let accounts = list_accounts(&state, &state.pool, &destination).await?;
     let session = match accounts.as_slice() {
-        [account] => Some(create_session(&state, &destination, account.id, &body.device_name).await?),
+        [account] => {
+            Some(create_session(&state, &destination, account.id, &body.device_name).await?)
+        }
         _ => None,
     };
     Ok(Json(VerifyResponse {
         role: session.as_ref().map(|session| session.role),
         token: session.map(|session| session.token),
         accounts,
-        selection_token: state.tokens.issue_selection_token(&destination, state.now())?,
+        selection_token: state
+            .tokens
+            .issue_selection_token(&destination, state.now())?,
     }))
 }
 
@@ -44,8 +48,12 @@ pub async fn select_account(
     state: Data<AppState>,
     body: Json<SelectAccountRequest>,
 ) -> Result<Json<Session>, ApiError> {
-    let destination = state.tokens.verify_selection_token(&body.selection_token, state.now())?;
-    Ok(Json(create_session(&state, &destination, body.account_id, &body.device_name).await?))
+    let destination = state
+        .tokens
+        .verify_selection_token(&body.selection_token, state.now())?;
+    Ok(Json(
+        create_session(&state, &destination, body.account_id, &body.device_name).await?,
+    ))
 }
 
 /// Fails with `NotFound` unless `destination` is an identity of the account.
@@ -89,7 +97,9 @@ pub(super) async fn create_session(
     ledger_events::record_sign_in(&mut transaction, &cipher, &account, now).await?;
     transaction.commit().await?;
     Ok(Session {
-        token: state.tokens.issue_session_token(account_id, session_id, now)?,
+        token: state
+            .tokens
+            .issue_session_token(account_id, session_id, now)?,
         role: account.role,
         account,
     })

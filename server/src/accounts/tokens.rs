@@ -50,14 +50,19 @@ pub struct TokenSigner {
 }
 
 impl TokenSigner {
-    pub fn new(secret: &SecretKey) -> Self {
-        Self {
-            encoding_key: EncodingKey::from_secret(secret),
-            decoding_key: DecodingKey::from_secret(secret),
-        }
+    pub fn new(secret: &SecretKey) -> anyhow::Result<Self> {
+        Ok(Self {
+            encoding_key: EncodingKey::from_secret(secret)?,
+            decoding_key: DecodingKey::from_secret(secret)?,
+        })
     }
 
-    pub(super) fn issue_session_token(&self, account_id: Uuid, session_id: Uuid, now: DateTime<Utc>) -> Result<String, ApiError> {
+    pub(super) fn issue_session_token(
+        &self,
+        account_id: Uuid,
+        session_id: Uuid,
+        now: DateTime<Utc>,
+    ) -> Result<String, ApiError> {
         self.encode_claims(&SessionClaims {
             account_id,
             session_id,
@@ -71,7 +76,11 @@ impl TokenSigner {
         self.decode_claims(token, SESSION_AUDIENCE)
     }
 
-    pub(super) fn issue_selection_token(&self, destination: &Destination, now: DateTime<Utc>) -> Result<String, ApiError> {
+    pub(super) fn issue_selection_token(
+        &self,
+        destination: &Destination,
+        now: DateTime<Utc>,
+    ) -> Result<String, ApiError> {
         self.encode_claims(&SelectionClaims {
             sub: destination.as_str().into(),
             aud: SELECTION_AUDIENCE.into(),
@@ -80,7 +89,11 @@ impl TokenSigner {
     }
 
     /// Returns the destination whose code was verified.
-    pub(super) fn verify_selection_token(&self, token: &str, now: DateTime<Utc>) -> Result<Destination, ApiError> {
+    pub(super) fn verify_selection_token(
+        &self,
+        token: &str,
+        now: DateTime<Utc>,
+    ) -> Result<Destination, ApiError> {
         let claims: SelectionClaims = self.decode_claims(token, SELECTION_AUDIENCE)?;
         if claims.exp <= now.timestamp() {
             return Err(ApiError::TokenExpired);
@@ -89,12 +102,17 @@ impl TokenSigner {
     }
 
     fn encode_claims(&self, claims: &impl Serialize) -> Result<String, ApiError> {
-        let token = jsonwebtoken::encode(&Header::new(Algorithm::HS256), claims, &self.encoding_key)
-            .context("token signing failed")?;
+        let token =
+            jsonwebtoken::encode(&Header::new(Algorithm::HS256), claims, &self.encoding_key)
+                .context("token signing failed")?;
         Ok(token)
     }
 
-    fn decode_claims<T: Clone + DeserializeOwned>(&self, token: &str, audience: &str) -> Result<T, ApiError> {
+    fn decode_claims<T: Clone + DeserializeOwned>(
+        &self,
+        token: &str,
+        audience: &str,
+    ) -> Result<T, ApiError> {
         let mut validation = Validation::new(Algorithm::HS256);
         validation.validate_exp = false;
         validation.set_audience(&[audience]);

@@ -17,7 +17,9 @@ pub fn get_client_network(request: &HttpRequest, trusted_proxies: &[IpAddr]) -> 
         .collect();
     let mut address = request
         .peer_addr()
-        .map_or(Ipv6Addr::UNSPECIFIED.into(), |peer| peer.ip().to_canonical());
+        .map_or(Ipv6Addr::UNSPECIFIED.into(), |peer| {
+            peer.ip().to_canonical()
+        });
     while trusted_proxies.contains(&address)
         && let Some(forwarded_address) = forwarded_addresses.pop().and_then(parse_address)
     {

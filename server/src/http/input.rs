@@ -14,9 +14,10 @@ pub fn configure_extractors(config: &mut ServiceConfig) {
         .limit(MAX_PUSH_BYTE_COUNT)
         .error_handler(|error, _| match error {
             JsonPayloadError::Overflow { limit }
-            | JsonPayloadError::OverflowKnownLength { limit, .. } => {
-                ApiError::PayloadTooLarge { max_byte_count: limit }.into()
+            | JsonPayloadError::OverflowKnownLength { limit, .. } => ApiError::PayloadTooLarge {
+                max_byte_count: limit,
             }
+            .into(),
             error => reject_input(error),
         });
     config

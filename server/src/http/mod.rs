@@ -35,7 +35,9 @@ pub fn create_app(
         .into_app()
         .configure(input::configure_extractors)
         .app_data(state)
-        .default_service(web::to(|| async { Err::<HttpResponse, _>(ApiError::NotFound) }))
+        .default_service(web::to(|| async {
+            Err::<HttpResponse, _>(ApiError::NotFound)
+        }))
         .wrap(from_fn(log_request))
 }
 

@@ -36,7 +36,12 @@ impl Clock for SystemClock {
 
 #[async_trait]
 pub trait CodeSender: Send + Sync {
-    async fn send_code(&self, destination: &Destination, code: &str, language: Language) -> anyhow::Result<()>;
+    async fn send_code(
+        &self,
+        destination: &Destination,
+        code: &str,
+        language: Language,
+    ) -> anyhow::Result<()>;
 }
 
 #[derive(Clone, Copy, Debug)]

@@ -25,9 +25,17 @@ fn describe_currency(summary: &CurrencySummary, language: Language) -> String {
         Currency::Jod => "JOD",
         Currency::Usd => "USD",
     };
-    let (capital, owed, profit) = (summary.capital.0, summary.owed_to_shop.0, summary.this_month.net_profit.0);
+    let (capital, owed, profit) = (
+        summary.capital.0,
+        summary.owed_to_shop.0,
+        summary.this_month.net_profit.0,
+    );
     match language {
-        Language::Ar => format!("رأس المال {capital}، والمستحق لك {owed}، وربح هذا الشهر {profit} ({currency})."),
-        Language::En => format!("Capital {capital}, owed to you {owed}, profit this month {profit} ({currency})."),
+        Language::Ar => format!(
+            "رأس المال {capital}، والمستحق لك {owed}، وربح هذا الشهر {profit} ({currency})."
+        ),
+        Language::En => format!(
+            "Capital {capital}, owed to you {owed}, profit this month {profit} ({currency})."
+        ),
     }
 }

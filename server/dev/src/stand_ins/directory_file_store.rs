@@ -21,7 +21,8 @@ impl DirectoryFileStore {
     }
 
     fn get_path(&self, key: FileKey) -> PathBuf {
-        self.get_shop_directory(key.shop_id).join(key.file_id.to_string())
+        self.get_shop_directory(key.shop_id)
+            .join(key.file_id.to_string())
     }
 }
 

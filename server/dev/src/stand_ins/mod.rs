@@ -23,7 +23,11 @@ pub struct MessageLog {
 
 impl MessageLog {
     pub async fn get_last_code(&self, destination: &str) -> Option<String> {
-        self.codes.lock().await.get(&destination.trim().to_lowercase()).cloned()
+        self.codes
+            .lock()
+            .await
+            .get(&destination.trim().to_lowercase())
+            .cloned()
     }
 
     pub async fn list_pushes(&self) -> Vec<PushMessage> {
@@ -33,9 +37,17 @@ impl MessageLog {
 
 #[async_trait]
 impl CodeSender for MessageLog {
-    async fn send_code(&self, destination: &Destination, code: &str, _: Language) -> anyhow::Result<()> {
+    async fn send_code(
+        &self,
+        destination: &Destination,
+        code: &str,
+        _: Language,
+    ) -> anyhow::Result<()> {
         tracing::info!("sign-in code for {}: {code}", destination.as_str());
-        self.codes.lock().await.insert(destination.as_str().into(), code.into());
+        self.codes
+            .lock()
+            .await
+            .insert(destination.as_str().into(), code.into());
         Ok(())
     }
 }

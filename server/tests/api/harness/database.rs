@@ -18,7 +18,11 @@ impl TestDatabase {
         let mut connection = connect_to_maintenance_database().await;
         let template = create_missing_template(&mut connection).await;
         let name = format!("wafi_test_{}", Uuid::new_v4().simple());
-        execute_sql(&mut connection, format!("CREATE DATABASE {name} TEMPLATE {template}")).await;
+        execute_sql(
+            &mut connection,
+            format!("CREATE DATABASE {name} TEMPLATE {template}"),
+        )
+        .await;
         Self { name }
     }
 
@@ -45,10 +49,16 @@ impl Drop for TestDatabase {
 /// The template is named after the migrations, so later runs reuse it until they change.
 async fn create_missing_template(connection: &mut PgConnection) -> String {
     let mut hasher = DefaultHasher::new();
-    MIGRATOR.iter().for_each(|migration| migration.checksum.hash(&mut hasher));
+    MIGRATOR
+        .iter()
+        .for_each(|migration| migration.checksum.hash(&mut hasher));
     let name = format!("wafi_test_template_{:x}", hasher.finish());
 
-    execute_sql(connection, format!("SELECT pg_advisory_lock({TEMPLATE_LOCK_ID})")).await;
+    execute_sql(
+        connection,
+        format!("SELECT pg_advisory_lock({TEMPLATE_LOCK_ID})"),
+    )
+    .await;
     let existing_row = sqlx::query("SELECT 1 FROM pg_database WHERE datname = $1")
         .bind(&name)
         .fetch_optional(&mut *connection)
@@ -57,10 +67,22 @@ async fn create_missing_template(connection: &mut PgConnection) -> String {
     if existing_row.is_none() {
         // Renamed only when complete, so that an interrupted run leaves no partial template.
         let draft_name = format!("{name}_draft");
-        open_database(&build_database_url(&draft_name), 1).await.unwrap().close().await;
-        execute_sql(connection, format!("ALTER DATABASE {draft_name} RENAME TO {name}")).await;
+        open_database(&build_database_url(&draft_name), 1)
+            .await
+            .unwrap()
+            .close()
+            .await;
+        execute_sql(
+            connection,
+            format!("ALTER DATABASE {draft_name} RENAME TO {name}"),
+        )
+        .await;
     }
-    execute_sql(connection, format!("SELECT pg_advisory_unlock({TEMPLATE_LOCK_ID})")).await;
+    execute_sql(
+        connection,
+        format!("SELECT pg_advisory_unlock({TEMPLATE_LOCK_ID})"),
+    )
+    .await;
     name
 }
 
@@ -79,5 +101,8 @@ async fn connect_to_maintenance_database() -> PgConnection {
 }
 
 async fn execute_sql(connection: &mut PgConnection, statement: String) {
-    sqlx::raw_sql(AssertSqlSafe(statement)).execute(connection).await.unwrap();
+    sqlx::raw_sql(AssertSqlSafe(statement))
+        .execute(connection)
+        .await
+        .unwrap();
 }

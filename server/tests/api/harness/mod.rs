@@ -92,9 +92,24 @@ impl TestApp {
             .run();
         actix_web::rt::spawn(run_server(server, state.clone()));
 
-        let http = reqwest::Client::builder().no_proxy().tls_certs_only([]).build().unwrap();
-        let client = ApiClient { http, base_url, token: None };
-        Self { state, clock, messages, file_directory, database, client }
+        let http = reqwest::Client::builder()
+            .no_proxy()
+            .tls_certs_only([])
+            .build()
+            .unwrap();
+        let client = ApiClient {
+            http,
+            base_url,
+            token: None,
+        };
+        Self {
+            state,
+            clock,
+            messages,
+            file_directory,
+            database,
+            client,
+        }
     }
 
     pub fn anonymous(&self) -> &ApiClient {
@@ -131,13 +146,18 @@ impl TestApp {
         });
         let response = self.client.post("/shops", body).await.expect_success();
         let session: Session = serde_json::from_value(response).unwrap();
-        TestUser { account: session.account, client: self.client.with_token(&session.token) }
+        TestUser {
+            account: session.account,
+            client: self.client.with_token(&session.token),
+        }
     }
 
     /// Starts a new session of the only account of `destination`.
     pub async fn sign_in(&self, destination: &str) -> TestUser {
         let response = self.verify_destination(destination).await;
-        let token = response["token"].as_str().expect("destination must have exactly one account");
+        let token = response["token"]
+            .as_str()
+            .expect("destination must have exactly one account");
         TestUser {
             account: serde_json::from_value(response["accounts"][0].clone()).unwrap(),
             client: self.client.with_token(token),
