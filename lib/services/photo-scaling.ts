@@ -1,4 +1,7 @@
-import type { PixelSize } from "./printer";
+interface PixelSize {
+  width: number;
+  height: number;
+}
 
 export const JPEG_QUALITY = 0.8;
 

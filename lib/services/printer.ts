@@ -32,13 +32,8 @@ export interface PrinterTransport {
   ): Promise<Result<void, PrinterError>>;
 }
 
-export interface PixelSize {
-  width: number;
-  height: number;
-}
-
 export interface ThermalPrinting {
   transport: PrinterTransport;
-  /** Captures a mounted view as a PNG. The result has at least `size.width` pixels a row. */
-  captureView(view: View, size: PixelSize): Promise<Uint8Array>;
+  /** Captures a mounted view as a PNG with one pixel per device pixel. */
+  captureView(view: View): Promise<Uint8Array>;
 }

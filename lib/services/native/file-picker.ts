@@ -1,0 +1,71 @@
+import { getDocumentAsync } from "expo-document-picker";
+import { File } from "expo-file-system";
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import * as ImagePicker from "expo-image-picker";
+import { createFailure, createSuccess, type Result } from "@/lib/ledger/result";
+import type { FileContent, FilePicker, PickError } from "../files";
+import { fitWithin, getJpegName, JPEG_QUALITY } from "../photo-scaling";
+import { deleteIfPresent } from "./temporary-files";
+
+type PickResult = Result<FileContent, PickError>;
+
+/** `uri` is the picker's copy in the cache directory, never the user's original. */
+async function consumeCachedFile(
+  uri: string,
+  read: (file: File) => Promise<PickResult>,
+): Promise<PickResult> {
+  const file = new File(uri);
+  try {
+    return await read(file);
+  } catch {
+    return createFailure({ code: "file_unreadable" });
+  } finally {
+    deleteIfPresent(file);
+  }
+}
+
+async function saveScaledJpeg(uri: string, maxDimension: number): Promise<string> {
+  // The picker's own width and height can be 0, so they come from the decoded image.
+  const context = ImageManipulator.manipulate(uri);
+  const original = await context.renderAsync();
+  const scaled = await context.resize(fitWithin(original, maxDimension)).renderAsync();
+  const saved = await scaled.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  [scaled, original, context].forEach((nativeObject) => nativeObject.release());
+  return saved.uri;
+}
+
+async function readPhoto(
+  result: ImagePicker.ImagePickerResult,
+  maxDimension: number,
+): Promise<PickResult> {
+  const asset = result.assets?.[0];
+  if (!asset) return createFailure({ code: "canceled" });
+  const name = getJpegName(asset.fileName);
+  return consumeCachedFile(asset.uri, async (original) =>
+    consumeCachedFile(await saveScaledJpeg(original.uri, maxDimension), async (file) =>
+      createSuccess({ name, mimeType: "image/jpeg", bytes: await file.bytes() }),
+    ),
+  );
+}
+
+export const nativeFilePicker: FilePicker = {
+  async takePhoto({ maxDimension }) {
+    const { granted, canAskAgain } = await ImagePicker.requestCameraPermissionsAsync();
+    if (!granted) return createFailure({ code: "permission_denied", canAskAgain });
+    return readPhoto(await ImagePicker.launchCameraAsync({ mediaTypes: "images" }), maxDimension);
+  },
+  // The system photo picker needs no permission.
+  pickPhoto: async ({ maxDimension }) =>
+    readPhoto(await ImagePicker.launchImageLibraryAsync({ mediaTypes: "images" }), maxDimension),
+  async pickDocument({ mimeTypes, maxByteCount }) {
+    const result = await getDocumentAsync({ type: [...mimeTypes], copyToCacheDirectory: true });
+    const asset = result.assets?.[0];
+    if (!asset) return createFailure({ code: "canceled" });
+    const { name, mimeType = "application/octet-stream" } = asset;
+    return consumeCachedFile(asset.uri, async (file) =>
+      file.size > maxByteCount
+        ? createFailure({ code: "file_too_large", maxByteCount })
+        : createSuccess({ name, mimeType, bytes: await file.bytes() }),
+    );
+  },
+};
