@@ -1,0 +1,126 @@
+import { sql } from "kysely";
+
+import type { AccountSummary } from "@/lib/api/generated";
+import { getDateAtOffset } from "@/lib/ledger/dates";
+
+import { createDatabase } from "./kysely-driver";
+import type { Database, Row } from "./schema";
+import { createIndexes } from "./schema/indexes";
+import { migrateDatabase } from "./schema/migrations";
+import type { SqlConnection } from "./sql-connection";
+
+const PAGE_CACHE_KIBIBYTES = 64 * 1024;
+
+export type DeviceState = Row<"device_state">;
+
+/** `write` is a user's write on this device; `sync` is a pulled change or the answer to a push. */
+export type ChangeSource = "write" | "sync";
+
+/** One account's open database, with its clock and identity. */
+export interface Ledger {
+  readonly db: Database;
+  readonly account: AccountSummary;
+  /** The device's clock, corrected by the last known server offset. */
+  getNow(): Date;
+  /** The calendar date in the shop's time zone. */
+  getToday(): string;
+  /** The device's own clock, in epoch milliseconds. */
+  getDeviceTime(): number;
+  /** A time-ordered UUID. */
+  createId(): string;
+  /** As of the last committed transaction. */
+  getDeviceState(): DeviceState;
+  /** Calls `listener` after each committed change. Returns the unsubscribe function. */
+  subscribe(listener: (source: ChangeSource) => void): () => void;
+  /**
+   * Runs `work` atomically and then tells subscribers, unless `source` is null. `work` must use the
+   * ledger that it is given: the outer one waits for the transaction to end, which is a deadlock.
+   * A user's write goes through `writeLedger`.
+   */
+  runTransaction<Value>(
+    source: ChangeSource | null,
+    work: (ledger: Ledger) => Promise<Value>,
+  ): Promise<Value>;
+  close(): Promise<void>;
+}
+
+export interface LedgerOptions {
+  connection: SqlConnection;
+  account: AccountSummary;
+  createId(): string;
+  getDeviceTime?(): number;
+}
+
+function readDeviceState(db: Database): Promise<DeviceState> {
+  return db.selectFrom("device_state").selectAll().executeTakeFirstOrThrow();
+}
+
+/** The ledger inside a transaction. A transaction that it starts is a savepoint. */
+function bindToTransaction(outerLedger: Ledger, db: Database): Ledger {
+  const ledger: Ledger = {
+    ...outerLedger,
+    db,
+    async runTransaction(_source, work) {
+      await sql`SAVEPOINT nested`.execute(db);
+      try {
+        return await work(ledger);
+      } catch (error) {
+        await sql`ROLLBACK TO nested`.execute(db);
+        throw error;
+      } finally {
+        await sql`RELEASE nested`.execute(db);
+      }
+    },
+  };
+  return ledger;
+}
+
+export async function openLedger(options: LedgerOptions): Promise<Ledger> {
+  const { account, createId, getDeviceTime = () => Date.now() } = options;
+  const db = createDatabase(options.connection);
+  await sql.raw(`PRAGMA cache_size = -${PAGE_CACHE_KIBIBYTES}`).execute(db);
+  // A receipt is printed as soon as it is saved, so a commit has to survive a loss of power.
+  await sql`PRAGMA synchronous = FULL`.execute(db);
+  // Temporary files are not encrypted.
+  await sql`PRAGMA temp_store = MEMORY`.execute(db);
+  await migrateDatabase(db);
+  let deviceState = await readDeviceState(db);
+  if (deviceState.is_initial_sync_complete) await createIndexes(db);
+
+  const listeners = new Set<(source: ChangeSource) => void>();
+  const getTime = () => getDeviceTime() + deviceState.server_offset_ms;
+
+  const ledger: Ledger = {
+    db,
+    account,
+    createId,
+    getDeviceTime,
+    getNow: () => new Date(getTime()),
+    getToday: () => getDateAtOffset(getTime(), deviceState.utc_offset_minutes),
+    getDeviceState: () => deviceState,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    async runTransaction(source, work) {
+      const committed = await db.transaction().execute(async (transaction) => ({
+        value: await work(bindToTransaction(ledger, transaction)),
+        deviceState: await readDeviceState(transaction),
+      }));
+      deviceState = committed.deviceState;
+      if (source) listeners.forEach((listener) => listener(source));
+      return committed.value;
+    },
+    close: () => db.destroy(),
+  };
+  return ledger;
+}
+
+export async function updateDeviceState(
+  ledger: Ledger,
+  fields: Partial<DeviceState>,
+): Promise<void> {
+  await ledger.runTransaction(null, ({ db }) =>
+    db.updateTable("device_state").set(fields).execute(),
+  );
+}

@@ -1,0 +1,111 @@
+/**
+ * Keeps the invariant that a local record is its last server state plus the outbox's applied
+ * mutations, in order. Every function here runs inside a transaction.
+ */
+import { sql } from "kysely";
+
+import { insertRows, toSqlList } from "../bulk";
+import type { Ledger } from "../ledger";
+import { applyMutation } from "../mutations/apply-mutation";
+import { readRecords } from "../records/read-records";
+import { formatRecordKey, type RecordKey, type RecordState } from "../records/record-types";
+import { groupByRecordType, writeRecords } from "../records/write-records";
+import type { Database } from "../schema";
+import { decodeOutboxEntry, listEntryChanges, type OutboxEntry } from "./outbox-entry";
+
+async function readStates(db: Database, keys: RecordKey[]): Promise<Map<string, RecordState>> {
+  const states = new Map<string, RecordState>(
+    keys.map(({ type, id }) => [formatRecordKey({ type, id }), { type, id, data: null }]),
+  );
+  for (const [type, group] of groupByRecordType(states.values())) {
+    const ids = group.map(({ id }) => id);
+    for (const data of await readRecords(db, type, ids)) {
+      states.set(formatRecordKey({ type, id: data.id }), { type, id: data.id, data });
+    }
+  }
+  return states;
+}
+
+export async function storeConfirmedStates(
+  db: Database,
+  states: readonly RecordState[],
+  conflictAction: "IGNORE" | "REPLACE",
+): Promise<void> {
+  const rows = states.map(({ type, id, data }) => ({
+    record_id: id,
+    record_type: type,
+    data: data && JSON.stringify(data),
+  }));
+  await insertRows(db, "confirmed_records", rows, conflictAction);
+}
+
+/** Applies `entries` on top of the local records, and keeps what is needed to undo them. */
+export async function applyEntries(ledger: Ledger, entries: readonly OutboxEntry[]): Promise<void> {
+  const { db } = ledger;
+  const effects = entries.map((entry) => ({ entry, changes: listEntryChanges(ledger, entry) }));
+  const states = await readStates(
+    db,
+    effects.flatMap(({ changes }) => changes),
+  );
+  // A record that the outbox already touches keeps the server state that it has there.
+  await storeConfirmedStates(db, [...states.values()], "IGNORE");
+  const links = effects.flatMap(({ entry, changes }) =>
+    changes.map(({ type, id }) => ({ record_id: id, record_type: type, sequence: entry.sequence })),
+  );
+  await insertRows(db, "outbox_records", links, "IGNORE");
+  for (const { changes } of effects) applyMutation(states, changes);
+  await writeRecords(db, [...states.values()]);
+}
+
+/** The local states of the touched records whose ids are among `recordIds`, computed afresh. */
+export async function replayEntries(
+  ledger: Ledger,
+  recordIds: readonly string[],
+): Promise<RecordState[]> {
+  if (recordIds.length === 0) return [];
+  const { db } = ledger;
+  const ids = toSqlList(recordIds);
+  const confirmedRows = await db
+    .selectFrom("confirmed_records")
+    .selectAll()
+    .where("record_id", "in", ids)
+    .execute();
+  const states = new Map<string, RecordState>();
+  for (const { record_type: type, record_id: id, data } of confirmedRows) {
+    states.set(formatRecordKey({ type, id }), { type, id, data: data ? JSON.parse(data) : null });
+  }
+  const sequences = db
+    .selectFrom("outbox_records")
+    .select("sequence")
+    .where("record_id", "in", ids);
+  const entryRows = await db
+    .selectFrom("outbox")
+    .selectAll()
+    .where("sequence", "in", sequences)
+    .orderBy("sequence")
+    .execute();
+  for (const row of entryRows) {
+    applyMutation(states, listEntryChanges(ledger, decodeOutboxEntry(row)));
+  }
+  return [...states.values()];
+}
+
+/** Stops applying the entries with `sequences`, and rebuilds the records that they touched. */
+export async function releaseEntries(ledger: Ledger, sequences: readonly number[]): Promise<void> {
+  if (sequences.length === 0) return;
+  const { db } = ledger;
+  const links = await db
+    .deleteFrom("outbox_records")
+    .where("sequence", "in", toSqlList(sequences))
+    .returning("record_id")
+    .execute();
+  const recordIds = links.map((link) => link.record_id);
+  await writeRecords(db, await replayEntries(ledger, recordIds));
+  await sql`
+    DELETE FROM confirmed_records AS confirmed
+    WHERE record_id IN ${toSqlList(recordIds)} AND NOT EXISTS (
+      SELECT 1 FROM outbox_records
+      WHERE record_id = confirmed.record_id AND record_type = confirmed.record_type
+    )
+  `.execute(db);
+}
