@@ -18,7 +18,7 @@ export function decodeOutboxEntry(row: Row<"outbox">): OutboxEntry {
     sequence: row.sequence,
     id: row.id,
     timestamp: row.timestamp,
-    mutation: { type: row.type, payload: JSON.parse(row.payload) },
+    mutation: { type: row.type, payload: JSON.parse(row.payload) } as Mutation,
     context: JSON.parse(row.context),
   };
 }
