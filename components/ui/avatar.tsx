@@ -1,0 +1,42 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { AVATAR_COLORS } from "@/constants/theme";
+import { containsArabic } from "@/lib/i18n/bidi";
+
+import { Text } from "./text";
+
+/** Arabic letters would join into a word, so an Arabic name gets one initial. */
+function getInitials(name: string): string {
+  const initials = name
+    .trim()
+    .split(/\s+/)
+    .map((word) => Array.from(word)[0] ?? "");
+  return initials
+    .slice(0, containsArabic(name) ? 1 : 2)
+    .join("")
+    .toUpperCase();
+}
+
+function getAvatarColor(name: string): string | undefined {
+  const hash = Array.from(name).reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  return AVATAR_COLORS[hash % AVATAR_COLORS.length];
+}
+
+interface AvatarProps {
+  name: string;
+  size?: number;
+  /** The signed-in user's own avatar takes the brand color. */
+  isOwn?: boolean;
+}
+
+export function Avatar({ name, size = 40, isOwn = false }: AvatarProps): ReactElement {
+  const backgroundColor = isOwn ? AVATAR_COLORS[0] : getAvatarColor(name);
+  return (
+    <View aria-hidden className="items-center justify-center rounded-full" style={{ width: size, height: size, backgroundColor }}>
+      <Text variant={size >= 56 ? "heading" : "strong"} tone="inverse" align="center" allowFontScaling={false}>
+        {getInitials(name)}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import MaterialIcons from "@expo/vector-icons/MaterialIcons";
+import type { ComponentProps, ReactElement } from "react";
+import { View } from "react-native";
+
+import type { TextTone, Tone } from "@/constants/theme";
+import { useDirection, useThemeColors } from "@/hooks/use-theme";
+
+import { mergeClasses, SOFT_CLASSES } from "./class-names";
+
+export type IconName = ComponentProps<typeof MaterialIcons>["name"];
+
+const DIRECTIONAL_ICON_PATTERN =
+  /^(arrow-(back|forward)|chevron-|send$|logout$|login$|undo$|redo$|sort$|reply$|backspace$)/;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  tone?: TextTone;
+}
+
+/** A decorative icon: the control or text beside it carries the label. */
+export function Icon({ name, size = 20, tone = "muted" }: IconProps): ReactElement {
+  const colors = useThemeColors();
+  const isMirrored = useDirection() === "rtl" && DIRECTIONAL_ICON_PATTERN.test(name);
+  return (
+    <MaterialIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={colors[tone]}
+      style={isMirrored ? { transform: [{ scaleX: -1 }] } : undefined}
+    />
+  );
+}
+
+const TILE_SIZES = {
+  md: { className: "h-9 w-9 rounded-[10px]", iconSize: 20 },
+  lg: { className: "h-12 w-12 rounded-2xl", iconSize: 26 },
+  xl: { className: "h-[88px] w-[88px] rounded-[28px]", iconSize: 44 },
+};
+
+interface IconTileProps {
+  icon: IconName;
+  tone?: Tone;
+  size?: keyof typeof TILE_SIZES;
+  className?: string;
+}
+
+export function IconTile({ icon, tone = "primary", size = "md", className }: IconTileProps): ReactElement {
+  const tile = TILE_SIZES[size];
+  return (
+    <View className={mergeClasses("items-center justify-center", tile.className, SOFT_CLASSES[tone], className)}>
+      <Icon name={icon} size={tile.iconSize} tone={tone} />
+    </View>
+  );
+}

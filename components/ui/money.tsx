@@ -1,0 +1,109 @@
+import Decimal from "decimal.js";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { FONT_FAMILIES, type TextTone } from "@/constants/theme";
+import { HIDDEN_AMOUNT, useFormat } from "@/hooks/use-format";
+import { useAppearance } from "@/hooks/use-theme";
+import { CURRENCIES, type Currency, type CurrencyTotals } from "@/lib/ledger";
+
+import { mergeClasses } from "./class-names";
+import { Text, type TextAlignment } from "./text";
+
+/** `fittingLength` is the number of characters that fit at `fontSize` on a 320 pt screen. */
+const MONEY_SIZES = {
+  sm: { fontSize: 13, fittingLength: 16 },
+  md: { fontSize: 15, fittingLength: 12 },
+  lg: { fontSize: 18, fittingLength: 9 },
+  xl: { fontSize: 26, fittingLength: 13 },
+  hero: { fontSize: 34, fittingLength: 11 },
+};
+
+interface MoneyStyleProps {
+  size?: keyof typeof MONEY_SIZES;
+  tone?: TextTone;
+  align?: TextAlignment;
+}
+
+export interface MoneyProps extends MoneyStyleProps {
+  amount: Decimal;
+  currency: Currency;
+  /** Leaves the currency out where the screen already states it. */
+  hideCurrency?: boolean;
+  /** Puts a plus sign before a positive amount. */
+  signed?: boolean;
+  voided?: boolean;
+  /** Ignores the hide-amounts preference, as a form's preview or a receipt must. */
+  alwaysVisible?: boolean;
+  testID?: string;
+}
+
+export function Money({
+  amount,
+  currency,
+  size = "md",
+  tone = "foreground",
+  align,
+  hideCurrency = false,
+  signed = false,
+  voided = false,
+  alwaysVisible = false,
+  testID,
+}: MoneyProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatAmount, isolate } = useFormat();
+  const isHidden = useAppearance().areAmountsHidden && !alwaysVisible;
+  const sign = signed && amount.greaterThan(0) ? "+" : "";
+  const figures = isHidden ? HIDDEN_AMOUNT : `${sign}${formatAmount(amount, currency)}`;
+  const { fontSize, fittingLength } = MONEY_SIZES[size];
+  const scale = Math.min(1, fittingLength / figures.length);
+  return (
+    <Text
+      testID={testID}
+      tone={voided ? "muted" : tone}
+      align={align}
+      maxFontSizeMultiplier={1.3}
+      accessibilityHint={isHidden ? t("hiddenAmount") : undefined}
+      className={voided ? "line-through" : undefined}
+      style={{
+        fontFamily: FONT_FAMILIES.latin.heading,
+        fontSize: Math.floor(fontSize * scale),
+        lineHeight: Math.round(fontSize * 1.3),
+        fontVariant: ["tabular-nums"],
+      }}
+    >
+      {isolate(figures)}
+      {!hideCurrency && (
+        <Text variant="small" weight="regular" tone={tone === "foreground" ? "muted" : tone} style={{ fontSize: 11, lineHeight: undefined }}>
+          {` ${t(`currency.${currency}`)}`}
+        </Text>
+      )}
+    </Text>
+  );
+}
+
+export interface MoneyTotalsProps extends MoneyStyleProps {
+  totals: CurrencyTotals;
+  /** Shows exactly these currencies, at zero where `totals` has none. */
+  currencies?: readonly Currency[];
+  /** The currency of the zero that is shown when every total is zero. */
+  emptyCurrency?: Currency;
+  layout?: "column" | "row";
+}
+
+const COLUMN_CLASSES = { start: "items-start", center: "items-center", end: "items-end" };
+const ROW_CLASSES = { start: "justify-start", center: "justify-center", end: "justify-end" };
+
+/** One amount per currency; currencies are never added together. */
+export function MoneyTotals({ totals, currencies, emptyCurrency = "JOD", layout = "column", align = "start", ...style }: MoneyTotalsProps): ReactElement {
+  const nonZeroCurrencies = CURRENCIES.filter((currency) => totals[currency]?.isZero() === false);
+  const shownCurrencies = currencies ?? (nonZeroCurrencies.length > 0 ? nonZeroCurrencies : [emptyCurrency]);
+  return (
+    <View className={mergeClasses(layout === "row" ? ["flex-row flex-wrap gap-x-5", ROW_CLASSES[align]] : COLUMN_CLASSES[align])}>
+      {shownCurrencies.map((currency) => (
+        <Money key={currency} amount={totals[currency] ?? new Decimal(0)} currency={currency} align={align} {...style} />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import type { OptionGroupProps } from "./chip";
+import { mergeClasses } from "./class-names";
+import { Text } from "./text";
+import { Touchable } from "./touchable";
+
+export function SegmentedControl<Value extends string>({ label, options, value, onChange }: OptionGroupProps<Value>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label} className="flex-row rounded-xl bg-neutral-soft">
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            aria-label={option.label}
+            onPress={() => onChange(option.value)}
+            className="min-h-12 min-w-0 flex-auto rounded-xl p-[3px]"
+          >
+            <View
+              className={mergeClasses(
+                "grow justify-center rounded-[10px] border px-1.5",
+                isSelected ? "border-border bg-raised" : "border-transparent bg-neutral-soft",
+              )}
+            >
+              <Text variant="label" tone={isSelected ? "foreground" : "muted"} align="center">
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

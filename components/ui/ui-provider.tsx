@@ -1,0 +1,71 @@
+import "@/global.css";
+
+import { StatusBar } from "expo-status-bar";
+import { useMemo, type ReactElement, type ReactNode } from "react";
+import { I18nextProvider, useTranslation } from "react-i18next";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { MD3DarkTheme, MD3LightTheme, PaperProvider, type MD3Theme } from "react-native-paper";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+
+import { BACKDROP_COLOR, THEME_COLORS, type ColorScheme } from "@/constants/theme";
+import { AppearanceContext } from "@/hooks/use-theme";
+import { i18n } from "@/lib/i18n";
+import { getDirection } from "@/lib/i18n/bidi";
+
+import { ThemeScope } from "./theme-scope";
+import { ToastHost } from "./toast";
+
+function createPaperTheme(base: MD3Theme, colorScheme: ColorScheme): MD3Theme {
+  const colors = THEME_COLORS[colorScheme];
+  return {
+    ...base,
+    colors: {
+      ...base.colors,
+      primary: colors.primary,
+      background: colors.background,
+      surface: colors.card,
+      onSurface: colors.foreground,
+      outline: colors.outline,
+      error: colors.danger,
+      backdrop: BACKDROP_COLOR,
+    },
+  };
+}
+
+const PAPER_THEMES = {
+  light: createPaperTheme(MD3LightTheme, "light"),
+  dark: createPaperTheme(MD3DarkTheme, "dark"),
+};
+
+interface UiProviderProps {
+  colorScheme: ColorScheme;
+  areAmountsHidden?: boolean;
+  children: ReactNode;
+}
+
+/** The outermost provider: theme, language, gestures, safe areas, keyboard and toasts. */
+export function UiProvider({ colorScheme, areAmountsHidden = false, children }: UiProviderProps): ReactElement {
+  const direction = getDirection(useTranslation("common", { i18n }).i18n.language);
+  const appearance = useMemo(
+    () => ({ colorScheme, direction, areAmountsHidden }),
+    [colorScheme, direction, areAmountsHidden],
+  );
+  return (
+    <I18nextProvider i18n={i18n}>
+      <AppearanceContext value={appearance}>
+        <GestureHandlerRootView style={{ flex: 1 }}>
+          <SafeAreaProvider>
+            <KeyboardProvider>
+              <ThemeScope>
+                <PaperProvider theme={PAPER_THEMES[colorScheme]}>{children}</PaperProvider>
+                <ToastHost />
+                <StatusBar style={colorScheme === "dark" ? "light" : "dark"} />
+              </ThemeScope>
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </AppearanceContext>
+    </I18nextProvider>
+  );
+}
