@@ -3,7 +3,13 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { isolateText, joinTextParts, type TextPart } from "@/lib/i18n/bidi";
-import { formatDate, formatDateTime, formatTime, type DateStyle, type Instant } from "@/lib/i18n/dates";
+import {
+  formatDate,
+  formatDateTime,
+  formatTime,
+  type DateStyle,
+  type Instant,
+} from "@/lib/i18n/dates";
 import type { Language } from "@/lib/i18n/instance";
 import { formatAmount, formatPhone, type Currency } from "@/lib/ledger";
 
@@ -46,7 +52,8 @@ export function useFormat(): Formatters {
       formatAmount,
       formatMoney: (amount, currency) => appendCurrency(formatAmount(amount, currency), currency),
       formatPrivateAmount,
-      formatPrivateMoney: (amount, currency) => appendCurrency(formatPrivateAmount(amount, currency), currency),
+      formatPrivateMoney: (amount, currency) =>
+        appendCurrency(formatPrivateAmount(amount, currency), currency),
       formatDate: (date, style) => formatDate(date, language, style),
       formatTime,
       formatDateTime: (instant) => formatDateTime(instant, language),

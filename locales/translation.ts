@@ -4,7 +4,7 @@ type PluralForm = "zero" | "one" | "two" | "few" | "many" | "other";
 export type Translation<Source> = {
   [Key in keyof Source]: Source[Key] extends string ? string : Translation<Source[Key]>;
 } & {
-  [Key in keyof Source as Key extends `${infer Base}_other`
-    ? `${Base}_${PluralForm}`
-    : never]?: string;
+  [
+    Key in keyof Source as Key extends `${infer Base}_other` ? `${Base}_${PluralForm}` : never
+  ]?: string;
 };

@@ -29,9 +29,21 @@ export function ActionGrid({ actions }: { actions: ActionList }): ReactElement |
     <Card className="flex-row flex-wrap gap-0 p-1">
       {shownActions.map(({ label, icon, tone, disabled, onPress }) => (
         <View key={label} style={{ width: `${100 / columnCount}%` }}>
-          <Touchable aria-label={label} disabled={disabled} onPress={() => onPress()} className="items-center gap-1.5 rounded-xl py-2">
+          <Touchable
+            aria-label={label}
+            disabled={disabled}
+            onPress={() => onPress()}
+            className="items-center gap-1.5 rounded-xl py-2"
+          >
             <IconTile icon={icon} tone={disabled ? "neutral" : tone} />
-            <Text variant="small" weight="semibold" tone={disabled ? "muted" : "foreground"} align="center" maxFontSizeMultiplier={1.3} className="max-w-full">
+            <Text
+              variant="small"
+              weight="semibold"
+              tone={disabled ? "muted" : "foreground"}
+              align="center"
+              maxFontSizeMultiplier={1.3}
+              className="max-w-full"
+            >
               {label}
             </Text>
           </Touchable>

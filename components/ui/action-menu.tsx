@@ -46,7 +46,11 @@ export function ActionMenu({ actions, ...sheet }: ActionMenuProps): ReactElement
 }
 
 /** A header's "more" button with its menu. */
-export function ActionMenuButton({ icon = "more-horiz", label, ...menu }: Omit<ActionMenuProps, "onClose"> & { icon?: IconName; label?: string }): ReactElement {
+export function ActionMenuButton({
+  icon = "more-horiz",
+  label,
+  ...menu
+}: Omit<ActionMenuProps, "onClose"> & { icon?: IconName; label?: string }): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -67,7 +71,13 @@ interface OptionSheetProps<Value extends string> extends OptionGroupProps<Value>
 }
 
 /** A sheet in which one option is chosen. It closes on the choice. */
-export function OptionSheet<Value extends string>({ label, options, value, onChange, onClose }: OptionSheetProps<Value>): ReactElement {
+export function OptionSheet<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  onClose,
+}: OptionSheetProps<Value>): ReactElement {
   return (
     <Sheet title={label} onClose={onClose}>
       <ListGroup>

@@ -33,8 +33,17 @@ interface AvatarProps {
 export function Avatar({ name, size = 40, isOwn = false }: AvatarProps): ReactElement {
   const backgroundColor = isOwn ? AVATAR_COLORS[0] : getAvatarColor(name);
   return (
-    <View aria-hidden className="items-center justify-center rounded-full" style={{ width: size, height: size, backgroundColor }}>
-      <Text variant={size >= 56 ? "heading" : "strong"} tone="inverse" align="center" allowFontScaling={false}>
+    <View
+      aria-hidden
+      className="items-center justify-center rounded-full"
+      style={{ width: size, height: size, backgroundColor }}
+    >
+      <Text
+        variant={size >= 56 ? "heading" : "strong"}
+        tone="inverse"
+        align="center"
+        allowFontScaling={false}
+      >
         {getInitials(name)}
       </Text>
     </View>

@@ -16,7 +16,13 @@ export interface BadgeProps {
 
 export function Badge({ label, tone = "neutral", icon, className }: BadgeProps): ReactElement {
   return (
-    <View className={mergeClasses("max-w-full flex-row items-center gap-1 rounded-xl px-2 py-0.5", SOFT_CLASSES[tone], className)}>
+    <View
+      className={mergeClasses(
+        "max-w-full flex-row items-center gap-1 rounded-xl px-2 py-0.5",
+        SOFT_CLASSES[tone],
+        className,
+      )}
+    >
       {icon && <Icon name={icon} size={13} tone={tone} />}
       <Text variant="small" tone={tone} className="shrink">
         {label}

@@ -25,9 +25,19 @@ interface BannerProps {
   action?: { label: string; onPress: () => unknown };
 }
 
-export function Banner({ message, title, tone = "primary", icon, action }: BannerProps): ReactElement {
+export function Banner({
+  message,
+  title,
+  tone = "primary",
+  icon,
+  action,
+}: BannerProps): ReactElement {
   return (
-    <View role={tone === "danger" ? "alert" : "status"} aria-live="polite" className={mergeClasses("flex-row gap-2.5 rounded-2xl p-3.5", SOFT_CLASSES[tone])}>
+    <View
+      role={tone === "danger" ? "alert" : "status"}
+      aria-live="polite"
+      className={mergeClasses("flex-row gap-2.5 rounded-2xl p-3.5", SOFT_CLASSES[tone])}
+    >
       <Icon name={icon ?? TONE_ICONS[tone]} tone={tone} />
       <View className="min-w-0 flex-1 gap-0.5">
         {title !== undefined && (
@@ -36,7 +46,9 @@ export function Banner({ message, title, tone = "primary", icon, action }: Banne
           </Text>
         )}
         <Text style={{ fontSize: 14 }}>{message}</Text>
-        {action && <Button {...action} variant="link" size="sm" className="-mb-3 -ms-1 self-start" />}
+        {action && (
+          <Button {...action} variant="link" size="sm" className="-mb-3 -ms-1 self-start" />
+        )}
       </View>
     </View>
   );

@@ -87,14 +87,23 @@ export function Button({
       disabled={disabled}
       onPress={() => void handlePress()}
       testID={testID}
-      className={mergeClasses(getButtonClasses({ variant, size }), disabled && "opacity-45", className)}
+      className={mergeClasses(
+        getButtonClasses({ variant, size }),
+        disabled && "opacity-45",
+        className,
+      )}
     >
       {isBusy ? (
         <ActivityIndicator aria-hidden size={18} color={colors[tone]} />
       ) : (
         icon && <Icon name={icon} tone={tone} size={size === "sm" ? 18 : 20} />
       )}
-      <Text variant={size === "sm" ? "label" : "strong"} tone={tone} align="center" className="shrink">
+      <Text
+        variant={size === "sm" ? "label" : "strong"}
+        tone={tone}
+        align="center"
+        className="shrink"
+      >
         {label}
       </Text>
     </Touchable>
@@ -111,7 +120,14 @@ interface IconButtonProps {
   disabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, tone, plain, disabled }: IconButtonProps): ReactElement {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  tone,
+  plain,
+  disabled,
+}: IconButtonProps): ReactElement {
   return (
     <Touchable
       aria-label={label}

@@ -26,7 +26,13 @@ export function Card({ tone, onPress, className, ...props }: CardProps): ReactEl
 }
 
 /** A card of rows with a line between each two. */
-export function ListGroup({ children, className }: { children: ReactNode; className?: string }): ReactElement {
+export function ListGroup({
+  children,
+  className,
+}: {
+  children: ReactNode;
+  className?: string;
+}): ReactElement {
   return (
     <View className={mergeClasses(CARD_CLASSES, className)}>
       {Children.toArray(children).map((child, index) => (
@@ -50,7 +56,13 @@ export function Divider({ dashed = false }: { dashed?: boolean }): ReactElement 
 }
 
 /** Lays its children side by side at equal widths, as for two fields or two buttons. */
-export function Columns({ children, className }: { children: ReactNode; className?: string }): ReactElement {
+export function Columns({
+  children,
+  className,
+}: {
+  children: ReactNode;
+  className?: string;
+}): ReactElement {
   return (
     <View className={mergeClasses("flex-row gap-2.5", className)}>
       {Children.toArray(children).map((child, index) => (

@@ -33,7 +33,14 @@ interface ChipProps {
 }
 
 /** The pill is 34 pt high inside a 44 pt press target. */
-export function Chip({ label, onPress, icon, iconTone, selected, accessibilityLabel }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  onPress,
+  icon,
+  iconTone,
+  selected,
+  accessibilityLabel,
+}: ChipProps): ReactElement {
   const tone = selected ? "inverse" : "foreground";
   return (
     <Touchable
@@ -73,7 +80,12 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
 }
 
 /** A chip row in which one option is chosen. */
-export function ChipGroup<Value extends string>({ label, options, value, onChange }: OptionGroupProps<Value>): ReactElement {
+export function ChipGroup<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: OptionGroupProps<Value>): ReactElement {
   return (
     <ChipRow>
       <View role="radiogroup" aria-label={label} className="flex-row gap-1.5">

@@ -1,4 +1,11 @@
-import { createContext, useCallback, useContext, useState, type ReactElement, type ReactNode } from "react";
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { Portal } from "react-native-paper";
@@ -27,7 +34,13 @@ interface ConfirmDialogProps extends ConfirmOptions {
 }
 
 /** Open while mounted. For a plain question, `useConfirm` is shorter. */
-export function ConfirmDialog({ title, message, tone = "primary", onCancel, ...props }: ConfirmDialogProps): ReactElement {
+export function ConfirmDialog({
+  title,
+  message,
+  tone = "primary",
+  onCancel,
+  ...props
+}: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Overlay label={title} onRequestClose={onCancel}>
@@ -43,8 +56,16 @@ export function ConfirmDialog({ title, message, tone = "primary", onCancel, ...p
             {props.children}
             {/* Cancel comes first in focus order, so that Enter never confirms by accident. */}
             <View className="flex-col-reverse gap-2.5 pt-2">
-              <Button label={props.cancelLabel ?? t("actions.cancel")} variant="secondary" onPress={onCancel} />
-              <Button label={props.confirmLabel} variant={tone === "danger" ? "danger" : "primary"} onPress={props.onConfirm} />
+              <Button
+                label={props.cancelLabel ?? t("actions.cancel")}
+                variant="secondary"
+                onPress={onCancel}
+              />
+              <Button
+                label={props.confirmLabel}
+                variant={tone === "danger" ? "danger" : "primary"}
+                onPress={props.onConfirm}
+              />
             </View>
           </ScrollView>
         </View>
@@ -93,7 +114,11 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
       <Portal.Host>
         {children}
         {question && (
-          <ConfirmDialog {...question.options} onConfirm={() => answerQuestion(true)} onCancel={() => answerQuestion(false)} />
+          <ConfirmDialog
+            {...question.options}
+            onConfirm={() => answerQuestion(true)}
+            onCancel={() => answerQuestion(false)}
+          />
         )}
       </Portal.Host>
     </ConfirmContext>

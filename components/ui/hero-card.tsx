@@ -22,7 +22,14 @@ interface HeroCardProps {
   endCaption?: string;
 }
 
-export function HeroCard({ label, children, tone = "primary", progress, caption, endCaption }: HeroCardProps): ReactElement {
+export function HeroCard({
+  label,
+  children,
+  tone = "primary",
+  progress,
+  caption,
+  endCaption,
+}: HeroCardProps): ReactElement {
   return (
     <View className={mergeClasses("gap-1 overflow-hidden rounded-2xl p-4", SOLID_CLASSES[tone])}>
       {/* The disc darkens the fill, because a lighter one would take white text below 4.5:1. */}
@@ -60,7 +67,15 @@ interface StatTileProps extends Pick<MoneyTotalsProps, "totals" | "currencies" |
 }
 
 /** A solid tile of totals. Put two in `Columns`. */
-export function StatTile({ label, icon, tone, count, onPress, testID, ...totals }: StatTileProps): ReactElement {
+export function StatTile({
+  label,
+  icon,
+  tone,
+  count,
+  onPress,
+  testID,
+  ...totals
+}: StatTileProps): ReactElement {
   const { joinParts } = useFormat();
   const Container = onPress ? Touchable : View;
   return (

@@ -46,10 +46,22 @@ interface IconTileProps {
   className?: string;
 }
 
-export function IconTile({ icon, tone = "primary", size = "md", className }: IconTileProps): ReactElement {
+export function IconTile({
+  icon,
+  tone = "primary",
+  size = "md",
+  className,
+}: IconTileProps): ReactElement {
   const tile = TILE_SIZES[size];
   return (
-    <View className={mergeClasses("items-center justify-center", tile.className, SOFT_CLASSES[tone], className)}>
+    <View
+      className={mergeClasses(
+        "items-center justify-center",
+        tile.className,
+        SOFT_CLASSES[tone],
+        className,
+      )}
+    >
       <Icon name={icon} size={tile.iconSize} tone={tone} />
     </View>
   );

@@ -9,7 +9,14 @@ export { Chip, ChipGroup, ChipRow, type Option } from "./chip";
 export { mergeClasses } from "./class-names";
 export { ConfirmDialog, OverlayHost, useConfirm } from "./confirm";
 export { useConfirmDiscard, useDiscardGuard } from "./discard-guard";
-export { CurrencyField, MethodField, SegmentedField, SelectField, SwitchField, useCurrencyOptions } from "./form/choice-fields";
+export {
+  CurrencyField,
+  MethodField,
+  SegmentedField,
+  SelectField,
+  SwitchField,
+  useCurrencyOptions,
+} from "./form/choice-fields";
 export { DateField } from "./form/date-field";
 export { DateInput } from "./form/date-input";
 export { Field, FormError } from "./form/field";
@@ -30,7 +37,16 @@ export { Screen } from "./screen";
 export { Section, SectionHeader } from "./section";
 export { SegmentedControl } from "./segmented-control";
 export { Sheet } from "./sheet";
-export { EmptyState, ErrorState, NoResultsState, QueryState, Skeleton, SkeletonList, type EmptyStateProps, type QueryResult } from "./states";
+export {
+  EmptyState,
+  ErrorState,
+  NoResultsState,
+  QueryState,
+  Skeleton,
+  SkeletonList,
+  type EmptyStateProps,
+  type QueryResult,
+} from "./states";
 export { Switch, SwitchRow } from "./switch";
 export { Text } from "./text";
 export { showToast } from "./toast";

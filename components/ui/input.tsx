@@ -22,7 +22,17 @@ export interface InputProps extends TextInputProps {
 }
 
 /** A bare text box. Forms use the labelled fields in ./form instead. */
-export function Input({ prefix, suffix, invalid, large, className, style, onFocus, onBlur, ...props }: InputProps): ReactElement {
+export function Input({
+  prefix,
+  suffix,
+  invalid,
+  large,
+  className,
+  style,
+  onFocus,
+  onBlur,
+  ...props
+}: InputProps): ReactElement {
   const colors = useThemeColors();
   const { colorScheme, direction } = useAppearance();
   const fontFamily = useFontFamily("regular");
@@ -30,7 +40,14 @@ export function Input({ prefix, suffix, invalid, large, className, style, onFocu
   // Unlike Text, a TextInput's left and right are not mirrored on any platform.
   const startEdge = direction === "rtl" ? "right" : "left";
   return (
-    <View className={mergeClasses(INPUT_FRAME_CLASSES, isFocused && "border-primary", invalid && "border-danger", className)}>
+    <View
+      className={mergeClasses(
+        INPUT_FRAME_CLASSES,
+        isFocused && "border-primary",
+        invalid && "border-danger",
+        className,
+      )}
+    >
       {prefix}
       <TextInput
         placeholderTextColor={colors.muted}
@@ -39,10 +56,18 @@ export function Input({ prefix, suffix, invalid, large, className, style, onFocu
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         textAlignVertical={props.multiline ? "top" : "center"}
         aria-invalid={invalid}
-        className={mergeClasses("min-w-0 flex-1 self-stretch px-0 py-2.5 text-foreground web:outline-none", props.multiline && "min-h-24")}
+        className={mergeClasses(
+          "min-w-0 flex-1 self-stretch px-0 py-2.5 text-foreground web:outline-none",
+          props.multiline && "min-h-24",
+        )}
         style={[
           large
-            ? { fontFamily: FONT_FAMILIES.latin.heading, fontSize: 34, textAlign: "center", minHeight: 72 }
+            ? {
+                fontFamily: FONT_FAMILIES.latin.heading,
+                fontSize: 34,
+                textAlign: "center",
+                minHeight: 72,
+              }
             : { fontFamily, fontSize: 16, textAlign: startEdge },
           style,
         ]}
@@ -83,7 +108,12 @@ export function SearchField(props: SearchFieldProps): ReactElement {
       prefix={<Icon name="search" size={22} />}
       suffix={
         props.value !== "" && (
-          <IconButton plain icon="close" label={t("actions.clearSearch")} onPress={() => props.onChangeText("")} />
+          <IconButton
+            plain
+            icon="close"
+            label={t("actions.clearSearch")}
+            onPress={() => props.onChangeText("")}
+          />
         )
       }
     />

@@ -37,11 +37,21 @@ export interface ListRowProps {
 
 export function ListRow(props: ListRowProps): ReactElement {
   const { action, tone, selected, onPress, testID } = props;
-  const classes = mergeClasses("min-h-14 min-w-0 flex-1 justify-center gap-2.5 px-3.5 py-2.5", action ? "pe-2" : null);
+  const classes = mergeClasses(
+    "min-h-14 min-w-0 flex-1 justify-center gap-2.5 px-3.5 py-2.5",
+    action ? "pe-2" : null,
+  );
   return (
-    <View testID={testID} className={mergeClasses("flex-row items-center", tone && SOFT_CLASSES[tone])}>
+    <View
+      testID={testID}
+      className={mergeClasses("flex-row items-center", tone && SOFT_CLASSES[tone])}
+    >
       {onPress ? (
-        <Touchable {...(selected !== undefined && { role: "radio", "aria-checked": selected })} onPress={() => onPress()} className={mergeClasses(classes, "rounded-2xl")}>
+        <Touchable
+          {...(selected !== undefined && { role: "radio", "aria-checked": selected })}
+          onPress={() => onPress()}
+          className={mergeClasses(classes, "rounded-2xl")}
+        >
           <RowContent {...props} />
         </Touchable>
       ) : (
@@ -80,7 +90,13 @@ function RowContent(props: ListRowProps): ReactElement {
           ) : null}
         </View>
         {typeof value === "string" ? (
-          <Text variant="caption" tone="muted" align="end" numberOfLines={2} className="max-w-[45%]">
+          <Text
+            variant="caption"
+            tone="muted"
+            align="end"
+            numberOfLines={2}
+            className="max-w-[45%]"
+          >
             {value}
           </Text>
         ) : value ? (

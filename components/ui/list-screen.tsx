@@ -4,7 +4,14 @@ import { View } from "react-native";
 
 import { SearchField, type SearchFieldProps } from "./input";
 import { FAB_CLEARANCE, Screen, useRefreshControl, type ScreenProps } from "./screen";
-import { EmptyState, ErrorState, NoResultsState, SkeletonList, type EmptyStateProps, type QueryResult } from "./states";
+import {
+  EmptyState,
+  ErrorState,
+  NoResultsState,
+  SkeletonList,
+  type EmptyStateProps,
+  type QueryResult,
+} from "./states";
 
 interface QueryListProps<Item> {
   query: QueryResult<readonly Item[]>;
@@ -44,7 +51,9 @@ export function QueryList<Item>(props: QueryListProps<Item>): ReactElement {
       <FlashList
         data={query.isError ? [] : (query.data ?? [])}
         keyExtractor={props.getKey}
-        renderItem={({ item, index }) => <View className="px-4 pb-2.5">{renderItem(item, index)}</View>}
+        renderItem={({ item, index }) => (
+          <View className="px-4 pb-2.5">{renderItem(item, index)}</View>
+        )}
         ListHeaderComponent={header ? <View className="gap-3 px-4 pb-3 pt-1">{header}</View> : null}
         ListEmptyComponent={<View className="px-4">{renderPlaceholder()}</View>}
         contentContainerStyle={{ paddingBottom: bottomPadding }}

@@ -75,7 +75,12 @@ export function Money({
     >
       {isolate(figures)}
       {!hideCurrency && (
-        <Text variant="small" weight="regular" tone={tone === "foreground" ? "muted" : tone} style={{ fontSize: 11, lineHeight: undefined }}>
+        <Text
+          variant="small"
+          weight="regular"
+          tone={tone === "foreground" ? "muted" : tone}
+          style={{ fontSize: 11, lineHeight: undefined }}
+        >
           {` ${t(`currency.${currency}`)}`}
         </Text>
       )}
@@ -96,13 +101,33 @@ const COLUMN_CLASSES = { start: "items-start", center: "items-center", end: "ite
 const ROW_CLASSES = { start: "justify-start", center: "justify-center", end: "justify-end" };
 
 /** One amount per currency; currencies are never added together. */
-export function MoneyTotals({ totals, currencies, emptyCurrency = "JOD", layout = "column", align = "start", ...style }: MoneyTotalsProps): ReactElement {
+export function MoneyTotals({
+  totals,
+  currencies,
+  emptyCurrency = "JOD",
+  layout = "column",
+  align = "start",
+  ...style
+}: MoneyTotalsProps): ReactElement {
   const nonZeroCurrencies = CURRENCIES.filter((currency) => totals[currency]?.isZero() === false);
-  const shownCurrencies = currencies ?? (nonZeroCurrencies.length > 0 ? nonZeroCurrencies : [emptyCurrency]);
+  const shownCurrencies =
+    currencies ?? (nonZeroCurrencies.length > 0 ? nonZeroCurrencies : [emptyCurrency]);
   return (
-    <View className={mergeClasses(layout === "row" ? ["flex-row flex-wrap gap-x-5", ROW_CLASSES[align]] : COLUMN_CLASSES[align])}>
+    <View
+      className={mergeClasses(
+        layout === "row"
+          ? ["flex-row flex-wrap gap-x-5", ROW_CLASSES[align]]
+          : COLUMN_CLASSES[align],
+      )}
+    >
       {shownCurrencies.map((currency) => (
-        <Money key={currency} amount={totals[currency] ?? new Decimal(0)} currency={currency} align={align} {...style} />
+        <Money
+          key={currency}
+          amount={totals[currency] ?? new Decimal(0)}
+          currency={currency}
+          align={align}
+          {...style}
+        />
       ))}
     </View>
   );

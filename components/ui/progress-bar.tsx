@@ -24,9 +24,15 @@ export function ProgressBar({ progress, label, tone = "success" }: ProgressBarPr
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      className={mergeClasses("h-1.5 flex-row overflow-hidden rounded-full", tone === "inverse" ? "bg-white/25" : "bg-neutral-soft")}
+      className={mergeClasses(
+        "h-1.5 flex-row overflow-hidden rounded-full",
+        tone === "inverse" ? "bg-white/25" : "bg-neutral-soft",
+      )}
     >
-      <View className={mergeClasses("rounded-full", fillClasses)} style={{ width: `${percent}%` }} />
+      <View
+        className={mergeClasses("rounded-full", fillClasses)}
+        style={{ width: `${percent}%` }}
+      />
     </View>
   );
 }

@@ -27,7 +27,12 @@ function Header({ title, subtitle, leading = "back", onBack, actions }: HeaderPr
   const { t } = useTranslation();
   const navigation = useContext(NavigationContext);
   return (
-    <View className={mergeClasses(CONTENT_WIDTH_CLASSES, "min-h-16 flex-row items-center gap-2 px-4 py-2")}>
+    <View
+      className={mergeClasses(
+        CONTENT_WIDTH_CLASSES,
+        "min-h-16 flex-row items-center gap-2 px-4 py-2",
+      )}
+    >
       {leading !== "none" && (
         <IconButton
           icon={leading === "back" ? "arrow-back" : "close"}
@@ -37,7 +42,13 @@ function Header({ title, subtitle, leading = "back", onBack, actions }: HeaderPr
       )}
       <View className="min-w-0 flex-1">
         {title ? (
-          <Text role="heading" aria-level={1} variant={leading === "none" ? "title" : "heading"} numberOfLines={2} maxFontSizeMultiplier={1.3}>
+          <Text
+            role="heading"
+            aria-level={1}
+            variant={leading === "none" ? "title" : "heading"}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.3}
+          >
             {title}
           </Text>
         ) : null}
@@ -52,7 +63,9 @@ function Header({ title, subtitle, leading = "back", onBack, actions }: HeaderPr
   );
 }
 
-export function useRefreshControl(onRefresh?: () => unknown): ReactElement<RefreshControlProps> | undefined {
+export function useRefreshControl(
+  onRefresh?: () => unknown,
+): ReactElement<RefreshControlProps> | undefined {
   const colors = useThemeColors();
   const [isRefreshing, setIsRefreshing] = useState(false);
   if (!onRefresh) return undefined;
@@ -90,7 +103,15 @@ export interface ScreenProps extends HeaderProps {
   testID?: string;
 }
 
-export function Screen({ children, footer, fab, scroll = true, onRefresh, testID, ...header }: ScreenProps): ReactElement {
+export function Screen({
+  children,
+  footer,
+  fab,
+  scroll = true,
+  onRefresh,
+  testID,
+  ...header
+}: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
   const isWideLayout = useIsWideLayout();
@@ -103,12 +124,23 @@ export function Screen({ children, footer, fab, scroll = true, onRefresh, testID
       style={{ paddingTop: insets.top, paddingHorizontal: Math.max(insets.left, insets.right) }}
     >
       {/* The keyboard covers the bottom inset, so the offset takes that padding back. */}
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={{ flex: 1 }}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottomInset}
+        style={{ flex: 1 }}
+      >
         <Header {...header} />
         <View className="flex-1">
           {scroll ? (
-            <ScrollView keyboardShouldPersistTaps="handled" refreshControl={refreshControl} contentContainerClassName="grow">
-              <View className={mergeClasses(CONTENT_WIDTH_CLASSES, "grow gap-3 px-4 pt-1")} style={{ paddingBottom: fab ? FAB_CLEARANCE : 20 }}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              refreshControl={refreshControl}
+              contentContainerClassName="grow"
+            >
+              <View
+                className={mergeClasses(CONTENT_WIDTH_CLASSES, "grow gap-3 px-4 pt-1")}
+                style={{ paddingBottom: fab ? FAB_CLEARANCE : 20 }}
+              >
                 {children}
               </View>
             </ScrollView>
@@ -123,8 +155,15 @@ export function Screen({ children, footer, fab, scroll = true, onRefresh, testID
             </View>
           )}
         </View>
-        <View className={footer ? "border-t border-border bg-card" : undefined} style={{ paddingBottom: bottomInset }}>
-          {footer ? <View className={mergeClasses(CONTENT_WIDTH_CLASSES, "gap-2.5 px-4 py-3")}>{footer}</View> : null}
+        <View
+          className={footer ? "border-t border-border bg-card" : undefined}
+          style={{ paddingBottom: bottomInset }}
+        >
+          {footer ? (
+            <View className={mergeClasses(CONTENT_WIDTH_CLASSES, "gap-2.5 px-4 py-3")}>
+              {footer}
+            </View>
+          ) : null}
         </View>
       </KeyboardAvoidingView>
     </View>

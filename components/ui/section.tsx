@@ -19,7 +19,13 @@ export function SectionHeader({ title, count, action }: SectionHeaderProps): Rea
   const caseClasses = useDirection() === "ltr" ? "uppercase tracking-wide" : "";
   return (
     <View className="flex-row items-center justify-between gap-3 px-1 pt-1">
-      <Text role="heading" aria-level={2} variant="label" tone="muted" className={`shrink ${caseClasses}`}>
+      <Text
+        role="heading"
+        aria-level={2}
+        variant="label"
+        tone="muted"
+        className={`shrink ${caseClasses}`}
+      >
         {joinParts(title, count)}
       </Text>
       {action && <Button {...action} variant="link" size="sm" className="-my-3" />}
@@ -27,7 +33,10 @@ export function SectionHeader({ title, count, action }: SectionHeaderProps): Rea
   );
 }
 
-export function Section({ children, ...header }: SectionHeaderProps & { children: ReactNode }): ReactElement {
+export function Section({
+  children,
+  ...header
+}: SectionHeaderProps & { children: ReactNode }): ReactElement {
   return (
     <View className="gap-2">
       <SectionHeader {...header} />

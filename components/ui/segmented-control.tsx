@@ -6,7 +6,12 @@ import { mergeClasses } from "./class-names";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
-export function SegmentedControl<Value extends string>({ label, options, value, onChange }: OptionGroupProps<Value>): ReactElement {
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: OptionGroupProps<Value>): ReactElement {
   return (
     <View role="radiogroup" aria-label={label} className="flex-row rounded-xl bg-neutral-soft">
       {options.map((option) => {

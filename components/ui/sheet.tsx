@@ -49,7 +49,11 @@ export function Sheet(props: SheetProps): ReactElement {
     <Overlay label={title} onRequestClose={requestClose}>
       <Backdrop onPress={requestClose} />
       {isWideLayout ? (
-        <View pointerEvents="box-none" className="flex-1 items-center justify-center" style={{ paddingBottom: keyboardHeight }}>
+        <View
+          pointerEvents="box-none"
+          className="flex-1 items-center justify-center"
+          style={{ paddingBottom: keyboardHeight }}
+        >
           <View
             className="max-h-[90%] w-[520px] rounded-3xl border border-border bg-card pb-1 pt-4"
             style={scroll ? undefined : { height: 640 }}
@@ -97,7 +101,14 @@ function SheetHandle(): ReactElement {
   );
 }
 
-function SheetContent({ title, subtitle, onClose, footer, scroll = true, children }: SheetProps): ReactElement {
+function SheetContent({
+  title,
+  subtitle,
+  onClose,
+  footer,
+  scroll = true,
+  children,
+}: SheetProps): ReactElement {
   const { t } = useTranslation();
   return (
     <>
@@ -115,7 +126,11 @@ function SheetContent({ title, subtitle, onClose, footer, scroll = true, childre
         <IconButton icon="close" label={t("actions.close")} onPress={onClose} />
       </View>
       {scroll ? (
-        <ScrollView keyboardShouldPersistTaps="handled" className="shrink grow-0" contentContainerClassName="gap-3 px-4 pb-3 pt-1">
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          className="shrink grow-0"
+          contentContainerClassName="gap-3 px-4 pb-3 pt-1"
+        >
           {children}
         </ScrollView>
       ) : (

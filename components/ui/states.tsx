@@ -42,24 +42,65 @@ export interface EmptyStateProps {
   compact?: boolean;
 }
 
-export function EmptyState({ icon, title, message, tone, action, compact }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone,
+  action,
+  compact,
+}: EmptyStateProps): ReactElement {
   return (
-    <View className={mergeClasses("items-center justify-center gap-1.5 px-4", compact ? "py-5" : "grow py-14")}>
-      <IconTile icon={icon} tone={tone} size={compact ? "lg" : "xl"} className={compact ? "mb-1" : "mb-3"} />
-      <Text role="heading" aria-level={2} variant={compact ? "subheading" : "heading"} align="center">
+    <View
+      className={mergeClasses(
+        "items-center justify-center gap-1.5 px-4",
+        compact ? "py-5" : "grow py-14",
+      )}
+    >
+      <IconTile
+        icon={icon}
+        tone={tone}
+        size={compact ? "lg" : "xl"}
+        className={compact ? "mb-1" : "mb-3"}
+      />
+      <Text
+        role="heading"
+        aria-level={2}
+        variant={compact ? "subheading" : "heading"}
+        align="center"
+      >
         {title}
       </Text>
       {message !== undefined && (
-        <Text variant={compact ? "caption" : "body"} tone="muted" align="center" className="max-w-sm">
+        <Text
+          variant={compact ? "caption" : "body"}
+          tone="muted"
+          align="center"
+          className="max-w-sm"
+        >
           {message}
         </Text>
       )}
-      {action && <Button icon="add" {...action} variant={compact ? "soft" : "primary"} size={compact ? "sm" : "md"} className="mt-2.5" />}
+      {action && (
+        <Button
+          icon="add"
+          {...action}
+          variant={compact ? "soft" : "primary"}
+          size={compact ? "sm" : "md"}
+          className="mt-2.5"
+        />
+      )}
     </View>
   );
 }
 
-export function ErrorState({ message, onRetry }: { message?: string; onRetry: () => unknown }): ReactElement {
+export function ErrorState({
+  message,
+  onRetry,
+}: {
+  message?: string;
+  onRetry: () => unknown;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <EmptyState
@@ -74,7 +115,14 @@ export function ErrorState({ message, onRetry }: { message?: string; onRetry: ()
 
 export function NoResultsState(): ReactElement {
   const { t } = useTranslation();
-  return <EmptyState icon="search-off" tone="neutral" title={t("states.noResultsTitle")} message={t("states.noResultsMessage")} />;
+  return (
+    <EmptyState
+      icon="search-off"
+      tone="neutral"
+      title={t("states.noResultsTitle")}
+      message={t("states.noResultsMessage")}
+    />
+  );
 }
 
 /** The part of a TanStack Query result that the state components read. */

@@ -15,7 +15,14 @@ interface SwitchProps {
 export function Switch({ label, value, onChange, disabled }: SwitchProps): ReactElement {
   const colors = useThemeColors();
   return (
-    <PaperSwitch aria-label={label} value={value} onValueChange={onChange} disabled={disabled} color={colors["primary-solid"]} hitSlop={12} />
+    <PaperSwitch
+      aria-label={label}
+      value={value}
+      onValueChange={onChange}
+      disabled={disabled}
+      color={colors["primary-solid"]}
+      hitSlop={12}
+    />
   );
 }
 
@@ -23,5 +30,7 @@ type SwitchRowProps = Omit<SwitchProps, "label"> &
   Pick<ListRowProps, "title" | "subtitle" | "icon" | "iconTone">;
 
 export function SwitchRow({ value, onChange, disabled, ...row }: SwitchRowProps): ReactElement {
-  return <ListRow {...row} action={<Switch label={row.title} {...{ value, onChange, disabled }} />} />;
+  return (
+    <ListRow {...row} action={<Switch label={row.title} {...{ value, onChange, disabled }} />} />
+  );
 }

@@ -6,7 +6,9 @@ import { THEME_COLORS, type ThemeColors } from "@/constants/theme";
 import { useAppearance } from "@/hooks/use-theme";
 
 function createVariables(colors: ThemeColors): ReturnType<typeof vars> {
-  return vars(Object.fromEntries(Object.entries(colors).map(([token, color]) => [`--color-${token}`, color])));
+  return vars(
+    Object.fromEntries(Object.entries(colors).map(([token, color]) => [`--color-${token}`, color])),
+  );
 }
 
 const THEME_VARIABLES = {

@@ -45,7 +45,11 @@ interface UiProviderProps {
 }
 
 /** The outermost provider: theme, language, gestures, safe areas, keyboard and toasts. */
-export function UiProvider({ colorScheme, areAmountsHidden = false, children }: UiProviderProps): ReactElement {
+export function UiProvider({
+  colorScheme,
+  areAmountsHidden = false,
+  children,
+}: UiProviderProps): ReactElement {
   const direction = getDirection(useTranslation("common", { i18n }).i18n.language);
   const appearance = useMemo(
     () => ({ colorScheme, direction, areAmountsHidden }),

@@ -17,29 +17,44 @@ import { PickerButton } from "./picker-button";
 const PAYMENT_METHODS: readonly PaymentMethod[] = ["cash", "transfer"];
 
 export function SegmentedField<Values extends FieldValues, Output, Value extends string>({
-  form, name, options, ...labels
+  form,
+  name,
+  options,
+  ...labels
 }: FieldProps<Values, Output> & { options: readonly Option<Value>[] }): ReactElement {
   const { field, fieldState } = useController({ control: form.control, name });
   return (
     <Field {...labels} error={fieldState.error?.message}>
-      <SegmentedControl label={labels.label} options={options} value={field.value} onChange={field.onChange} />
+      <SegmentedControl
+        label={labels.label}
+        options={options}
+        value={field.value}
+        onChange={field.onChange}
+      />
     </Field>
   );
 }
 
-type PresetFieldProps<Values extends FieldValues, Output> = Omit<FieldProps<Values, Output>, "label"> & { label?: string };
+type PresetFieldProps<Values extends FieldValues, Output> = Omit<
+  FieldProps<Values, Output>,
+  "label"
+> & { label?: string };
 
 export function useCurrencyOptions(): Option<Currency>[] {
   const { t } = useTranslation();
   return CURRENCIES.map((value) => ({ value, label: t(`currency.${value}`) }));
 }
 
-export function CurrencyField<Values extends FieldValues, Output>(props: PresetFieldProps<Values, Output>): ReactElement {
+export function CurrencyField<Values extends FieldValues, Output>(
+  props: PresetFieldProps<Values, Output>,
+): ReactElement {
   const { t } = useTranslation();
   return <SegmentedField label={t("fields.currency")} options={useCurrencyOptions()} {...props} />;
 }
 
-export function MethodField<Values extends FieldValues, Output>(props: PresetFieldProps<Values, Output>): ReactElement {
+export function MethodField<Values extends FieldValues, Output>(
+  props: PresetFieldProps<Values, Output>,
+): ReactElement {
   const { t } = useTranslation();
   const options = PAYMENT_METHODS.map((value) => ({ value, label: t(`method.${value}`) }));
   return <SegmentedField label={t("fields.method")} options={options} {...props} />;
@@ -51,7 +66,13 @@ interface SelectFieldProps<Values extends FieldValues, Output> extends FieldProp
   chipIcon?: IconName;
 }
 
-export function SelectField<Values extends FieldValues, Output>({ form, name, options, chipIcon, ...labels }: SelectFieldProps<Values, Output>): ReactElement {
+export function SelectField<Values extends FieldValues, Output>({
+  form,
+  name,
+  options,
+  chipIcon,
+  ...labels
+}: SelectFieldProps<Values, Output>): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control: form.control, name });
   const [isOpen, setIsOpen] = useState(false);
@@ -61,18 +82,40 @@ export function SelectField<Values extends FieldValues, Output>({ form, name, op
   return (
     <Field hideLabel={chipIcon !== undefined} {...labels} error={fieldState.error?.message}>
       {chipIcon ? (
-        <Chip icon={chipIcon} label={text} accessibilityLabel={`${label}: ${text}`} onPress={openSheet} />
+        <Chip
+          icon={chipIcon}
+          label={text}
+          accessibilityLabel={`${label}: ${text}`}
+          onPress={openSheet}
+        />
       ) : (
-        <PickerButton label={label} text={text} icon="expand-more" invalid={fieldState.invalid} onPress={openSheet} />
+        <PickerButton
+          label={label}
+          text={text}
+          icon="expand-more"
+          invalid={fieldState.invalid}
+          onPress={openSheet}
+        />
       )}
       {isOpen && (
-        <OptionSheet label={label} options={options} value={field.value} onChange={field.onChange} onClose={() => setIsOpen(false)} />
+        <OptionSheet
+          label={label}
+          options={options}
+          value={field.value}
+          onChange={field.onChange}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </Field>
   );
 }
 
-export function SwitchField<Values extends FieldValues, Output>({ form, name, label, hint }: FieldProps<Values, Output, boolean>): ReactElement {
+export function SwitchField<Values extends FieldValues, Output>({
+  form,
+  name,
+  label,
+  hint,
+}: FieldProps<Values, Output, boolean>): ReactElement {
   const { field } = useController({ control: form.control, name });
   return (
     <ListGroup>

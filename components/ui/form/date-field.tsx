@@ -11,18 +11,41 @@ type DateFieldProps<Values extends FieldValues, Output> = FieldProps<Values, Out
   Pick<DateInputProps, "minimumDate" | "maximumDate" | "today" | "variant">;
 
 /** Holds `YYYY-MM-DD`. An optional field can be cleared to an empty string. */
-export function DateField<Values extends FieldValues, Output>({ form, name, hideLabel, optional, hint, ...input }: DateFieldProps<Values, Output>): ReactElement {
+export function DateField<Values extends FieldValues, Output>({
+  form,
+  name,
+  hideLabel,
+  optional,
+  hint,
+  ...input
+}: DateFieldProps<Values, Output>): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control: form.control, name });
   const isChip = input.variant === "chip";
   return (
-    <Field label={input.label} hideLabel={hideLabel ?? isChip} optional={optional} hint={hint} error={fieldState.error?.message}>
+    <Field
+      label={input.label}
+      hideLabel={hideLabel ?? isChip}
+      optional={optional}
+      hint={hint}
+      error={fieldState.error?.message}
+    >
       <View className="flex-row items-center gap-1">
         <View className={isChip ? undefined : "min-w-0 flex-1"}>
-          <DateInput {...input} value={field.value} onChange={field.onChange} invalid={fieldState.invalid} />
+          <DateInput
+            {...input}
+            value={field.value}
+            onChange={field.onChange}
+            invalid={fieldState.invalid}
+          />
         </View>
         {optional && field.value !== "" && (
-          <IconButton plain icon="close" label={`${t("actions.clear")}: ${input.label}`} onPress={() => field.onChange("")} />
+          <IconButton
+            plain
+            icon="close"
+            label={`${t("actions.clear")}: ${input.label}`}
+            onPress={() => field.onChange("")}
+          />
         )}
       </View>
     </Field>

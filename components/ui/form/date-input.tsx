@@ -43,9 +43,20 @@ export function DateInput(props: DateInputProps): ReactElement {
   return (
     <>
       {variant === "chip" ? (
-        <Chip icon="event" label={text} accessibilityLabel={`${label}: ${text}`} onPress={openPicker} />
+        <Chip
+          icon="event"
+          label={text}
+          accessibilityLabel={`${label}: ${text}`}
+          onPress={openPicker}
+        />
       ) : (
-        <PickerButton label={label} text={text} icon="event" invalid={invalid} onPress={openPicker} />
+        <PickerButton
+          label={label}
+          text={text}
+          icon="event"
+          invalid={invalid}
+          onPress={openPicker}
+        />
       )}
       {isOpen && <DatePicker {...props} onClose={() => setIsOpen(false)} />}
     </>
@@ -53,12 +64,22 @@ export function DateInput(props: DateInputProps): ReactElement {
 }
 
 /** Android's picker is a dialog of its own; iOS's is a view, so it goes in a sheet. */
-function DatePicker({ label, value, today, minimumDate, maximumDate, onChange, onClose }: DateInputProps & { onClose: () => void }): ReactElement {
+function DatePicker({
+  label,
+  value,
+  today,
+  minimumDate,
+  maximumDate,
+  onChange,
+  onClose,
+}: DateInputProps & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const { language } = useFormat();
   const { colorScheme } = useAppearance();
   const colors = useThemeColors();
-  const [draft, setDraft] = useState(() => convertToLocalNoon(value || (today ?? minimumDate ?? moment().format("YYYY-MM-DD"))));
+  const [draft, setDraft] = useState(() =>
+    convertToLocalNoon(value || (today ?? minimumDate ?? moment().format("YYYY-MM-DD"))),
+  );
   const range = {
     minimumDate: minimumDate ? moment(minimumDate).toDate() : undefined,
     maximumDate: maximumDate ? moment(maximumDate).endOf("day").toDate() : undefined,
@@ -71,11 +92,22 @@ function DatePicker({ label, value, today, minimumDate, maximumDate, onChange, o
 
   if (Platform.OS === "android") {
     return (
-      <DateTimePicker {...range} testID="date-picker" value={draft} firstDayOfWeek={SATURDAY} onValueChange={(_, date) => chooseDate(date)} onDismiss={onClose} />
+      <DateTimePicker
+        {...range}
+        testID="date-picker"
+        value={draft}
+        firstDayOfWeek={SATURDAY}
+        onValueChange={(_, date) => chooseDate(date)}
+        onDismiss={onClose}
+      />
     );
   }
   return (
-    <Sheet title={label} onClose={onClose} footer={<Button label={t("actions.done")} size="lg" onPress={() => chooseDate(draft)} />}>
+    <Sheet
+      title={label}
+      onClose={onClose}
+      footer={<Button label={t("actions.done")} size="lg" onPress={() => chooseDate(draft)} />}
+    >
       <DateTimePicker
         {...range}
         testID="date-picker"

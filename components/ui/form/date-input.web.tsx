@@ -10,7 +10,15 @@ const VARIANT_CLASSES = {
   chip: "my-[5px] h-[34px] self-start rounded-full text-[13px]",
 };
 
-export function DateInput({ label, value, onChange, minimumDate, maximumDate, variant = "field", invalid }: DateInputProps): ReactElement {
+export function DateInput({
+  label,
+  value,
+  onChange,
+  minimumDate,
+  maximumDate,
+  variant = "field",
+  invalid,
+}: DateInputProps): ReactElement {
   const { colorScheme } = useAppearance();
   const fontFamily = useFontFamily(variant === "chip" ? "semibold" : "regular");
   return (

@@ -2,9 +2,21 @@ import type Decimal from "decimal.js";
 import { z } from "zod";
 
 import {
-  createFailure, createSuccess, parseAmount, parseCount, parsePercent, parsePhone, validateDate,
-  validateLongText, validatePastDate, validatePositiveAmount, validateRequiredText,
-  type CountRange, type Currency, type LedgerError, type LedgerResult,
+  createFailure,
+  createSuccess,
+  parseAmount,
+  parseCount,
+  parsePercent,
+  parsePhone,
+  validateDate,
+  validateLongText,
+  validatePastDate,
+  validatePositiveAmount,
+  validateRequiredText,
+  type CountRange,
+  type Currency,
+  type LedgerError,
+  type LedgerResult,
 } from "@/lib/ledger";
 
 /** A zod schema that reads a field's text into `Value`. */
@@ -72,6 +84,7 @@ export function createFieldRules(getErrorMessage: (error: LedgerError) => string
     amountOrZero: (currency) => parseWith((text) => parseAmount(text, currency)),
     count: (range) => parseWith((text) => parseCount(text, range)),
     date: (earliestDate) => validateWith((text) => validateDate(text, earliestDate)),
-    pastDate: (today, earliestDate) => validateWith((text) => validatePastDate(text, today, earliestDate)),
+    pastDate: (today, earliestDate) =>
+      validateWith((text) => validatePastDate(text, today, earliestDate)),
   };
 }

@@ -15,13 +15,24 @@ interface FieldLabelProps {
   hint?: string;
 }
 
-export interface FieldProps<Values extends FieldValues, Output, Value = string> extends FieldLabelProps {
+export interface FieldProps<
+  Values extends FieldValues,
+  Output,
+  Value = string,
+> extends FieldLabelProps {
   form: ZodForm<Values, Output>;
   name: FieldPathByValue<Values, Value>;
 }
 
 /** A label, a control, and its error or hint. */
-export function Field({ label, hideLabel, optional, hint, error, children }: FieldLabelProps & { error?: string; children: ReactNode }): ReactElement {
+export function Field({
+  label,
+  hideLabel,
+  optional,
+  hint,
+  error,
+  children,
+}: FieldLabelProps & { error?: string; children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="gap-1.5">
@@ -46,7 +57,11 @@ export function Field({ label, hideLabel, optional, hint, error, children }: Fie
 }
 
 /** Shows a failed save that belongs to no single field. */
-export function FormError<Values extends FieldValues, Output>({ form }: { form: ZodForm<Values, Output> }): ReactElement | null {
+export function FormError<Values extends FieldValues, Output>({
+  form,
+}: {
+  form: ZodForm<Values, Output>;
+}): ReactElement | null {
   const message = useFormState({ control: form.control }).errors.root?.message;
   return message ? <Banner tone="danger" message={message} /> : null;
 }

@@ -20,21 +20,39 @@ interface SubmitButtonProps<Values extends FieldValues, Output> {
 }
 
 /** A form's main action, under the message of a failed save. */
-export function SubmitButton<Values extends FieldValues, Output>({ form, submitLabel, submitVariant }: SubmitButtonProps<Values, Output>): ReactElement {
+export function SubmitButton<Values extends FieldValues, Output>({
+  form,
+  submitLabel,
+  submitVariant,
+}: SubmitButtonProps<Values, Output>): ReactElement {
   const { t } = useTranslation();
   return (
     <>
       <FormError form={form} />
-      <Button label={submitLabel ?? t("actions.save")} variant={submitVariant} size="lg" onPress={form.submit} />
+      <Button
+        label={submitLabel ?? t("actions.save")}
+        variant={submitVariant}
+        size="lg"
+        onPress={form.submit}
+      />
     </>
   );
 }
 
 /** A sheet with a save button, which asks before changes are discarded. */
 export function FormSheet<Values extends FieldValues, Output>({
-  form, submitLabel, submitVariant, ...sheet
+  form,
+  submitLabel,
+  submitVariant,
+  ...sheet
 }: SubmitButtonProps<Values, Output> & Omit<SheetProps, "footer" | "isDirty">): ReactElement {
-  return <Sheet {...sheet} isDirty={form.isDirty} footer={<SubmitButton {...{ form, submitLabel, submitVariant }} />} />;
+  return (
+    <Sheet
+      {...sheet}
+      isDirty={form.isDirty}
+      footer={<SubmitButton {...{ form, submitLabel, submitVariant }} />}
+    />
+  );
 }
 
 interface ReasonPromptProps {
@@ -49,7 +67,12 @@ interface ReasonPromptProps {
 }
 
 /** Asks for the reason of a destructive action. */
-export function ReasonPrompt({ message, confirmLabel, onConfirm, ...sheet }: ReasonPromptProps): ReactElement {
+export function ReasonPrompt({
+  message,
+  confirmLabel,
+  onConfirm,
+  ...sheet
+}: ReasonPromptProps): ReactElement {
   const { t } = useTranslation();
   const form = useZodForm({
     defaultValues: { reason: "" },

@@ -15,9 +15,19 @@ interface PickerButtonProps {
 }
 
 /** Looks like an input, and opens a picker. */
-export function PickerButton({ label, text, icon, invalid, onPress }: PickerButtonProps): ReactElement {
+export function PickerButton({
+  label,
+  text,
+  icon,
+  invalid,
+  onPress,
+}: PickerButtonProps): ReactElement {
   return (
-    <Touchable aria-label={`${label}: ${text}`} onPress={onPress} className={mergeClasses(INPUT_FRAME_CLASSES, "py-1", invalid && "border-danger")}>
+    <Touchable
+      aria-label={`${label}: ${text}`}
+      onPress={onPress}
+      className={mergeClasses(INPUT_FRAME_CLASSES, "py-1", invalid && "border-danger")}
+    >
       <Text className="flex-1">{text}</Text>
       <Icon name={icon} />
     </Touchable>

@@ -16,7 +16,15 @@ type TextFieldProps<Values extends FieldValues, Output> = FieldProps<Values, Out
   Omit<InputProps, "value" | "ref">;
 
 export function TextField<Values extends FieldValues, Output>({
-  form, name, label, hideLabel, optional, hint, onChangeText, errorOverride, ...input
+  form,
+  name,
+  label,
+  hideLabel,
+  optional,
+  hint,
+  onChangeText,
+  errorOverride,
+  ...input
 }: TextFieldProps<Values, Output> & { errorOverride?: string }): ReactElement {
   const {
     field: { ref: registerInput, value, onChange, onBlur },
@@ -54,7 +62,10 @@ function Unit({ children }: { children: string }): ReactElement {
 }
 
 /** Asks which reading is meant when the text has two, as `1,250` has in JOD. */
-export function AmountField<Values extends FieldValues, Output>({ currency, ...props }: TextFieldProps<Values, Output> & { currency: Currency }): ReactElement {
+export function AmountField<Values extends FieldValues, Output>({
+  currency,
+  ...props
+}: TextFieldProps<Values, Output> & { currency: Currency }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const getErrorMessage = useErrorMessage();
@@ -63,7 +74,10 @@ export function AmountField<Values extends FieldValues, Output>({ currency, ...p
   const ambiguity = !parsed.ok && parsed.error.readings ? parsed.error : undefined;
 
   function chooseReading(text: string): void {
-    form.setValue(name, text as Parameters<typeof form.setValue<typeof name>>[1], { shouldDirty: true, shouldValidate: true });
+    form.setValue(name, text as Parameters<typeof form.setValue<typeof name>>[1], {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
     onChangeText?.(text);
   }
 
@@ -92,15 +106,23 @@ export function AmountField<Values extends FieldValues, Output>({ currency, ...p
   );
 }
 
-export function PercentField<Values extends FieldValues, Output>(props: TextFieldProps<Values, Output>): ReactElement {
+export function PercentField<Values extends FieldValues, Output>(
+  props: TextFieldProps<Values, Output>,
+): ReactElement {
   return <TextField inputMode="decimal" selectTextOnFocus suffix={<Unit>%</Unit>} {...props} />;
 }
 
-export function CountField<Values extends FieldValues, Output>(props: TextFieldProps<Values, Output>): ReactElement {
+export function CountField<Values extends FieldValues, Output>(
+  props: TextFieldProps<Values, Output>,
+): ReactElement {
   return <TextField inputMode="numeric" selectTextOnFocus {...props} />;
 }
 
-export function PhoneField<Values extends FieldValues, Output>(props: TextFieldProps<Values, Output>): ReactElement {
+export function PhoneField<Values extends FieldValues, Output>(
+  props: TextFieldProps<Values, Output>,
+): ReactElement {
   // The groups of a phone number read left to right in both languages.
-  return <TextField inputMode="tel" autoComplete="off" style={{ writingDirection: "ltr" }} {...props} />;
+  return (
+    <TextField inputMode="tel" autoComplete="off" style={{ writingDirection: "ltr" }} {...props} />
+  );
 }

@@ -1,6 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect, useRef } from "react";
-import { useForm, type DefaultValues, type FieldPath, type FieldValues, type UseFormReturn } from "react-hook-form";
+import {
+  useForm,
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+  type UseFormReturn,
+} from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { z } from "zod";
 
@@ -19,7 +25,11 @@ interface ZodFormOptions<Values extends FieldValues, Output> {
   onSubmit: (output: Output) => SubmitOutcome | Promise<SubmitOutcome>;
 }
 
-export interface ZodForm<Values extends FieldValues, Output> extends UseFormReturn<Values, unknown, Output> {
+export interface ZodForm<Values extends FieldValues, Output> extends UseFormReturn<
+  Values,
+  unknown,
+  Output
+> {
   /** Validates and calls `onSubmit`. Values that were saved are not submitted a second time. */
   submit: () => Promise<void>;
   /** Reads `values` without showing errors, for a live preview. */
@@ -27,24 +37,33 @@ export interface ZodForm<Values extends FieldValues, Output> extends UseFormRetu
   isDirty: boolean;
 }
 
-export function useZodForm<Values extends FieldValues, Output>({ defaultValues, schema, onSubmit }: ZodFormOptions<Values, Output>): ZodForm<Values, Output> {
+export function useZodForm<Values extends FieldValues, Output>({
+  defaultValues,
+  schema,
+  onSubmit,
+}: ZodFormOptions<Values, Output>): ZodForm<Values, Output> {
   const { t } = useTranslation("errors");
   const getErrorMessage = useErrorMessage();
   const rules = createFieldRules(getErrorMessage);
   const form = useForm<Values, unknown, Output>({
     defaultValues: defaultValues as DefaultValues<Values>,
-    resolver: (values, context, options) => zodResolver(schema(rules, values))(values, context, options),
+    resolver: (values, context, options) =>
+      zodResolver(schema(rules, values))(values, context, options),
   });
   const isSubmitting = useRef(false);
-  const isSaved = useRef(false);
+  const savedValuesJson = useRef<string | null>(null);
 
-  const { watch } = form;
-  useEffect(() => {
-    const subscription = watch(() => {
-      isSaved.current = false;
-    });
-    return () => subscription.unsubscribe();
-  }, [watch]);
+  const { subscribe } = form;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => {
+          if (JSON.stringify(values) !== savedValuesJson.current) savedValuesJson.current = null;
+        },
+      }),
+    [subscribe],
+  );
 
   function showError(error: LedgerError): void {
     const message = getErrorMessage(error);
@@ -56,11 +75,13 @@ export function useZodForm<Values extends FieldValues, Output>({ defaultValues, 
   }
 
   async function saveOutput(output: Output): Promise<void> {
+    const valuesJson = JSON.stringify(form.getValues());
     try {
       const outcome = await onSubmit(output);
       if (outcome?.ok === false) showError(outcome.error);
       // A screen stays mounted while it slides away, where a second tap could still reach it.
-      isSaved.current = outcome?.ok === true;
+      if (outcome?.ok && JSON.stringify(form.getValues()) === valuesJson)
+        savedValuesJson.current = valuesJson;
     } catch (error) {
       console.error("onSubmit threw", error);
       form.setError("root", { message: t("unexpected") });
@@ -68,7 +89,7 @@ export function useZodForm<Values extends FieldValues, Output>({ defaultValues, 
   }
 
   async function submit(): Promise<void> {
-    if (isSubmitting.current || isSaved.current) return;
+    if (isSubmitting.current || savedValuesJson.current !== null) return;
     isSubmitting.current = true;
     try {
       await form.handleSubmit(saveOutput)();
