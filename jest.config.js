@@ -5,7 +5,13 @@ const ROOT_ALIAS = { "^@/(.*)$": "<rootDir>/$1" };
 const IGNORED_DIRECTORIES = ["<rootDir>/server/", "<rootDir>/dist/", "<rootDir>/dev/dist/"];
 
 /** Packages that ship untranspiled code, in addition to those that jest-expo transforms. */
-const UNTRANSPILED_PACKAGES = ["nativewind", "@gorhom", "@shopify/flash-list", "uuid"];
+const UNTRANSPILED_PACKAGES = [
+  "nativewind",
+  "@gorhom",
+  "@shopify/flash-list",
+  "uuid",
+  "@exodus/bytes",
+];
 
 /** A project without React Native: Babel only strips types, so a test file starts quickly. */
 function createNodeProject(displayName, testMatch, testPathIgnorePatterns = []) {
@@ -16,8 +22,10 @@ function createNodeProject(displayName, testMatch, testPathIgnorePatterns = []) 
     testPathIgnorePatterns: ["/node_modules/", ...testPathIgnorePatterns],
     modulePathIgnorePatterns: IGNORED_DIRECTORIES,
     moduleNameMapper: ROOT_ALIAS,
+    // @exodus/bytes ships only ES modules.
+    transformIgnorePatterns: ["/node_modules/(?!@exodus/bytes/)"],
     transform: {
-      "\\.ts$": [
+      "\\.ts$|/@exodus/bytes/.+\\.js$": [
         "babel-jest",
         {
           configFile: false,
