@@ -22,7 +22,8 @@ const TWO_DIGIT_YEAR_PIVOT = 70;
 
 const SERIAL_DATE = /^\d{5}([.,]\d+)?$/;
 const COMPACT_DATE = /^(\d{4})(\d{2})(\d{2})$/;
-const TIME_SUFFIX = /(t|,? )\d{1,2}:\d{2}(:\d{2}(\.\d+)?)? ?(am|pm|ص|م)? ?(z|utc|[+-]\d{2}:?\d{2})?$/;
+const TIME_SUFFIX =
+  /(t|,? )\d{1,2}:\d{2}(:\d{2}(\.\d+)?)? ?(am|pm|ص|م)? ?(z|utc|[+-]\d{2}:?\d{2})?$/;
 const ERA_OR_ORDINAL = /(\d)(st|nd|rd|th| ?م$)/g;
 const PART_SEPARATOR = /[\s/\\.,،-]+/;
 const YEAR = /^(\d{2}|\d{4})$/;

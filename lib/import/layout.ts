@@ -54,7 +54,10 @@ export function listMissingFields(columns: ColumnMapping): ImportField[] {
   return requiredFields.filter((field) => !isMapped(field));
 }
 
-function findDuplicateColumns(headerRow: TableRow, columns: ColumnMapping): ImportError | undefined {
+function findDuplicateColumns(
+  headerRow: TableRow,
+  columns: ColumnMapping,
+): ImportError | undefined {
   for (const [columnIndex, cell] of headerRow.cells.entries()) {
     const field = findFieldByHeader(cell.text);
     const mappedIndex = field && columns[field];

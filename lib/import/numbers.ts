@@ -107,7 +107,10 @@ export function detectDecimalSeparator(
       else if (!ambiguity) {
         const rowCurrency = currency ?? findCurrency(row.cells[columns.currency ?? -1]?.text ?? "");
         if (isChoiceRequired(numberText, rowCurrency, delimiter)) {
-          ambiguity = { cell: reference, readings: [new Decimal(pointText), new Decimal(commaText)] };
+          ambiguity = {
+            cell: reference,
+            readings: [new Decimal(pointText), new Decimal(commaText)],
+          };
         }
       }
     }

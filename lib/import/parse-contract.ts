@@ -170,7 +170,13 @@ export function parseContract(reader: RowReader, settings: ContractSettings): Co
   const repayment = resolveRepayment(reader, baseTerms, monthCount, monthlyAmount);
   if (!repayment) return undefined;
   const { schedule } = repayment;
-  const paidAmount = resolvePaidAmount(reader, schedule, currency, statedPaidAmount, statedRemainingAmount);
+  const paidAmount = resolvePaidAmount(
+    reader,
+    schedule,
+    currency,
+    statedPaidAmount,
+    statedRemainingAmount,
+  );
   if (!paidAmount || reader.errors.length > 0) return undefined;
   const remainingAmount = schedule.totalAmount.minus(paidAmount);
   return { item, saleDate, ...repayment, paidAmount, remainingAmount, ...details };

@@ -1,6 +1,11 @@
 import { normalizeSearchText } from "@/lib/ledger";
 
-import { parseLongTextCell, parsePhoneCell, parseShortTextCell, type RowReader } from "./row-reader";
+import {
+  parseLongTextCell,
+  parsePhoneCell,
+  parseShortTextCell,
+  type RowReader,
+} from "./row-reader";
 
 export interface ImportedCustomer {
   /** From `buildCustomerKey`. */
@@ -40,7 +45,10 @@ export function buildCustomerKey(name: string, e164Phone: string | null | undefi
   return `${e164Phone ?? ""}|${normalizeSearchText(name)}`;
 }
 
-export function parseCustomer(reader: RowReader, hasContract: boolean): ImportedCustomer | undefined {
+export function parseCustomer(
+  reader: RowReader,
+  hasContract: boolean,
+): ImportedCustomer | undefined {
   const name = reader.readRequired("customerName", parseShortTextCell);
   const details = {
     phone: reader.readOptional("phone", parsePhoneCell),
@@ -67,7 +75,13 @@ export function mergeCustomerDetails(
     const keptValue = customer[field];
     const rowValue = rowCustomer[field];
     if (keptValue && rowValue && isConflict(keptValue, rowValue)) {
-      conflicts.push({ rowNumber, customerKey: customer.key, field, keptValue, ignoredValue: rowValue });
+      conflicts.push({
+        rowNumber,
+        customerKey: customer.key,
+        field,
+        keptValue,
+        ignoredValue: rowValue,
+      });
     } else if (!(field === "guarantorPhone" && hasOtherGuarantor)) {
       customer[field] ??= rowValue;
     }

@@ -87,7 +87,12 @@ export async function parseRows(
 
   if (rowErrors.length > 0) {
     const invalidRowCount = new Set(rowErrors.map(({ rowNumber }) => rowNumber)).size;
-    return createFailure({ code: "invalid_rows", rowErrors, invalidRowCount, rowCount: totalCount });
+    return createFailure({
+      code: "invalid_rows",
+      rowErrors,
+      invalidRowCount,
+      rowCount: totalCount,
+    });
   }
   return createSuccess({ customers: [...customersByKey.values()], invoices, customerConflicts });
 }

@@ -81,7 +81,9 @@ function detectDelimiter(text: string): string {
 
 export function readCsv(bytes: Uint8Array, name: string): ImportResult<ImportTable[]> {
   // U+001A is the end-of-file mark of DOS programs.
-  const text = decodeText(bytes).replace(/\r{1,2}\n|\r/g, "\n").replaceAll("\u001a", "");
+  const text = decodeText(bytes)
+    .replace(/\r{1,2}\n|\r/g, "\n")
+    .replaceAll("\u001a", "");
   const delimiter = detectDelimiter(text);
   const { rows, error } = splitRows(text, delimiter, MAX_TABLE_ROW_COUNT);
   return error ? createFailure(error) : createSuccess([{ name, rows, delimiter }]);

@@ -16,7 +16,8 @@ const DAYS_FROM_1900_TO_1904 = 1462;
 const FORMAT_LITERALS = /"[^"]*"|\\./g;
 
 function convertNumberCell(value: number, format: string, serialOffset: number): Cell {
-  const date = format !== "General" && SSF.is_date(format) && convertSerialToDate(value + serialOffset);
+  const date =
+    format !== "General" && SSF.is_date(format) && convertSerialToDate(value + serialOffset);
   if (date) return { text: date, type: "date" };
   // A cell that shows 10% stores 0.1.
   const isPercent = format.replace(FORMAT_LITERALS, "").includes("%");
@@ -40,7 +41,9 @@ function listRows(sheet: WorkSheet | undefined, serialOffset: number): TableRow[
   return Object.entries<CellObject[]>(sheet?.["!data"] ?? [])
     .map(([rowIndex, cells]) => ({
       rowNumber: Number(rowIndex) + 1,
-      cells: Array.from(cells.slice(0, MAX_COLUMN_COUNT), (cell) => convertCell(cell, serialOffset)),
+      cells: Array.from(cells.slice(0, MAX_COLUMN_COUNT), (cell) =>
+        convertCell(cell, serialOffset),
+      ),
     }))
     .filter(hasContent);
 }
