@@ -1,6 +1,6 @@
 import Decimal from "decimal.js";
 
-import { countDaysBetween } from "./dates";
+import { countDaysBetween, getDaysOverdue } from "./dates";
 import { sumAmounts, ZERO } from "./money";
 import type { Installment } from "./schedule";
 
@@ -47,7 +47,7 @@ function getInstallmentStatus(share: InstallmentShare, today: string): Installme
 export function allocatePayments(input: PaidSchedule & { today: string }): AllocatedInstallment[] {
   return fillInstallments(input).map((share) => {
     const status = getInstallmentStatus(share, input.today);
-    const daysOverdue = status === "overdue" ? countDaysBetween(share.dueDate, input.today) : 0;
+    const daysOverdue = status === "overdue" ? getDaysOverdue(share.dueDate, input.today) : 0;
     return { ...share, status, daysOverdue };
   });
 }

@@ -8,3 +8,9 @@ const CURRENCY_SCALES: Record<Currency, number> = { JOD: 3, USD: 2 };
 export function getCurrencyScale(currency: Currency): number {
   return CURRENCY_SCALES[currency];
 }
+
+export function mapCurrencies<Value>(
+  getValue: (currency: Currency) => Value,
+): Record<Currency, Value> {
+  return { JOD: getValue("JOD"), USD: getValue("USD") };
+}

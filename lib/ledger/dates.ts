@@ -83,3 +83,8 @@ export function getYearRange(date: string): DateRange {
   const year = date.slice(0, 4);
   return { startDate: `${year}-01-01`, endDate: `${year}-12-31` };
 }
+
+/** 0 up to and including `dueDate`, and when there is none. */
+export function getDaysOverdue(dueDate: string | null | undefined, today: string): number {
+  return dueDate && dueDate < today ? countDaysBetween(dueDate, today) : 0;
+}

@@ -4,6 +4,7 @@ export * from "./currency";
 export * from "./dates";
 export * from "./errors";
 export * from "./money";
+export * from "./movements";
 export * from "./numbers";
 export * from "./phone";
 export * from "./reschedule";

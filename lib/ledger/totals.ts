@@ -35,11 +35,20 @@ export function sumByCurrency(items: readonly Money[]): CurrencyTotals {
 export function sumMinorUnitsByCurrency(
   rows: readonly { currency: Currency; amount: number }[],
 ): CurrencyTotals {
+  const totals: CurrencyTotals = {};
+  for (const currency of CURRENCIES) {
+    const currencyRows = rows.filter((row) => row.currency === currency);
+    if (currencyRows.length === 0) continue;
+    const minorUnits = currencyRows.reduce((sum, row) => sum + row.amount, 0);
+    totals[currency] = convertFromMinorUnits(minorUnits, currency);
+  }
+  return totals;
+}
+
+/** Keeps only `currency`, or everything when it is absent. */
+export function filterTotals(totals: CurrencyTotals, currency?: Currency): CurrencyTotals {
   return sumByCurrency(
-    rows.map(({ currency, amount }) => ({
-      currency,
-      amount: convertFromMinorUnits(amount, currency),
-    })),
+    listTotals(totals).filter((money) => !currency || money.currency === currency),
   );
 }
 

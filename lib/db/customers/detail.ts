@@ -1,0 +1,148 @@
+import type Decimal from "decimal.js";
+
+import {
+  convertFromMinorUnits,
+  type Currency,
+  type CurrencyTotals,
+  type DebtStatus,
+  getDaysOverdue,
+  normalizeSearchText,
+  sumByCurrency,
+} from "@/lib/ledger";
+
+import { type InvoiceSummary, listInvoices } from "../invoices/list";
+import type { Ledger } from "../ledger";
+import type { Row } from "../schema";
+import { type CustomerSummary, mapCustomerSummary } from "./list";
+
+export interface CustomerDebt {
+  id: string;
+  currency: Currency;
+  amount: Decimal;
+  remainingAmount: Decimal;
+  date: string;
+  dueDate?: string;
+  note?: string;
+  status: DebtStatus;
+  daysOverdue: number;
+}
+
+export interface CustomerDetail extends CustomerSummary {
+  notes?: string;
+  address?: string;
+  nationalId?: string;
+  guarantorName?: string;
+  guarantorPhone?: string;
+  repName?: string;
+  /** Whether `phone` signs in to this customer and not to another who shares it. */
+  isPhoneHolder: boolean;
+  signedInAt?: string;
+  createdAt: string;
+  overdueAmounts: CurrencyTotals;
+  /** Active ones first, then newest first. */
+  invoices: InvoiceSummary[];
+  /** Newest first, without the void ones. */
+  debts: CustomerDebt[];
+  canDelete: boolean;
+}
+
+export interface SimilarCustomer {
+  id: string;
+  name: string;
+  phone?: string;
+  hasSamePhone: boolean;
+  hasSameName: boolean;
+  isPhoneHolder: boolean;
+}
+
+export interface SimilarCustomerQuery {
+  name?: string;
+  /** E.164. */
+  phone?: string;
+  /** The customer being edited. */
+  excludedId?: string;
+}
+
+function mapCustomerDebt(row: Row<"debts">, today: string): CustomerDebt {
+  const daysOverdue = row.status === "open" ? getDaysOverdue(row.due_date, today) : 0;
+  return {
+    id: row.id,
+    currency: row.currency,
+    amount: convertFromMinorUnits(row.amount, row.currency),
+    remainingAmount: convertFromMinorUnits(row.remaining_amount, row.currency),
+    date: row.date,
+    dueDate: row.due_date ?? undefined,
+    note: row.note ?? undefined,
+    status: daysOverdue > 0 ? "overdue" : row.status,
+    daysOverdue,
+  };
+}
+
+export async function getCustomer(ledger: Ledger, id: string): Promise<CustomerDetail | null> {
+  const row = await ledger.db
+    .selectFrom("customers")
+    .leftJoin("representatives", "representatives.id", "customers.rep_id")
+    .selectAll("customers")
+    .select("representatives.name as rep_name")
+    .where("customers.id", "=", id)
+    .executeTakeFirst();
+  if (!row) return null;
+
+  const today = ledger.getToday();
+  const invoices = await listInvoices(ledger, { customerId: id, sort: "active_first" });
+  const debtRows = await ledger.db
+    .selectFrom("debts")
+    .selectAll()
+    .where("customer_id", "=", id)
+    .orderBy("date", "desc")
+    .execute();
+  const debts = debtRows
+    .filter(({ status }) => status !== "void")
+    .map((debtRow) => mapCustomerDebt(debtRow, today));
+  return {
+    ...mapCustomerSummary(row, today),
+    notes: row.notes ?? undefined,
+    address: row.address ?? undefined,
+    nationalId: row.national_id ?? undefined,
+    guarantorName: row.guarantor_name ?? undefined,
+    guarantorPhone: row.guarantor_phone ?? undefined,
+    repName: row.rep_name ?? undefined,
+    isPhoneHolder: row.is_phone_holder === 1,
+    signedInAt: row.signed_in_at ?? undefined,
+    createdAt: row.created_at,
+    overdueAmounts: sumByCurrency([
+      ...invoices
+        .filter(({ status }) => status === "overdue")
+        .map(({ currency, overdueAmount }) => ({ currency, amount: overdueAmount })),
+      ...debts
+        .filter(({ status }) => status === "overdue")
+        .map(({ currency, remainingAmount }) => ({ currency, amount: remainingAmount })),
+    ]),
+    invoices,
+    debts,
+    canDelete: invoices.length === 0 && debtRows.length === 0,
+  };
+}
+
+/** The other customers with this phone or, spelling variants aside, this name. */
+export async function listSimilarCustomers(
+  ledger: Ledger,
+  { name = "", phone = "", excludedId = "" }: SimilarCustomerQuery,
+): Promise<SimilarCustomer[]> {
+  const sortName = normalizeSearchText(name);
+  const rows = await ledger.db
+    .selectFrom("customers")
+    .select(["id", "name", "phone", "sort_name", "is_phone_holder"])
+    .where((eb) => eb.or([eb("sort_name", "=", sortName), eb("phone", "=", phone)]))
+    .where("id", "!=", excludedId)
+    .orderBy("created_at")
+    .execute();
+  return rows.map((row) => ({
+    id: row.id,
+    name: row.name,
+    phone: row.phone ?? undefined,
+    hasSamePhone: row.phone === phone,
+    hasSameName: row.sort_name === sortName,
+    isPhoneHolder: row.is_phone_holder === 1,
+  }));
+}

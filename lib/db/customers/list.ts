@@ -1,0 +1,121 @@
+import { type RawBuilder, sql } from "kysely";
+
+import { convertFromMinorUnits, type CurrencyTotals, getDaysOverdue } from "@/lib/ledger";
+
+import type { Ledger } from "../ledger";
+import type { Row } from "../schema";
+import { buildCounts, buildSearchCondition, NO_LIMIT } from "../select";
+
+/** `delinquent` is overdue or blocked. `owing` and `paid_up` are with and without a balance. */
+export type CustomerFilter = "all" | "overdue" | "blocked" | "delinquent" | "owing" | "paid_up";
+
+/** `balance` orders by the JOD balance and then by the USD one, since they cannot be added. */
+export type CustomerSort = "name" | "balance" | "overdue" | "newest";
+
+export interface CustomerScope {
+  search?: string;
+  /** `null` selects the customers that have no representative. */
+  repId?: string | null;
+}
+
+export interface CustomerListOptions extends CustomerScope {
+  filter?: CustomerFilter;
+  sort?: CustomerSort;
+  limit?: number;
+}
+
+export interface CustomerSummary {
+  id: string;
+  name: string;
+  phone?: string;
+  repId?: string;
+  isBlocked: boolean;
+  /** What remains on invoices and free debts. A currency with nothing owed is absent. */
+  balances: CurrencyTotals;
+  isPaidUp: boolean;
+  nextDueDate?: string;
+  /** 0 when nothing is overdue. */
+  daysOverdue: number;
+  isDueToday: boolean;
+}
+
+const SUMMARY_COLUMNS = [
+  "id",
+  "name",
+  "phone",
+  "rep_id",
+  "is_blocked",
+  "balance_jod",
+  "balance_usd",
+  "next_due_date",
+] as const;
+
+const SORT_ORDERS: Record<CustomerSort, RawBuilder<unknown>> = {
+  name: sql`sort_name`,
+  balance: sql`balance_jod DESC, balance_usd DESC, sort_name`,
+  overdue: sql`next_due_date NULLS LAST, sort_name`,
+  newest: sql`created_at DESC, id DESC`,
+};
+
+function buildFilterConditions(today: string): Record<CustomerFilter, RawBuilder<boolean>> {
+  return {
+    all: sql`TRUE`,
+    overdue: sql`next_due_date < ${today}`,
+    blocked: sql`is_blocked = 1`,
+    delinquent: sql`(next_due_date < ${today} OR is_blocked = 1)`,
+    owing: sql`(balance_jod > 0 OR balance_usd > 0)`,
+    paid_up: sql`(balance_jod = 0 AND balance_usd = 0)`,
+  };
+}
+
+function selectCustomers(ledger: Ledger, { search, repId }: CustomerScope) {
+  const query = ledger.db
+    .selectFrom("customers")
+    .where(buildSearchCondition(search, ["search_text"]));
+  return repId === undefined ? query : query.where("rep_id", "is", repId);
+}
+
+export function mapCustomerSummary(
+  row: Pick<Row<"customers">, (typeof SUMMARY_COLUMNS)[number]>,
+  today: string,
+): CustomerSummary {
+  const balances: CurrencyTotals = {};
+  if (row.balance_jod > 0) balances.JOD = convertFromMinorUnits(row.balance_jod, "JOD");
+  if (row.balance_usd > 0) balances.USD = convertFromMinorUnits(row.balance_usd, "USD");
+  return {
+    id: row.id,
+    name: row.name,
+    phone: row.phone ?? undefined,
+    repId: row.rep_id ?? undefined,
+    isBlocked: row.is_blocked === 1,
+    balances,
+    isPaidUp: row.balance_jod === 0 && row.balance_usd === 0,
+    nextDueDate: row.next_due_date ?? undefined,
+    daysOverdue: getDaysOverdue(row.next_due_date, today),
+    isDueToday: row.next_due_date === today,
+  };
+}
+
+export async function listCustomers(
+  ledger: Ledger,
+  options: CustomerListOptions = {},
+): Promise<CustomerSummary[]> {
+  const today = ledger.getToday();
+  const rows = await selectCustomers(ledger, options)
+    .select(SUMMARY_COLUMNS)
+    .where(buildFilterConditions(today)[options.filter ?? "all"])
+    .orderBy(SORT_ORDERS[options.sort ?? "name"])
+    .limit(options.limit ?? NO_LIMIT)
+    .execute();
+  return rows.map((row) => mapCustomerSummary(row, today));
+}
+
+/** The number of customers behind each filter. */
+export function countCustomers(
+  ledger: Ledger,
+  scope: CustomerScope = {},
+): Promise<Record<CustomerFilter, number>> {
+  return selectCustomers(ledger, scope)
+    .select(buildCounts(buildFilterConditions(ledger.getToday())))
+    .executeTakeFirstOrThrow();
+}

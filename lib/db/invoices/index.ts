@@ -1,0 +1,7 @@
+export * from "./changes";
+export * from "./clearances";
+export * from "./create";
+export * from "./detail";
+export * from "./installments";
+export * from "./list";
+export * from "./purchases";

@@ -1,0 +1,4 @@
+export * from "./detail";
+export * from "./list";
+export * from "./payable";
+export * from "./writes";
