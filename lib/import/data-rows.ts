@@ -6,8 +6,8 @@ import { RowReader } from "./row-reader";
 import type { ImportTable, TableRow } from "./table";
 
 const TOTAL_LABEL = /^((grand|sub)?totals?|sum|(مجموع|اجمالي)(كلي|عام)?)(jod|usd|دينار|دولار)?$/;
-/** A comment, or a footer such as `Printed: 2026-10-01`. */
-const REMARK_TEXT = /^#|:|\d{4}|\b(rows?|page)\b/i;
+/** A comment, a footer such as `Printed: 2026-10-01`, or a line with no letter. */
+const REMARK_TEXT = /^#|:|\d{4}|\b(rows?|page)\b|^\P{L}*$/iu;
 /** Formulas that are filled down leave zeros in rows with no contract. */
 const ZERO_TEXT = /^0([.,٫]0+)?$/;
 

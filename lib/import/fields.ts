@@ -9,7 +9,7 @@ export const FIELD_HEADERS = {
   currency: ["Currency", "العملة", "نوع العملة"],
   price: ["Price", "السعر", "cash price", "sale price", "item price", "سعر البيع", "سعر الصنف", "سعر الكاش", "السعر النقدي", "الثمن"],
   downPayment: ["Down payment", "الدفعة الأولى", "deposit", "advance", "المقدم", "الدفعة المقدمة", "العربون"],
-  interestPercent: ["Interest %", "نسبة الربح", "interest rate", "interest percent", "profit percent", "markup", "الفائدة", "نسبة الفائدة", "النسبة", "نسبة المرابحة"],
+  interestPercent: ["Interest %", "نسبة الربح", "interest", "interest rate", "profit %", "markup", "markup %", "الربح %", "الفائدة", "نسبة الفائدة", "النسبة", "نسبة المرابحة"],
   monthCount: ["Months", "عدد الأشهر", "month count", "number of months", "installments", "number of installments", "الأشهر", "عدد الشهور", "عدد الأقساط", "المدة"],
   saleDate: ["Sale date", "تاريخ البيع", "date", "date of sale", "contract date", "purchase date", "التاريخ", "تاريخ العقد", "تاريخ الشراء"],
   firstDueDate: ["First due date", "تاريخ أول قسط", "first due", "first installment date", "first payment date", "تاريخ القسط الأول", "تاريخ أول استحقاق"],
@@ -56,6 +56,7 @@ export const CONTRACT_FIELDS: readonly ImportField[] = [
 export function normalizeLabel(text: string): string {
   return normalizeSearchText(text.slice(0, 100))
     .replace(/\(.*?\)|\[.*?\]/g, "")
+    .replace(/[%٪]/g, "percent")
     .replace(/(^|[\s_])ال/g, "")
     .replace(/[^a-z0-9\u0621-\u064a]/g, "");
 }
@@ -67,5 +68,8 @@ const FIELDS_BY_LABEL = new Map(
 );
 
 export function findFieldByHeader(header: string): ImportField | undefined {
-  return FIELDS_BY_LABEL.get(normalizeLabel(header));
+  const label = normalizeLabel(header);
+  // The sign matters only where it tells a percentage (`Profit %`) from an amount (`Profit`).
+  const field = FIELDS_BY_LABEL.get(label.replace("percent", ""));
+  return FIELDS_BY_LABEL.get(label) ?? (field === "interestPercent" ? field : undefined);
 }

@@ -1,11 +1,11 @@
-import { v5 as createUuidV5 } from "uuid";
+import { parse as parseUuid, v5 as createUuidV5 } from "uuid";
 
 import { normalizeSearchText, serializeDecimal } from "@/lib/ledger";
 
 import type { Contract } from "./parse-contract";
 
 /** Stored keys depend on this namespace and on the name's format: changing either imports twice. */
-const IMPORT_KEY_NAMESPACE = "7c1d5f0e-8b3a-4e62-9a47-52d6c0b9e1f3";
+const IMPORT_KEY_NAMESPACE = parseUuid("7c1d5f0e-8b3a-4e62-9a47-52d6c0b9e1f3");
 
 /**
  * Returns a function that gives each contract of one file its key, in row order. The paid amount,

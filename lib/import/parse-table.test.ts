@@ -146,6 +146,17 @@ describe("contracts", () => {
     ]);
   });
 
+  it.each([
+    ["Profit %", "1320"],
+    ["نسبة الربح ٪", "1320"],
+    ["Profit", "1200"],
+    ["Down payment %", "1200"],
+  ])("tells a percentage from an amount under the header %s", async (header, expectedTotal) => {
+    expect((await parseRows([{ [header]: "10" }])).value.totals.total).toEqual({
+      JOD: expectedTotal,
+    });
+  });
+
   it("lists the columns that it did not read", async () => {
     const { value } = await parseRows([{ Color: "Red" }]);
     expect(value.ignoredColumns).toMatchObject([{ address: "H1", text: "Color" }]);

@@ -88,6 +88,7 @@ it.each([
   ["a sep= line", `sep=,\n${CLEAN_TEXT}`],
   ["a total row", `${CLEAN_TEXT}المجموع,,,,2230.5,250,,,,,720.188\n`],
   ["a repeated header", CLEAN_TEXT + CLEAN_TEXT.split("\n")[0]],
+  ["a line of punctuation", `${CLEAN_TEXT}***\n`],
   ["a footer", `${CLEAN_TEXT}Printed: 2026-12-01\n`],
 ])("reads a file with %s as the clean one", async (_, text) => {
   const result = await parseCsvText(text);
