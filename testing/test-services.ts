@@ -1,12 +1,12 @@
 import { randomBytes } from "node:crypto";
 import Database from "better-sqlite3-multiple-ciphers";
-import type { SqlValue } from "@/lib/db/sql-connection";
 import { createFailure, createSuccess } from "@/lib/ledger/result";
 import type { AppServices } from "@/lib/services/app-services";
 import type { NetworkMonitor } from "@/lib/services/communication";
 import type { DownloadRequest, FileContent, HtmlDocument } from "@/lib/services/files";
 import { createRandomSource } from "@/lib/services/random-source";
 import type { DatabaseStore, SecretStore } from "@/lib/services/storage";
+import { createSqlConnection } from "./sqlite-connection";
 
 /** What the app handed to the device, in order. */
 export interface ServiceLog {
@@ -33,15 +33,7 @@ export function createMemoryDatabaseStore(): DatabaseStore {
       const entry = entries.get(name) ?? { key, database: new Database(":memory:") };
       if (entry.key !== key) throw new Error(`Wrong key for database "${name}"`);
       entries.set(name, entry);
-      return {
-        async execute(sql, parameters) {
-          const statement = entry.database.prepare<SqlValue[], Record<string, SqlValue>>(sql);
-          return statement.reader
-            ? { rows: statement.all(...parameters), changedRowCount: 0 }
-            : { rows: [], changedRowCount: statement.run(...parameters).changes };
-        },
-        async close() {},
-      };
+      return { ...createSqlConnection(entry.database), close: async () => {} };
     },
     exists: async (name) => entries.has(name),
     async erase(name) {
