@@ -125,7 +125,7 @@ export const INITIAL_MIGRATION: readonly string[] = [
     timestamp TEXT NOT NULL, status TEXT NOT NULL, version INTEGER, rejection TEXT,
     answered_at TEXT, resend_since TEXT, context TEXT NOT NULL, payload TEXT NOT NULL
   ) STRICT`,
-  "CREATE INDEX outbox_by_status ON outbox (status)",
+  "CREATE INDEX outbox_by_status ON outbox (status, answered_at)",
   "CREATE INDEX outbox_resends ON outbox (sequence) WHERE resend_since IS NOT NULL",
   `CREATE TABLE outbox_records (
     record_id TEXT NOT NULL, record_type TEXT NOT NULL, sequence INTEGER NOT NULL,

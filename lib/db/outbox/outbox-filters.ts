@@ -1,0 +1,26 @@
+import { sql, type SqlBool } from "kysely";
+
+/** The second term lets the status index return the rows in sequence order. */
+export const IS_QUEUED = sql<SqlBool>`(status = 'queued' AND answered_at IS NULL)`;
+
+/** The server does not have the mutation: it is unanswered, or a restore may have undone it. */
+export const IS_WAITING = sql<SqlBool>`outbox.sequence IN (
+  SELECT sequence FROM outbox WHERE status = 'queued'
+  UNION ALL
+  SELECT sequence FROM outbox
+  WHERE resend_since IS NOT NULL AND +status IN ('accepted', 'confirmed')
+)`;
+
+/** Once rejected, such a mutation leaves a rejected payment on the server, under its record's id. */
+export const CARRIES_MONEY = sql<SqlBool>`(
+  (type = 'receipt.create' AND payload ->> 'kind' = 'payment')
+  OR (type = 'invoice.create' AND payload ->> 'downPaymentReceiptNumber' IS NOT NULL)
+)`;
+
+/** A failed payment needs no attention once the merchant has resolved its rejected payment. */
+export const IS_FAILED = sql<SqlBool>`(status = 'failed' AND NOT (
+  ${CARRIES_MONEY} AND EXISTS (
+    SELECT 1 FROM rejected_payments
+    WHERE rejected_payments.id = outbox.record_id AND resolved_at IS NOT NULL
+  )
+))`;

@@ -1,0 +1,47 @@
+import type { SqlBool, Expression } from "kysely";
+
+import type { MutationEnvelope, Rejection } from "@/lib/api/generated";
+
+import type { Ledger } from "../ledger";
+import type { Row } from "../schema";
+import { decodeOutboxEntry, decodeRejection } from "./outbox-entry";
+
+export const MAX_BATCH_MUTATION_COUNT = 500;
+/** A UTF-16 unit is at most 3 bytes of UTF-8, so a batch stays below the server's 4 MB. */
+const MAX_BATCH_PAYLOAD_LENGTH = 1_000_000;
+/** After this long, a deferred resend is judged like any mutation, so that it cannot wait forever. */
+const MAX_DEFERRAL_MS = 7 * 24 * 60 * 60 * 1000;
+
+export interface BatchQuery {
+  filter: Expression<SqlBool>;
+  afterSequence: number;
+  maxCount: number;
+}
+
+export async function readBatch(ledger: Ledger, query: BatchQuery): Promise<Row<"outbox">[]> {
+  const rows = await ledger.db
+    .selectFrom("outbox")
+    .selectAll()
+    .where(query.filter)
+    .where("sequence", ">", query.afterSequence)
+    .orderBy("sequence")
+    .limit(query.maxCount)
+    .execute();
+  let payloadLength = 0;
+  return rows.filter((row, index) => {
+    payloadLength += row.payload.length;
+    return index === 0 || payloadLength <= MAX_BATCH_PAYLOAD_LENGTH;
+  });
+}
+
+export function buildEnvelope(
+  row: Row<"outbox">,
+  now: Date,
+): MutationEnvelope & { originalRejection?: Rejection | null } {
+  const { id, timestamp, mutation } = decodeOutboxEntry(row);
+  const envelope = { id, timestamp, ...mutation };
+  if (row.resend_since === null) return envelope;
+  const originalRejection = decodeRejection(row);
+  if (originalRejection) return { ...envelope, isResend: true, originalRejection };
+  return { ...envelope, isResend: now.getTime() - Date.parse(row.resend_since) < MAX_DEFERRAL_MS };
+}
