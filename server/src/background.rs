@@ -5,6 +5,8 @@ use std::time::Duration;
 use actix_web::web::Data;
 use tokio::task::JoinSet;
 
+use crate::attachments::FileDeletion;
+use crate::jobs::run_worker;
 use crate::state::AppState;
 use crate::{accounts, rate_limit};
 
@@ -14,6 +16,7 @@ const CLEANUP_INTERVAL: Duration = Duration::from_secs(60 * 60);
 pub fn spawn_tasks(state: &Data<AppState>) -> JoinSet<()> {
     let mut tasks = JoinSet::new();
     tasks.spawn(run_cleanup(state.clone()));
+    tasks.spawn_local(run_worker::<FileDeletion>(state.clone()));
     tasks
 }
 

@@ -132,3 +132,38 @@ fn decrypt_bytes(
         .decrypt(&XNonce::from(*nonce), payload)
         .map_err(|_| CryptoError::Decryption)
 }
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    fn create_cipher(keyring: &Keyring, shop_id: Uuid) -> ShopCipher {
+        keyring
+            .unwrap_key(shop_id, &keyring.generate_wrapped_key(shop_id).unwrap())
+            .unwrap()
+    }
+
+    #[test]
+    fn encrypts_equal_texts_differently() {
+        let cipher = create_cipher(&Keyring::new(&[1; 32]), Uuid::from_u128(1));
+
+        let ciphertexts = [(); 2].map(|()| cipher.encrypt_text("سامي").unwrap());
+
+        assert_ne!(ciphertexts[0], ciphertexts[1]);
+        assert_eq!(cipher.decrypt_text(&ciphertexts[0]).unwrap(), "سامي");
+    }
+
+    #[test]
+    fn refuses_ciphertext_and_key_of_another_shop() {
+        let keyring = Keyring::new(&[1; 32]);
+        let (shop_id, other_shop_id) = (Uuid::from_u128(1), Uuid::from_u128(2));
+        let ciphertext = create_cipher(&keyring, shop_id).encrypt(b"text").unwrap();
+        let wrapped_key = keyring.generate_wrapped_key(shop_id).unwrap();
+
+        assert_eq!(
+            create_cipher(&keyring, other_shop_id).decrypt(&ciphertext),
+            Err(CryptoError::Decryption)
+        );
+        assert!(keyring.unwrap_key(other_shop_id, &wrapped_key).is_err());
+    }
+}

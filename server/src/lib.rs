@@ -1,11 +1,15 @@
 //! The Wafi server. A binary chooses the settings and outside services and hands them to `AppState`.
 
 pub mod accounts;
+pub mod attachments;
 pub mod background;
+pub mod chat;
+pub mod config;
 pub mod crypto;
 pub mod database;
 pub mod error;
 pub mod http;
+pub mod jobs;
 pub mod openapi;
 pub mod rate_limit;
 pub mod routes;

@@ -14,7 +14,7 @@ use crate::routes::configure_routes;
     info(title = "Wafi API", description = "The API of the Wafi installment and debt ledger."),
     security(("bearer" = [])),
     components(schemas(
-        accounts::DeviceRegistration, chat::ChatRequest, chat::ChatResponse, errors::ErrorResponse,
+        accounts::DeviceRegistration, chat::ChatThread, errors::ErrorResponse,
         sync::PushRequest, sync::PaymentRequest, sync::PushResponse, sync::PullResponse,
         sync::LiveAuthentication, sync::LiveEvent,
     ))

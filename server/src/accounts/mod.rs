@@ -2,6 +2,7 @@
 
 mod caller;
 mod codes;
+mod deletion;
 mod destination;
 mod identities;
 mod ledger_events;
@@ -31,5 +32,6 @@ pub fn configure_routes(config: &mut ServiceConfig) {
         .service(sessions::revoke_session)
         .service(sessions::set_push_token)
         .service(identities::get_identities)
-        .service(identities::link_identity);
+        .service(identities::link_identity)
+        .service(deletion::delete_account);
 }

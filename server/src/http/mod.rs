@@ -2,6 +2,7 @@
 
 mod client_address;
 mod input;
+mod web_app;
 
 use actix_web::body::MessageBody;
 use actix_web::dev::{Server, ServiceFactory, ServiceRequest, ServiceResponse};
@@ -30,14 +31,14 @@ pub fn create_app(
     >,
 > {
     App::new()
+        .configure(web_app::configure_page_route)
         .into_utoipa_app()
         .configure(configure_routes)
         .into_app()
         .configure(input::configure_extractors)
         .app_data(state)
-        .default_service(web::to(|| async {
-            Err::<HttpResponse, _>(ApiError::NotFound)
-        }))
+        .default_service(web::to(web_app::get_static_file))
+        .wrap(web_app::create_security_headers())
         .wrap(from_fn(log_request))
 }
 

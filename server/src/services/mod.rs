@@ -1,6 +1,10 @@
 //! Interfaces to everything outside the server and its database, and their production
 //! implementations. Errors are logged, so an implementation keeps personal data out of them.
 
+mod chat_completions;
+mod s3;
+mod smtp;
+
 use std::sync::Arc;
 
 use async_trait::async_trait;
@@ -8,8 +12,12 @@ use chrono::{DateTime, Utc};
 use serde::Serialize;
 use uuid::Uuid;
 use wafi_protocol::accounts::PushPlatform;
-use wafi_protocol::chat::ChatRole;
+use wafi_protocol::chat::{ChatRole, LedgerSummary};
 use wafi_protocol::values::Language;
+
+pub use chat_completions::ChatCompletionsAnswerer;
+pub use s3::{S3FileStore, S3Settings};
+pub use smtp::SmtpCodeSender;
 
 use crate::accounts::Destination;
 
@@ -68,7 +76,7 @@ pub struct PromptMessage {
 #[derive(Clone, Debug)]
 pub struct Prompt {
     pub instructions: String,
-    pub summary: wafi_protocol::chat::LedgerSummary,
+    pub summary: LedgerSummary,
     pub language: Language,
     /// Oldest first; the last one is the question.
     pub messages: Vec<PromptMessage>,

@@ -2,6 +2,7 @@
 
 mod client;
 mod database;
+mod production;
 
 use std::net::TcpListener;
 use std::sync::{Arc, Mutex};
@@ -21,6 +22,7 @@ use wafi_server::state::{AppState, Settings};
 
 pub use client::{ApiClient, ApiResponse, send_request};
 pub use database::TestDatabase;
+pub use production::build_server_command;
 
 /// Noon in Amman.
 pub const START_TIME: &str = "2026-03-15T09:00:00Z";

@@ -1,0 +1,80 @@
+use reqwest::Method;
+use serde_json::Value;
+use wafi_server::openapi::describe_api;
+
+use crate::harness::{TestApp, send_request};
+
+/// The method and path of every route that takes a JSON body.
+fn list_json_routes() -> Vec<(Method, String)> {
+    let description = serde_json::to_value(describe_api()).unwrap();
+    let mut routes = Vec::new();
+    for (path, operations) in description["paths"].as_object().unwrap() {
+        for (method, operation) in operations.as_object().unwrap() {
+            if operation["requestBody"]["content"]["application/json"] != Value::Null {
+                routes.push((
+                    method.to_uppercase().parse().unwrap(),
+                    path.replace("{thread}", "assistant"),
+                ));
+            }
+        }
+    }
+    routes
+}
+
+#[actix_web::test]
+async fn rejects_malformed_body_on_every_route() {
+    let app = TestApp::start().await;
+    let merchant = app.open_shop("+962791234567").await;
+    let nested_body = format!("{{\"unknown\":{}", "[".repeat(100_000));
+    let bodies = [
+        b"".as_slice(),
+        b"{",
+        b"{}",
+        b"null",
+        b"\xff\xfe",
+        nested_body.as_bytes(),
+    ];
+    let routes = list_json_routes();
+    assert!(routes.len() >= 7);
+
+    for (method, path) in routes {
+        for body in bodies {
+            let request = merchant
+                .build_request(method.clone(), &path)
+                .header("Content-Type", "application/json");
+            let response = send_request(request.body(body.to_vec())).await;
+
+            // A route for revoked sessions may refuse this active one first.
+            let code = response.body["code"].as_str();
+            assert!(
+                matches!(code, Some("invalid_request" | "forbidden")),
+                "{path}: {code:?}"
+            );
+        }
+    }
+}
+
+#[actix_web::test]
+async fn rejects_body_above_four_megabytes() {
+    let app = TestApp::start().await;
+    let request = app.anonymous().build_request(Method::POST, "/auth/code");
+
+    let response = send_request(request.json(&"a".repeat(4 * 1024 * 1024))).await;
+
+    response.assert_error(413, "payload_too_large");
+}
+
+#[actix_web::test]
+async fn answers_unknown_route_and_malformed_id_with_codes() {
+    let app = TestApp::start().await;
+    let merchant = app.open_shop("+962791234567").await;
+
+    merchant
+        .get("/unknown")
+        .await
+        .assert_error(404, "not_found");
+    merchant
+        .delete("/sessions/42")
+        .await
+        .assert_error(400, "invalid_request");
+}
