@@ -19,7 +19,6 @@ export interface MutationContext {
 
 /** Everything besides the payload that decides a mutation's effect. */
 export interface MutationOrigin {
-  mutationId: string;
   timestamp: string;
   deviceCode: string | null;
   authorRepId: string | null;
@@ -81,14 +80,14 @@ export function listRelatedKeys(origin: MutationOrigin): RecordKey[] {
   return origin.context.relatedKeys ?? [];
 }
 
-/** Deletes a record with its related records, and leaves a trace under the mutation's id. */
+/** Deletes a record with its related records, and leaves a trace under the same id. */
 export function deleteWithTrace(key: RecordKey, origin: MutationOrigin): RecordChange[] {
   const changes = [key, ...listRelatedKeys(origin)].map(deleteRecord);
   const { deletion } = origin.context;
   if (!deletion) return changes;
   const trace = {
     ...deletion,
-    id: origin.mutationId,
+    id: key.id,
     deviceCode: origin.deviceCode ?? "",
     createdAt: origin.timestamp,
   };

@@ -29,7 +29,6 @@ export function decodeRejection(row: Pick<Row<"outbox">, "rejection">): Rejectio
 
 export function listEntryChanges(ledger: Ledger, entry: OutboxEntry): RecordChange[] {
   return listRecordChanges(entry.mutation, {
-    mutationId: entry.id,
     timestamp: entry.timestamp,
     deviceCode: ledger.getDeviceState().device_code,
     authorRepId: ledger.account.repId ?? null,
