@@ -88,3 +88,24 @@ export function getYearRange(date: string): DateRange {
 export function getDaysOverdue(dueDate: string | null | undefined, today: string): number {
   return dueDate && dueDate < today ? countDaysBetween(dueDate, today) : 0;
 }
+
+export type DateUnit = "day" | "week" | "month" | "year";
+
+/** The day, week, month or year that holds `date`. */
+export function getUnitRange(date: string, unit: DateUnit): DateRange {
+  if (unit === "day") return { startDate: date, endDate: date };
+  if (unit === "week") return getWeekRange(date);
+  return unit === "month" ? getMonthRange(date) : getYearRange(date);
+}
+
+/** Cuts `range` at each boundary of `unit`, so the first and last parts may be shorter. */
+export function splitDateRange(range: DateRange, unit: DateUnit): DateRange[] {
+  const parts: DateRange[] = [];
+  let startDate = range.startDate;
+  while (startDate <= range.endDate) {
+    const { endDate } = getUnitRange(startDate, unit);
+    parts.push({ startDate, endDate: endDate < range.endDate ? endDate : range.endDate });
+    startDate = addDays(endDate, 1);
+  }
+  return parts;
+}

@@ -1,0 +1,58 @@
+import { type CurrencyTotals, type DateRange, sumMinorUnitsByCurrency } from "@/lib/ledger";
+
+import type { Ledger } from "../ledger";
+import { listRepresentatives, type RepresentativeSummary } from "../representatives";
+import { countMovements, getRepCashWeight, type GetWeight, selectType } from "./figures";
+import { ALL_DATES, type MovementSum, sumMovements } from "./movements";
+
+export interface RepCollections extends RepresentativeSummary {
+  /** Accepted payments in the range, cash and transfer. */
+  collected: CurrencyTotals;
+  paymentCount: number;
+  /** Handed to the shop in the range. */
+  handedOver: CurrencyTotals;
+  /**
+   * Now, whatever the range: cash collections and cash under review, less handovers and what the
+   * representative returned.
+   */
+  cashOnHand: CurrencyTotals;
+}
+
+function sumWeightedTotals(sums: MovementSum[], getWeight: GetWeight): CurrencyTotals {
+  return sumMinorUnitsByCurrency(
+    sums
+      .filter((sum) => getWeight(sum) !== 0)
+      .map((sum) => ({ currency: sum.currency, amount: sum.amount * getWeight(sum) })),
+  );
+}
+
+/** Every representative, removed ones included. A representative's device has only their own. */
+export async function listRepCollections(
+  ledger: Ledger,
+  range: DateRange = ALL_DATES,
+): Promise<RepCollections[]> {
+  const representatives = await listRepresentatives(ledger, { includeRemoved: true });
+  if (representatives.length === 0) return [];
+  const rangeSums = await sumMovements(ledger.db, range);
+  const allSums = await sumMovements(ledger.db, ALL_DATES);
+
+  return representatives.map((representative) => {
+    const isOwn = (sum: MovementSum): boolean => sum.rep_id === representative.id;
+    const sums = rangeSums.filter(isOwn);
+    return {
+      ...representative,
+      collected: sumWeightedTotals(sums, selectType("payment")),
+      paymentCount: countMovements(sums, "payment"),
+      handedOver: sumWeightedTotals(sums, selectType("handover")),
+      cashOnHand: sumWeightedTotals(allSums.filter(isOwn), getRepCashWeight),
+    };
+  });
+}
+
+export async function getRepCollections(
+  ledger: Ledger,
+  { repId, range }: { repId: string; range?: DateRange },
+): Promise<RepCollections | null> {
+  const collections = await listRepCollections(ledger, range);
+  return collections.find(({ id }) => id === repId) ?? null;
+}

@@ -1,0 +1,135 @@
+import type Decimal from "decimal.js";
+
+import { addDays, type Currency, getTotal, mapCurrencies } from "@/lib/ledger";
+
+import type { Ledger } from "../ledger";
+import { listRepresentatives, type RepresentativeSummary } from "../representatives";
+import {
+  calculateFigures,
+  countMovements,
+  type Figures,
+  getAdjustmentWeight,
+  getDrawerWeight,
+  getRepCashWeight,
+  getTransferWeight,
+  listActiveCurrencies,
+  selectType,
+  sumWeighted,
+} from "./figures";
+import {
+  ALL_DATES,
+  listTransactions,
+  type MovementSum,
+  sumMovements,
+  type Transaction,
+} from "./movements";
+import { getUncollectedAmounts } from "./period";
+
+export interface CollectorFigures {
+  /** Both are absent for the merchant. */
+  repId?: string;
+  repName?: string;
+  amount: Decimal;
+  count: number;
+}
+
+/** `opening + cashIn - cashOut + adjustments = closing`, which the merchant should count. */
+export interface Drawer {
+  opening: Decimal;
+  /** Handovers included. */
+  cashIn: Decimal;
+  cashOut: Decimal;
+  adjustments: Decimal;
+  closing: Decimal;
+}
+
+export interface DailyFigures extends Figures {
+  /** What is still owed on the day's sales. */
+  uncollectedAmount: Decimal;
+  collectors: CollectorFigures[];
+  /** The three parts sum to `netCash`. */
+  netCashParts: { drawer: Decimal; withRepresentatives: Decimal; transfers: Decimal };
+  drawer: Drawer;
+  /** What all representatives hold at the end of the day. */
+  cashWithRepresentatives: Decimal;
+  transactions: Transaction[];
+}
+
+export interface DailyReport {
+  date: string;
+  /** A currency with no activity is left out. */
+  currencies: DailyFigures[];
+  /** The closing balance of each drawer, also on a day with no activity. */
+  drawerBalances: Record<Currency, Decimal>;
+}
+
+function sumDrawer(sums: readonly MovementSum[], currency: Currency): Decimal {
+  return sumWeighted(sums, currency, (sum) => getDrawerWeight(sum) + getAdjustmentWeight(sum));
+}
+
+function calculateDrawer(earlier: MovementSum[], sums: MovementSum[], currency: Currency): Drawer {
+  return {
+    opening: sumDrawer(earlier, currency),
+    cashIn: sumWeighted(sums, currency, (sum) => Number(getDrawerWeight(sum) > 0)),
+    cashOut: sumWeighted(sums, currency, (sum) => Number(getDrawerWeight(sum) < 0)),
+    adjustments: sumWeighted(sums, currency, getAdjustmentWeight),
+    closing: sumDrawer([...earlier, ...sums], currency),
+  };
+}
+
+function listCollectors(
+  sums: MovementSum[],
+  currency: Currency,
+  representatives: RepresentativeSummary[],
+): CollectorFigures[] {
+  const payments = sums.filter((sum) => sum.currency === currency && sum.type === "payment");
+  return [...new Set(payments.map((sum) => sum.rep_id))].sort(compareMerchantFirst).map((repId) => {
+    const collected = payments.filter((sum) => sum.rep_id === repId);
+    return {
+      repId: repId ?? undefined,
+      repName: representatives.find(({ id }) => id === repId)?.name,
+      amount: sumWeighted(collected, currency, selectType("payment")),
+      count: countMovements(collected, "payment"),
+    };
+  });
+}
+
+function compareMerchantFirst(leftRepId: string | null, rightRepId: string | null): number {
+  return (leftRepId ?? "") < (rightRepId ?? "") ? -1 : 1;
+}
+
+/** The cash that should be in the drawer at the end of `date`. */
+export async function getDrawerBalances(
+  ledger: Ledger,
+  date: string = ALL_DATES.endDate,
+): Promise<Record<Currency, Decimal>> {
+  const sums = await sumMovements(ledger.db, { ...ALL_DATES, endDate: date });
+  return mapCurrencies((currency) => sumDrawer(sums, currency));
+}
+
+export async function getDailyReport(ledger: Ledger, date: string): Promise<DailyReport> {
+  const range = { startDate: date, endDate: date };
+  const earlier = await sumMovements(ledger.db, { ...ALL_DATES, endDate: addDays(date, -1) });
+  const sums = await sumMovements(ledger.db, range);
+  const transactions = await listTransactions(ledger.db, range);
+  const representatives = await listRepresentatives(ledger, { includeRemoved: true });
+  const uncollectedAmounts = await getUncollectedAmounts(ledger, range);
+
+  return {
+    date,
+    currencies: listActiveCurrencies(sums).map((currency) => ({
+      ...calculateFigures(sums, currency),
+      uncollectedAmount: getTotal(uncollectedAmounts, currency),
+      collectors: listCollectors(sums, currency, representatives),
+      netCashParts: {
+        drawer: sumWeighted(sums, currency, getDrawerWeight),
+        withRepresentatives: sumWeighted(sums, currency, getRepCashWeight),
+        transfers: sumWeighted(sums, currency, getTransferWeight),
+      },
+      drawer: calculateDrawer(earlier, sums, currency),
+      cashWithRepresentatives: sumWeighted([...earlier, ...sums], currency, getRepCashWeight),
+      transactions: transactions.filter((transaction) => transaction.currency === currency),
+    })),
+    drawerBalances: mapCurrencies((currency) => sumDrawer([...earlier, ...sums], currency)),
+  };
+}
