@@ -15,3 +15,9 @@ export function createFailure<const Failure extends CodedError>(
 ): Result<never, Failure> {
   return { ok: false, error };
 }
+
+/** For callers to which a failure is a defect, such as a script that writes known-good input. */
+export function getValueOrThrow<Value>(result: Result<Value>): Value {
+  if (!result.ok) throw new Error(`Expected a success, received ${JSON.stringify(result.error)}`);
+  return result.value;
+}
