@@ -52,3 +52,4 @@ export { Text } from "./text";
 export { showToast } from "./toast";
 export { Touchable } from "./touchable";
 export { UiProvider } from "./ui-provider";
+export { SplitView } from "./split-view";

@@ -110,9 +110,17 @@ function RowContent(props: ListRowProps): ReactElement {
 }
 
 /** A row that is a card of its own, as in the customers list. */
-export function CardRow(props: ListRowProps): ReactElement {
+export function CardRow({
+  highlighted,
+  ...props
+}: ListRowProps & { highlighted?: boolean }): ReactElement {
   return (
-    <View className="overflow-hidden rounded-2xl border border-border bg-card py-0.5">
+    <View
+      className={mergeClasses(
+        "overflow-hidden rounded-2xl border bg-card py-0.5",
+        highlighted ? "border-primary" : "border-border",
+      )}
+    >
       <ListRow {...props} />
     </View>
   );

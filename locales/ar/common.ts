@@ -30,6 +30,7 @@ export const common: Translation<typeof source> = {
   optional: "اختياري",
   hiddenAmount: "المبلغ مخفي",
   savedOnDevice: "حُفظ على هذا الجهاز",
+  saveFailed: "تعذّر الحفظ. حاول مرة أخرى.",
   currency: { JOD: "د.أ", USD: "دولار" },
   method: { cash: "نقداً", transfer: "تحويل" },
   fields: {

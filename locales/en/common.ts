@@ -27,6 +27,7 @@ export const common = {
   optional: "optional",
   hiddenAmount: "Amount hidden",
   savedOnDevice: "Saved on this device",
+  saveFailed: "This could not be saved. Try again.",
   currency: { JOD: "JOD", USD: "USD" },
   method: { cash: "Cash", transfer: "Transfer" },
   fields: {

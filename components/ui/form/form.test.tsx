@@ -10,7 +10,11 @@ function EntrySheet({ onSubmit, onClose }) {
   const form = useZodForm({
     defaultValues: { amount: "", date: "2026-03-15", note: "" },
     schema: (rules) =>
-      z.object({ amount: rules.amount("JOD"), date: rules.pastDate("2026-03-15"), note: rules.optional(rules.text) }),
+      z.object({
+        amount: rules.amount("JOD"),
+        date: rules.pastDate("2026-03-15"),
+        note: rules.optional(rules.text),
+      }),
     onSubmit,
   });
   return (
@@ -29,8 +33,10 @@ async function renderEntrySheet(onSubmit = jest.fn(async () => ({ ok: true, valu
   return { onSubmit, onClose };
 }
 
-const typeAmount = (text) => act(async () => fireEvent.changeText(screen.getByLabelText("Amount"), text));
-const pressButton = (name) => act(async () => fireEvent.press(screen.getByRole("button", { name })));
+const typeAmount = (text) =>
+  act(async () => fireEvent.changeText(screen.getByLabelText("Amount"), text));
+const pressButton = (name) =>
+  act(async () => fireEvent.press(screen.getByRole("button", { name })));
 
 afterEach(() => jest.restoreAllMocks());
 
