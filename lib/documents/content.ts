@@ -3,7 +3,7 @@
  * slip and the on-screen preview all render this one model. Every string is plain text.
  */
 
-export type DocumentLanguage = "ar" | "en";
+import type { Language } from "@/lib/i18n/instance";
 
 export interface Letterhead {
   name: string;
@@ -76,7 +76,7 @@ export type Block =
   AmountBlock | FieldsBlock | TableBlock | ParagraphBlock | ChartBlock | SignaturesBlock;
 
 export interface DocumentContent {
-  language: DocumentLanguage;
+  language: Language;
   letterhead: Letterhead;
   title: string;
   number?: string;

@@ -1,0 +1,40 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Button, Columns } from "@/components/ui";
+import type { DocumentSource } from "@/lib/documents/load-document";
+import { useDocumentActions } from "./use-document-actions";
+
+const RECEIPT_TYPES: readonly DocumentSource["type"][] = ["receipt", "downPayment", "trustReceipt"];
+
+/** WhatsApp, PDF and Print, for a screen's footer. */
+export function DocumentActionBar({ source }: { source: DocumentSource }): ReactElement {
+  const { t } = useTranslation("printing");
+  const actions = useDocumentActions();
+  return (
+    <View className="gap-2.5">
+      <Columns>
+        <Button
+          label={t("actions.whatsApp")}
+          icon="chat"
+          variant="secondary"
+          className="grow px-2"
+          onPress={() => actions.sendWhatsApp(source)}
+        />
+        <Button
+          label={t("actions.sharePdf")}
+          icon="picture-as-pdf"
+          variant="secondary"
+          className="grow px-2"
+          onPress={() => actions.sharePdf(source)}
+        />
+      </Columns>
+      <Button
+        label={t(RECEIPT_TYPES.includes(source.type) ? "actions.printReceipt" : "actions.print")}
+        icon="print"
+        size="lg"
+        onPress={() => actions.print(source)}
+      />
+    </View>
+  );
+}

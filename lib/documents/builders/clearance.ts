@@ -1,0 +1,44 @@
+import type { ClearanceSummary, InvoiceDetail } from "@/lib/db/invoices";
+import type { DocumentContent } from "../content";
+import type { DocumentContext } from "../context";
+import { spellAmount } from "../words";
+import type { CustomerIdentity } from "./invoice";
+import { buildDocument, buildFieldsBlock } from "./parts";
+
+export function buildClearanceDocument(
+  context: DocumentContext,
+  clearance: ClearanceSummary & { number: number },
+  invoice: InvoiceDetail,
+  { nationalId }: CustomerIdentity,
+): DocumentContent {
+  const { t, formatText, formatDate } = context;
+  const { currency } = invoice;
+  const customer = formatText(invoice.customerName);
+  const shop = formatText(context.shop.name);
+  const amount = invoice.totalAmount.plus(invoice.downPayment);
+  return buildDocument(context, {
+    title: t("titles.clearance"),
+    number: String(clearance.number),
+    dateLine: formatDate(clearance.date),
+    stamp: clearance.isRevoked ? t("stamps.revoked") : undefined,
+    supportsSlip: false,
+    recipientPhone: invoice.customerPhone,
+    blocks: [
+      !clearance.isRevoked && {
+        type: "paragraph",
+        text: t("clearanceText", { shop, customer, number: invoice.number }),
+      },
+      buildFieldsBlock([
+        [t("labels.customer"), customer, "emphasized"],
+        [t("labels.nationalId"), nationalId && formatText(nationalId)],
+        [t("labels.guarantor"), invoice.guarantorName && formatText(invoice.guarantorName)],
+        [t("labels.invoice"), invoice.number],
+        [t("labels.item"), formatText(invoice.item)],
+        [t("labels.saleDate"), formatDate(invoice.saleDate)],
+        [t("labels.saleTotal"), context.formatMoney(amount, currency), "emphasized"],
+      ]),
+      { type: "paragraph", text: spellAmount({ amount, currency }, context.language) },
+      { type: "signatures", signers: [{ role: t("labels.seller"), name: shop }] },
+    ],
+  });
+}

@@ -1,0 +1,132 @@
+import type { PaymentKind } from "@/lib/api/generated";
+import type { CustomerDetail } from "@/lib/db/customers";
+import type { InvoiceDetail } from "@/lib/db/invoices";
+import { sumAmounts } from "@/lib/ledger";
+import type { DocumentContent, FieldsBlock, TableBlock, TableColumn, TableRow } from "../content";
+import type { DocumentContext } from "../context";
+import { spellAmount } from "../words";
+import { buildDocument, buildFieldsBlock } from "./parts";
+
+export type CustomerIdentity = Pick<CustomerDetail, "nationalId" | "address">;
+
+export function getCancellationStamp(
+  { t, formatDate }: DocumentContext,
+  { cancellation }: InvoiceDetail,
+): string | undefined {
+  return cancellation && t("stamps.cancelled", { date: formatDate(cancellation.date) });
+}
+
+function buildPeopleBlock(
+  { t, formatText, formatPhone }: DocumentContext,
+  invoice: InvoiceDetail,
+  { nationalId, address }: CustomerIdentity,
+): FieldsBlock {
+  const { customerPhone, guarantorName, guarantorPhone } = invoice;
+  return buildFieldsBlock([
+    [t("labels.customer"), formatText(invoice.customerName), "emphasized"],
+    [t("common:fields.phone"), customerPhone && formatPhone(customerPhone)],
+    [t("labels.nationalId"), nationalId && formatText(nationalId)],
+    [t("labels.address"), address && formatText(address)],
+    [t("labels.guarantor"), guarantorName && formatText(guarantorName)],
+    [t("labels.guarantorPhone"), guarantorPhone && formatPhone(guarantorPhone)],
+  ]);
+}
+
+function buildTermsBlock(
+  { t, formatText, formatMoney }: DocumentContext,
+  invoice: InvoiceDetail,
+): FieldsBlock {
+  const { currency, contractNumber } = invoice;
+  return buildFieldsBlock([
+    [t("labels.item"), formatText(invoice.item)],
+    [t("labels.contractNumber"), contractNumber && formatText(contractNumber)],
+    [t("labels.price"), formatMoney(invoice.price, currency)],
+    [t("labels.downPayment"), formatMoney(invoice.downPayment, currency)],
+    [t("labels.interest"), formatText(`${invoice.interestPercent.toFixed()}%`)],
+    [t("labels.installmentTotal"), formatMoney(invoice.totalAmount, currency), "emphasized"],
+  ]);
+}
+
+function buildScheduleBlock(context: DocumentContext, invoice: InvoiceDetail): TableBlock {
+  const { t, formatFigure } = context;
+  const { currency } = invoice;
+  // The installments of a cancelled or written-off invoice are neither owed nor paid.
+  const showsProgress = invoice.status !== "cancelled" && invoice.status !== "written_off";
+  const progressColumns: TableColumn[] = [
+    { label: t("labels.remaining"), kind: "amount", isPageOnly: true },
+    { label: t("labels.status"), kind: "code" },
+  ];
+  const rows = invoice.installments.map((installment): TableRow => {
+    const { index, dueDate, amount, remainingAmount, status } = installment;
+    const cells = [String(index + 1), context.formatDate(dueDate), formatFigure(amount, currency)];
+    if (!showsProgress) return { cells };
+    return {
+      cells: [...cells, formatFigure(remainingAmount, currency), t(`installmentStatus.${status}`)],
+      tone: status === "paid" || status === "overdue" ? status : undefined,
+    };
+  });
+  return {
+    type: "table",
+    title: t("scheduleTitle", { currency: t(`common:currency.${currency}`) }),
+    columns: [
+      { label: t("labels.index"), kind: "code" },
+      { label: t("labels.dueDate"), kind: "code" },
+      { label: t("common:fields.amount"), kind: "amount" },
+      ...(showsProgress ? progressColumns : []),
+    ],
+    rows,
+  };
+}
+
+function buildStandingBlock(context: DocumentContext, invoice: InvoiceDetail): FieldsBlock {
+  const { t, formatMoney } = context;
+  const { currency, cancellation } = invoice;
+  function formatPayments(...kinds: PaymentKind[]): string | false {
+    const payments = invoice.payments.filter(({ isVoid, kind }) => !isVoid && kinds.includes(kind));
+    const total = sumAmounts(payments.map(({ amount }) => amount));
+    return total.gt(0) && formatMoney(total, currency);
+  }
+  return buildFieldsBlock(
+    [
+      [t("labels.paid"), formatPayments("payment", "opening_balance")],
+      [t("labels.discount"), formatPayments("discount")],
+      [t("labels.closed"), formatPayments("write_off", "closure")],
+      [t("labels.refund"), cancellation?.refund.gt(0) && formatMoney(cancellation.refund, currency)],
+      [t("labels.remaining"), formatMoney(invoice.remainingAmount, currency), "emphasized"],
+    ],
+    t("standingTitle", { date: context.formatDate(context.today) }),
+  );
+}
+
+/** The customer takes this home, so it never holds the cost, the profit or the notes. */
+export function buildInvoiceDocument(
+  context: DocumentContext,
+  invoice: InvoiceDetail,
+  customer: CustomerIdentity,
+): DocumentContent {
+  const { t, formatText } = context;
+  const { currency, guarantorName } = invoice;
+  return buildDocument(context, {
+    title: t("titles.invoice"),
+    number: invoice.number,
+    dateLine: context.formatDate(invoice.saleDate),
+    stamp: getCancellationStamp(context, invoice),
+    supportsSlip: true,
+    recipientPhone: invoice.customerPhone,
+    blocks: [
+      buildPeopleBlock(context, invoice, customer),
+      buildTermsBlock(context, invoice),
+      { type: "paragraph", text: spellAmount({ amount: invoice.totalAmount, currency }, context.language) },
+      buildScheduleBlock(context, invoice),
+      (invoice.paidTotal.gt(0) || invoice.status === "cancelled") && buildStandingBlock(context, invoice),
+      {
+        type: "signatures",
+        signers: [
+          { role: t("labels.seller") },
+          { role: t("labels.customer"), name: formatText(invoice.customerName) },
+          { role: t("labels.guarantor"), name: guarantorName && formatText(guarantorName) },
+        ],
+      },
+    ],
+  });
+}

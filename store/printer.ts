@@ -1,0 +1,25 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { create } from "zustand";
+import { createJSONStorage, persist } from "zustand/middleware";
+import type { PaperWidthMm } from "@/lib/documents/thermal/bitmap";
+import type { DiscoveredPrinter } from "@/lib/services/printer";
+
+export interface Printer extends DiscoveredPrinter {
+  widthMm: PaperWidthMm;
+}
+
+interface PrinterSettings {
+  defaultPrinter: Printer | null;
+}
+
+/** Belongs to the device and is not synced, because a printer's id differs on each phone. */
+export const usePrinterSettings = create<PrinterSettings>()(
+  persist((): PrinterSettings => ({ defaultPrinter: null }), {
+    name: "printer",
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);
+
+export async function setDefaultPrinter(defaultPrinter: Printer | null): Promise<void> {
+  await usePrinterSettings.setState({ defaultPrinter });
+}
