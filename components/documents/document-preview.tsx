@@ -77,7 +77,7 @@ function PreviewCard({ content }: { content: DocumentContent }): ReactElement {
 /** The document on screen, with the content that printing and sharing send. */
 export function DocumentPreview({ source }: { source: RecordSource }): ReactElement {
   const { t, i18n } = useTranslation("printing");
-  const query = useLedgerQuery(["document", source.type, source.id, i18n.language], (ledger) =>
+  const query = useLedgerQuery(["document", source, i18n.language], (ledger) =>
     loadDocument(ledger, i18n, source),
   );
   return (

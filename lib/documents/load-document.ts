@@ -2,12 +2,16 @@ import type { i18n as I18n } from "i18next";
 import { getCustomer } from "@/lib/db/customers";
 import { getInvoice } from "@/lib/db/invoices";
 import type { Ledger } from "@/lib/db/ledger";
+import { getPartyStatement } from "@/lib/db/party-statement";
 import { getReceipt } from "@/lib/db/receipts";
 import { readRecord } from "@/lib/db/records/read-records";
+import { getCustomerStatement } from "@/lib/db/reports";
+import type { DateRange } from "@/lib/ledger";
 import { createFailure, createSuccess, type Result } from "@/lib/ledger/result";
 import { buildClearanceDocument } from "./builders/clearance";
 import { buildInvoiceDocument } from "./builders/invoice";
 import { buildDownPaymentDocument, buildReceiptDocument } from "./builders/receipt";
+import { buildCustomerStatementDocument, buildPartyStatementDocument } from "./builders/statement";
 import { buildTrustReceiptDocument } from "./builders/trust-receipt";
 import type { DocumentContent } from "./content";
 import { loadDocumentContext, type DocumentContext } from "./context";
@@ -18,6 +22,8 @@ type InvoiceDocumentType = "invoice" | "downPayment" | "clearance";
 export interface RecordSource {
   type: InvoiceDocumentType | "receipt" | "trustReceipt" | "customerStatement" | "partyStatement";
   id: string;
+  /** Limits a customer statement, which otherwise has the whole history. */
+  range?: DateRange;
 }
 
 /** Any other document, such as a report. `build` runs only when the document is needed. */
@@ -72,8 +78,9 @@ export async function loadDocument(ledger: Ledger, i18n: I18n, source: DocumentS
     case "trustReceipt":
       return buildIfFound(await readRecord(ledger.db, "trust_receipt", source.id), buildTrustReceiptDocument);
     case "customerStatement":
+      return buildIfFound(await getCustomerStatement(ledger, { customerId: source.id, range: source.range }), buildCustomerStatementDocument);
     case "partyStatement":
-      return NOT_FOUND;
+      return buildIfFound(await getPartyStatement(ledger, source.id), buildPartyStatementDocument);
     default:
       return loadInvoiceDocument(ledger, context, source.type, source.id);
   }
