@@ -43,7 +43,15 @@ function PreviewBlock({ block }: { block: CompactBlock }): ReactElement {
             <KeyValue
               key={index}
               label={label}
-              value={isEmphasized ? <Text variant="subheading" align="end" className="max-w-full">{value}</Text> : value}
+              value={
+                isEmphasized ? (
+                  <Text variant="subheading" align="end" className="max-w-full">
+                    {value}
+                  </Text>
+                ) : (
+                  value
+                )
+              }
             />
           ))}
         </>

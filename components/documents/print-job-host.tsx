@@ -34,6 +34,7 @@ export function PrintJobHost(): ReactNode {
       />
     );
   }
-  if (!printer) return <PrinterProblemDialog problem="no_printer" content={content} onClose={endJob} />;
+  if (!printer)
+    return <PrinterProblemDialog problem="no_printer" content={content} onClose={endJob} />;
   return <ThermalPrintJob content={content} printer={printer} service={thermalPrinting} />;
 }

@@ -15,7 +15,12 @@ interface PrinterProblemDialogProps {
 }
 
 /** Says why nothing printed, with the ways to fix it, and always offers the PDF instead. */
-export function PrinterProblemDialog({ problem, content, onRetry, onClose }: PrinterProblemDialogProps): ReactElement {
+export function PrinterProblemDialog({
+  problem,
+  content,
+  onRetry,
+  onClose,
+}: PrinterProblemDialogProps): ReactElement {
   const { t } = useTranslation(["printing", "common"]);
   const navigation = useNavigation();
   const { links } = useServices();

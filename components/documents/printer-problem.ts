@@ -1,7 +1,8 @@
 import type { IconName } from "@/components/ui";
 import type { PrinterError } from "@/lib/services/printer";
 
-export type PrinterProblem = PrinterError["code"] | "permission_blocked" | "no_printer" | "render_failed";
+export type PrinterProblem =
+  PrinterError["code"] | "permission_blocked" | "no_printer" | "render_failed";
 
 export type Remedy = "retry" | "printAgain" | "openSettings" | "setUpPrinter" | "changePrinter";
 
@@ -19,5 +20,7 @@ export const PROBLEM_DETAILS: Record<PrinterProblem, { icon: IconName; remedies:
 };
 
 export function getPrinterProblem(error: PrinterError): PrinterProblem {
-  return error.code === "permission_denied" && !error.canAskAgain ? "permission_blocked" : error.code;
+  return error.code === "permission_denied" && !error.canAskAgain
+    ? "permission_blocked"
+    : error.code;
 }

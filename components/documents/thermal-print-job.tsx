@@ -29,8 +29,10 @@ export function ThermalPrintJob({ content, printer, service }: ThermalPrintJobPr
   async function printSlip(view: View): Promise<void> {
     const bitmap = convertPngToBitmap(await service.captureView(view), dotCount);
     // Whole percents keep hundreds of small writes from each causing a render.
-    const result = await service.transport.send(printer.deviceId, encodeEscPos(bitmap), (fraction) =>
-      setPercent(Math.ceil(fraction * 100)),
+    const result = await service.transport.send(
+      printer.deviceId,
+      encodeEscPos(bitmap),
+      (fraction) => setPercent(Math.ceil(fraction * 100)),
     );
     setPercent(0);
     if (!result.ok) return setProblem(getPrinterProblem(result.error));
@@ -40,17 +42,22 @@ export function ThermalPrintJob({ content, printer, service }: ThermalPrintJobPr
 
   if (problem) {
     return (
-      <PrinterProblemDialog problem={problem} content={content} onRetry={() => setProblem(null)} onClose={endJob} />
+      <PrinterProblemDialog
+        problem={problem}
+        content={content}
+        onRetry={() => setProblem(null)}
+        onClose={endJob}
+      />
     );
   }
   const status = t(percent === 0 ? "progress.connecting" : "progress.sending");
   return (
     <>
-        <ThermalSlip
-          content={content}
-          dotCount={dotCount}
-          onReady={(view) => void printSlip(view).catch(() => setProblem("render_failed"))}
-        />
+      <ThermalSlip
+        content={content}
+        dotCount={dotCount}
+        onReady={(view) => void printSlip(view).catch(() => setProblem("render_failed"))}
+      />
       {isProgressVisible && (
         <Sheet title={t("progress.title")} subtitle={printer.name} onClose={hideProgress}>
           <ProgressBar progress={percent / 100} label={status} tone="primary" />

@@ -26,7 +26,13 @@ interface SlipTextProps {
   style?: TextStyle;
 }
 
-function SlipText({ children, size = "body", isBold, align = "center", style }: SlipTextProps): ReactElement {
+function SlipText({
+  children,
+  size = "body",
+  isBold,
+  align = "center",
+  style,
+}: SlipTextProps): ReactElement {
   const textStyle: TextStyle = {
     color: "black",
     // The regular weight is too thin for a thermal head.
@@ -53,7 +59,10 @@ function SlipBlock({ block }: { block: CompactBlock }): ReactElement {
     case "amount":
       return (
         <>
-          <SlipText size={block.figure.length > MAX_LARGE_FIGURE_LENGTH ? "heading" : "figure"} isBold>
+          <SlipText
+            size={block.figure.length > MAX_LARGE_FIGURE_LENGTH ? "heading" : "figure"}
+            isBold
+          >
             {`${block.figure} ${block.currency}`}
           </SlipText>
           <SlipText size="small">{block.words}</SlipText>
@@ -152,7 +161,13 @@ export function ThermalSlip({ content, dotCount, onReady }: ThermalSlipProps): R
 }
 
 const styles = StyleSheet.create({
-  hiddenLayer: { position: "absolute", inset: 0, opacity: 0, overflow: "hidden", pointerEvents: "none" },
+  hiddenLayer: {
+    position: "absolute",
+    inset: 0,
+    opacity: 0,
+    overflow: "hidden",
+    pointerEvents: "none",
+  },
   paper: { position: "absolute", backgroundColor: "white" },
   rule: { backgroundColor: "black" },
   field: { flexDirection: "row", flexWrap: "wrap" },

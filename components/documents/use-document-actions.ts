@@ -26,7 +26,8 @@ export function useDocumentActions(): DocumentActions {
   const outputPdf = usePdfOutput();
   const isBusyRef = useRef(false);
   const hasReceiptPaper =
-    ledger.account.role !== "customer" && (thermalPrinting !== undefined || pdf.paperFormats.length > 1);
+    ledger.account.role !== "customer" &&
+    (thermalPrinting !== undefined || pdf.paperFormats.length > 1);
 
   async function runAction(
     source: DocumentSource,
@@ -53,6 +54,8 @@ export function useDocumentActions(): DocumentActions {
       }),
     sharePdf: (source) => runAction(source, (content) => outputPdf("share", content)),
     sendWhatsApp: (source) =>
-      runAction(source, (content) => links.openWhatsApp(content.recipientPhone, renderText(content))),
+      runAction(source, (content) =>
+        links.openWhatsApp(content.recipientPhone, renderText(content)),
+      ),
   };
 }

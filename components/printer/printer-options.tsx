@@ -16,7 +16,10 @@ export function PrinterOptions({ printer, onChange }: PrinterOptionsProps): Reac
   const { t } = useTranslation(["printing", "documents"]);
   const { print } = useDocumentActions();
   const printTestPage = (): Promise<void> =>
-    print({ type: "custom", build: (context) => buildTestPageDocument(context, printer.widthMm) }, printer);
+    print(
+      { type: "custom", build: (context) => buildTestPageDocument(context, printer.widthMm) },
+      printer,
+    );
   return (
     <>
       <Text variant="label">{t("documents:paperWidth")}</Text>

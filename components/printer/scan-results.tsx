@@ -15,7 +15,10 @@ export function ScanResults({ scan, onSelect }: ScanResultsProps): ReactElement 
   const { links } = useServices();
   const { status, printers, problem } = scan;
   if (problem) {
-    const settingsAction = { label: t("actions.openSettings"), onPress: () => links.openAppSettings?.() };
+    const settingsAction = {
+      label: t("actions.openSettings"),
+      onPress: () => links.openAppSettings?.(),
+    };
     return (
       <Banner
         tone="warning"
@@ -30,13 +33,25 @@ export function ScanResults({ scan, onSelect }: ScanResultsProps): ReactElement 
       {printers.length > 0 ? (
         <ListGroup>
           {printers.map((printer) => (
-            <ListRow key={printer.deviceId} title={printer.name} icon="bluetooth" chevron onPress={() => onSelect(printer)} />
+            <ListRow
+              key={printer.deviceId}
+              title={printer.name}
+              icon="bluetooth"
+              chevron
+              onPress={() => onSelect(printer)}
+            />
           ))}
         </ListGroup>
       ) : status === "scanning" ? (
         <SkeletonList rowCount={2} />
       ) : (
-        <EmptyState compact icon="search-off" tone="neutral" title={t("setup.noneFoundTitle")} message={t("setup.noneFoundMessage")} />
+        <EmptyState
+          compact
+          icon="search-off"
+          tone="neutral"
+          title={t("setup.noneFoundTitle")}
+          message={t("setup.noneFoundMessage")}
+        />
       )}
     </Section>
   );

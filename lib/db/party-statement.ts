@@ -86,8 +86,15 @@ function calculateAccount(entries: readonly PartyEntry[], currency: Currency): P
 }
 
 /** A supplier's or a shareholder's entries, with a running balance per currency. */
-export async function getPartyStatement({ db }: Ledger, partyId: string): Promise<PartyStatement | null> {
-  const party = await db.selectFrom("parties").selectAll().where("id", "=", partyId).executeTakeFirst();
+export async function getPartyStatement(
+  { db }: Ledger,
+  partyId: string,
+): Promise<PartyStatement | null> {
+  const party = await db
+    .selectFrom("parties")
+    .selectAll()
+    .where("id", "=", partyId)
+    .executeTakeFirst();
   if (!party) return null;
   const rows = await db
     .selectFrom("ledger_entries")
@@ -103,6 +110,8 @@ export async function getPartyStatement({ db }: Ledger, partyId: string): Promis
     name: party.name,
     phone: party.phone ?? undefined,
     sharePercent: party.share_percent === null ? undefined : new Decimal(party.share_percent),
-    currencies: listActiveCurrencies(entries).map((currency) => calculateAccount(entries, currency)),
+    currencies: listActiveCurrencies(entries).map((currency) =>
+      calculateAccount(entries, currency),
+    ),
   };
 }

@@ -31,13 +31,16 @@ export interface DocumentContext {
  * that follow it.
  */
 function removeControlCharacters(text: string): string {
-  return text.replace(/[\u202a-\u202e\u2066-\u2069]/g, "").replace(/[\p{Cc}\s]+/gu, " ").trim();
+  return text
+    .replace(/[\u202a-\u202e\u2066-\u2069]/g, "")
+    .replace(/[\p{Cc}\s]+/gu, " ")
+    .trim();
 }
 
 export async function loadDocumentContext(ledger: Ledger, i18n: I18n): Promise<DocumentContext> {
   const language = i18n.language === "ar" ? "ar" : "en";
   const direction = getDirection(language);
-  const t = i18n.getFixedT(language, ["documents", "common"]);
+  const t = i18n.getFixedT<["documents", "common"]>(language, ["documents", "common"]);
   const utcOffsetMinutes = ledger.getDeviceState().utc_offset_minutes;
   const formatFigure = (amount: Decimal, currency: Currency): string =>
     isolateText(formatAmount(amount, currency), direction);

@@ -47,7 +47,9 @@ async function loadInvoiceDocument(
   const invoice = await getInvoice(ledger, invoiceId);
   if (!invoice) return NOT_FOUND;
   if (type === "downPayment") {
-    return invoice.downPayment.gt(0) ? createSuccess(buildDownPaymentDocument(context, invoice)) : NOT_FOUND;
+    return invoice.downPayment.gt(0)
+      ? createSuccess(buildDownPaymentDocument(context, invoice))
+      : NOT_FOUND;
   }
 
   const customer = (await getCustomer(ledger, invoice.customerId)) ?? {};
@@ -56,11 +58,17 @@ async function loadInvoiceDocument(
   if (!invoice.clearance) return NOT_FOUND;
   const { number } = invoice.clearance;
   if (number === undefined) return createFailure({ code: "clearance_pending" });
-  return createSuccess(buildClearanceDocument(context, { ...invoice.clearance, number }, invoice, customer));
+  return createSuccess(
+    buildClearanceDocument(context, { ...invoice.clearance, number }, invoice, customer),
+  );
 }
 
 /** Reads a document from the local database, in the current language of `i18n`. */
-export async function loadDocument(ledger: Ledger, i18n: I18n, source: DocumentSource): Promise<DocumentResult> {
+export async function loadDocument(
+  ledger: Ledger,
+  i18n: I18n,
+  source: DocumentSource,
+): Promise<DocumentResult> {
   const context = await loadDocumentContext(ledger, i18n);
 
   function buildIfFound<Data>(
@@ -76,9 +84,15 @@ export async function loadDocument(ledger: Ledger, i18n: I18n, source: DocumentS
     case "receipt":
       return buildIfFound(await getReceipt(ledger, source.id), buildReceiptDocument);
     case "trustReceipt":
-      return buildIfFound(await readRecord(ledger.db, "trust_receipt", source.id), buildTrustReceiptDocument);
+      return buildIfFound(
+        await readRecord(ledger.db, "trust_receipt", source.id),
+        buildTrustReceiptDocument,
+      );
     case "customerStatement":
-      return buildIfFound(await getCustomerStatement(ledger, { customerId: source.id, range: source.range }), buildCustomerStatementDocument);
+      return buildIfFound(
+        await getCustomerStatement(ledger, { customerId: source.id, range: source.range }),
+        buildCustomerStatementDocument,
+      );
     case "partyStatement":
       return buildIfFound(await getPartyStatement(ledger, source.id), buildPartyStatementDocument);
     default:

@@ -38,7 +38,8 @@ export const printing = {
     },
     location_off: {
       title: "Location is off",
-      message: "This phone finds Bluetooth printers only while Location is on. Wafi does not use your location.",
+      message:
+        "This phone finds Bluetooth printers only while Location is on. Wafi does not use your location.",
     },
     printer_not_found: {
       title: "The printer was not found",
@@ -50,7 +51,8 @@ export const printing = {
     },
     connection_lost: {
       title: "The connection was lost",
-      message: "Only part of it may have printed. Turn the printer off and on before you print again.",
+      message:
+        "Only part of it may have printed. Turn the printer off and on before you print again.",
     },
     render_failed: {
       title: "The slip could not be prepared",

@@ -1,5 +1,6 @@
 import type { AnyRoute } from "../route";
+import { printerRoutes } from "./printer";
 
-const FEATURE_ROUTES: AnyRoute[][] = [];
+const FEATURE_ROUTES: AnyRoute[][] = [printerRoutes];
 
 export const ROUTES = FEATURE_ROUTES.flat();

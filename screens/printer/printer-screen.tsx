@@ -4,7 +4,19 @@ import { View } from "react-native";
 import { PrinterOptions } from "@/components/printer/printer-options";
 import { ScanResults } from "@/components/printer/scan-results";
 import { usePrinterScan } from "@/components/printer/use-printer-scan";
-import { Banner, Button, Card, EmptyState, IconButton, IconTile, Screen, Section, Sheet, showToast, Text } from "@/components/ui";
+import {
+  Banner,
+  Button,
+  Card,
+  EmptyState,
+  IconButton,
+  IconTile,
+  Screen,
+  Section,
+  Sheet,
+  showToast,
+  Text,
+} from "@/components/ui";
 import { useServices } from "@/hooks/use-services";
 import type { DiscoveredPrinter, PrinterTransport } from "@/lib/services/printer";
 import { setDefaultPrinter, usePrinterSettings, type Printer } from "@/store/printer";
@@ -19,7 +31,11 @@ function DefaultPrinterCard({ printer }: { printer: Printer }): ReactElement {
           <Text variant="strong" className="flex-1" numberOfLines={2}>
             {printer.name}
           </Text>
-          <IconButton icon="link-off" label={t("setup.forget")} onPress={() => void setDefaultPrinter(null)} />
+          <IconButton
+            icon="link-off"
+            label={t("setup.forget")}
+            onPress={() => void setDefaultPrinter(null)}
+          />
         </View>
         <PrinterOptions printer={printer} onChange={(changed) => void setDefaultPrinter(changed)} />
       </Card>
@@ -32,7 +48,11 @@ function PrinterSetup({ transport }: { transport: PrinterTransport }): ReactElem
   const defaultPrinter = usePrinterSettings((settings) => settings.defaultPrinter);
   const scan = usePrinterScan(transport);
   const [candidate, setCandidate] = useState<Printer | null>(null);
-  const scanLabels = { idle: t("setup.scan"), scanning: t("setup.scanning"), finished: t("setup.scanAgain") };
+  const scanLabels = {
+    idle: t("setup.scan"),
+    scanning: t("setup.scanning"),
+    finished: t("setup.scanAgain"),
+  };
 
   function selectPrinter(printer: DiscoveredPrinter): void {
     // Many phones fail to connect while they scan.
@@ -65,14 +85,26 @@ function PrinterSetup({ transport }: { transport: PrinterTransport }): ReactElem
       {scan.status !== "idle" ? (
         <ScanResults scan={scan} onSelect={selectPrinter} />
       ) : (
-        !defaultPrinter && <EmptyState icon="print" title={t("setup.emptyTitle")} message={t("setup.emptyMessage")} />
+        !defaultPrinter && (
+          <EmptyState
+            icon="print"
+            title={t("setup.emptyTitle")}
+            message={t("setup.emptyMessage")}
+          />
+        )
       )}
       <Banner tone="neutral" message={t("setup.classicNote")} />
       {candidate && (
         <Sheet
           title={candidate.name}
           onClose={() => setCandidate(null)}
-          footer={<Button label={t("setup.saveDefault")} size="lg" onPress={() => savePrinter(candidate)} />}
+          footer={
+            <Button
+              label={t("setup.saveDefault")}
+              size="lg"
+              onPress={() => savePrinter(candidate)}
+            />
+          }
         >
           <PrinterOptions printer={candidate} onChange={setCandidate} />
         </Sheet>
@@ -88,7 +120,11 @@ export function PrinterScreen(): ReactElement {
   // A computer shows no link to this screen, but its URL can still be typed.
   return (
     <Screen title={t("setup.title")}>
-      <EmptyState icon="print" title={t("setup.unavailableTitle")} message={t("setup.unavailableMessage")} />
+      <EmptyState
+        icon="print"
+        title={t("setup.unavailableTitle")}
+        message={t("setup.unavailableMessage")}
+      />
     </Screen>
   );
 }

@@ -91,7 +91,10 @@ function buildStandingBlock(context: DocumentContext, invoice: InvoiceDetail): F
       [t("labels.paid"), formatPayments("payment", "opening_balance")],
       [t("labels.discount"), formatPayments("discount")],
       [t("labels.closed"), formatPayments("write_off", "closure")],
-      [t("labels.refund"), cancellation?.refund.gt(0) && formatMoney(cancellation.refund, currency)],
+      [
+        t("labels.refund"),
+        cancellation?.refund.gt(0) && formatMoney(cancellation.refund, currency),
+      ],
       [t("labels.remaining"), formatMoney(invoice.remainingAmount, currency), "emphasized"],
     ],
     t("standingTitle", { date: context.formatDate(context.today) }),
@@ -116,9 +119,13 @@ export function buildInvoiceDocument(
     blocks: [
       buildPeopleBlock(context, invoice, customer),
       buildTermsBlock(context, invoice),
-      { type: "paragraph", text: spellAmount({ amount: invoice.totalAmount, currency }, context.language) },
+      {
+        type: "paragraph",
+        text: spellAmount({ amount: invoice.totalAmount, currency }, context.language),
+      },
       buildScheduleBlock(context, invoice),
-      (invoice.paidTotal.gt(0) || invoice.status === "cancelled") && buildStandingBlock(context, invoice),
+      (invoice.paidTotal.gt(0) || invoice.status === "cancelled") &&
+        buildStandingBlock(context, invoice),
       {
         type: "signatures",
         signers: [

@@ -5,8 +5,10 @@ import { spellAmount } from "../words";
 
 type Absent = false | undefined;
 
-export interface DocumentBody
-  extends Pick<DocumentContent, "title" | "number" | "dateLine" | "stamp" | "supportsSlip"> {
+export interface DocumentBody extends Pick<
+  DocumentContent,
+  "title" | "number" | "dateLine" | "stamp" | "supportsSlip"
+> {
   blocks: (Block | Absent)[];
   recipientPhone?: string;
 }

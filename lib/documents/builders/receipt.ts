@@ -28,7 +28,10 @@ function listTargetEntries(context: DocumentContext, line: ReceiptLine): FieldEn
 }
 
 /** Uses only figures that were stored with the receipt, so that a reprint matches the original. */
-export function buildReceiptDocument(context: DocumentContext, receipt: ReceiptDetail): DocumentContent {
+export function buildReceiptDocument(
+  context: DocumentContext,
+  receipt: ReceiptDetail,
+): DocumentContent {
   const { t, formatText, formatMoney } = context;
   const { currency, lines, nextDueDate } = receipt;
   const isMoneyReceived = receipt.kind === "payment";
@@ -67,13 +70,18 @@ export function buildReceiptDocument(context: DocumentContext, receipt: ReceiptD
       ]),
       {
         type: "signatures",
-        signers: [{ role: t(isMoneyReceived ? "labels.recipient" : "labels.seller"), name: collectorName }],
+        signers: [
+          { role: t(isMoneyReceived ? "labels.recipient" : "labels.seller"), name: collectorName },
+        ],
       },
     ],
   });
 }
 
-export function buildDownPaymentDocument(context: DocumentContext, invoice: InvoiceDetail): DocumentContent {
+export function buildDownPaymentDocument(
+  context: DocumentContext,
+  invoice: InvoiceDetail,
+): DocumentContent {
   const { t, formatText } = context;
   const { currency } = invoice;
   const [firstInstallment] = invoice.scheduleHistory[0]?.installments ?? invoice.installments;

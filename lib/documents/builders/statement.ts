@@ -40,7 +40,9 @@ interface Statement {
 
 function buildRow(context: DocumentContext, line: AccountLine, currency: Currency): TableRow {
   const formatFigure = (amount: Decimal): string => context.formatFigure(amount, currency);
-  const changes = [line.increase, line.decrease].map((amount) => (amount.isZero() ? "" : formatFigure(amount)));
+  const changes = [line.increase, line.decrease].map((amount) =>
+    amount.isZero() ? "" : formatFigure(amount),
+  );
   // A line that leaves the balance alone states its amount in the details, outside the columns that add up.
   const isCounted = changes.some(Boolean);
   const details = context.joinParts(
@@ -74,7 +76,10 @@ function buildAccountBlocks(context: DocumentContext, kind: HolderKind, account:
       rows: account.lines.map((line) => buildRow(context, line, currency)),
     },
     buildFieldsBlock([
-      [t("statement.broughtForward"), openingBalance?.isZero() === false && formatMoney(openingBalance)],
+      [
+        t("statement.broughtForward"),
+        openingBalance?.isZero() === false && formatMoney(openingBalance),
+      ],
       [increaseLabel, formatMoney(account.totalIncrease)],
       [decreaseLabel, formatMoney(account.totalDecrease)],
       [t("labels.balance"), formatMoney(account.closingBalance), "emphasized"],
@@ -107,7 +112,11 @@ function formatStandingDate({ t, formatDate, today }: DocumentContext): string {
   return t("standingTitle", { date: formatDate(today) });
 }
 
-function listLineDetails(context: DocumentContext, line: StatementLine, currency: Currency): AccountLine["details"] {
+function listLineDetails(
+  context: DocumentContext,
+  line: StatementLine,
+  currency: Currency,
+): AccountLine["details"] {
   const { t } = context;
   return [
     t(`statement.lines.${line.type}`),
@@ -118,7 +127,10 @@ function listLineDetails(context: DocumentContext, line: StatementLine, currency
   ];
 }
 
-export function buildCustomerStatementDocument(context: DocumentContext, statement: CustomerStatement): DocumentContent {
+export function buildCustomerStatementDocument(
+  context: DocumentContext,
+  statement: CustomerStatement,
+): DocumentContent {
   const { range } = statement;
   return buildStatementDocument(context, {
     kind: "customer",
@@ -142,7 +154,10 @@ export function buildCustomerStatementDocument(context: DocumentContext, stateme
   });
 }
 
-export function buildPartyStatementDocument(context: DocumentContext, statement: PartyStatement): DocumentContent {
+export function buildPartyStatementDocument(
+  context: DocumentContext,
+  statement: PartyStatement,
+): DocumentContent {
   const { t, formatText } = context;
   const { sharePercent } = statement;
   return buildStatementDocument(context, {

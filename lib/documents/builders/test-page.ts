@@ -7,7 +7,10 @@ import { buildAmountBlock, buildDocument, buildFieldsBlock } from "./parts";
 /** Has every digit, so that a dead or reordered one shows. */
 const SAMPLE_AMOUNT = new Decimal("1234567.890");
 
-export function buildTestPageDocument(context: DocumentContext, widthMm: PaperWidthMm): DocumentContent {
+export function buildTestPageDocument(
+  context: DocumentContext,
+  widthMm: PaperWidthMm,
+): DocumentContent {
   const { t } = context;
   return buildDocument(context, {
     title: t("titles.testPage"),

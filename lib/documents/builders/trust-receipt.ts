@@ -10,7 +10,10 @@ function getStamp({ t, formatDate }: DocumentContext, receipt: TrustReceipt): st
   return undefined;
 }
 
-export function buildTrustReceiptDocument(context: DocumentContext, receipt: TrustReceipt): DocumentContent {
+export function buildTrustReceiptDocument(
+  context: DocumentContext,
+  receipt: TrustReceipt,
+): DocumentContent {
   const { t, formatText } = context;
   const phone = receipt.phone ?? undefined;
   const depositor = formatText(receipt.depositor);
@@ -22,7 +25,10 @@ export function buildTrustReceiptDocument(context: DocumentContext, receipt: Tru
     supportsSlip: true,
     recipientPhone: phone,
     blocks: [
-      buildAmountBlock(context, { amount: new Decimal(receipt.amount), currency: receipt.currency }),
+      buildAmountBlock(context, {
+        amount: new Decimal(receipt.amount),
+        currency: receipt.currency,
+      }),
       buildFieldsBlock([
         [t("labels.depositor"), depositor],
         [t("common:fields.phone"), phone && context.formatPhone(phone)],
@@ -32,7 +38,10 @@ export function buildTrustReceiptDocument(context: DocumentContext, receipt: Tru
       { type: "paragraph", text: t("trustText") },
       {
         type: "signatures",
-        signers: [{ role: t("labels.recipient") }, { role: t("labels.depositor"), name: depositor }],
+        signers: [
+          { role: t("labels.recipient") },
+          { role: t("labels.depositor"), name: depositor },
+        ],
       },
     ],
   });
