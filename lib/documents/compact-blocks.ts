@@ -23,6 +23,8 @@ function convertTableToFields({ title, columns, rows }: TableBlock): FieldsBlock
 export function listCompactBlocks(blocks: readonly Block[]): CompactBlock[] {
   return blocks.flatMap((block): CompactBlock[] => {
     switch (block.type) {
+      case "pair":
+        return block.blocks;
       case "table":
         return [convertTableToFields(block)];
       case "chart":

@@ -33,9 +33,15 @@ export interface FieldsBlock {
   fields: Field[];
 }
 
+/** Two short lists, side by side on a page and one after the other elsewhere. */
+export interface PairBlock {
+  type: "pair";
+  blocks: [FieldsBlock, FieldsBlock];
+}
+
 export interface TableColumn {
   label: string;
-  /** Only `text` wraps. `amount` is aligned at the end. */
+  /** Only `text` wraps. `amount` lines up its decimal points. */
   kind: "text" | "code" | "amount";
   /** Left out of slips and messages, which have room for one label and one amount a row. */
   isPageOnly?: boolean;
@@ -73,7 +79,13 @@ export interface SignaturesBlock {
 }
 
 export type Block =
-  AmountBlock | FieldsBlock | TableBlock | ParagraphBlock | ChartBlock | SignaturesBlock;
+  | AmountBlock
+  | FieldsBlock
+  | PairBlock
+  | TableBlock
+  | ParagraphBlock
+  | ChartBlock
+  | SignaturesBlock;
 
 export interface DocumentContent {
   language: Language;

@@ -66,7 +66,9 @@ export const documents: Translation<typeof source> = {
     two: "{{first}} و{{last}} من {{total}}",
     range: "{{first}} إلى {{last}} من {{total}}",
   },
-  installmentStatus: { pending: "", partial: "مدفوع جزئياً", paid: "مدفوع", overdue: "متأخر" },
+  installmentStatus: { paid: "مدفوع", overdue: "متأخر" },
+  amountLeft: "باقي {{amount}}",
+  serialNumber: "رقم {{number}}",
   scheduleTitle: "جدول الأقساط ({{currency}})",
   standingTitle: "حتى تاريخ {{date}}",
   clearanceText:

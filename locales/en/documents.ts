@@ -63,7 +63,9 @@ export const documents = {
     two: "{{first}} and {{last}} of {{total}}",
     range: "{{first}} to {{last}} of {{total}}",
   },
-  installmentStatus: { pending: "", partial: "Partly paid", paid: "Paid", overdue: "Overdue" },
+  installmentStatus: { paid: "Paid", overdue: "Overdue" },
+  amountLeft: "{{amount}} left",
+  serialNumber: "No. {{number}}",
   scheduleTitle: "Schedule in {{currency}}",
   standingTitle: "As of {{date}}",
   clearanceText:

@@ -18,7 +18,7 @@ export function buildClearanceDocument(
   const amount = invoice.totalAmount.plus(invoice.downPayment);
   return buildDocument(context, {
     title: t("titles.clearance"),
-    number: String(clearance.number),
+    number: t("serialNumber", { number: clearance.number }),
     dateLine: formatDate(clearance.date),
     stamp: clearance.isRevoked ? t("stamps.revoked") : undefined,
     supportsSlip: false,

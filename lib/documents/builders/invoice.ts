@@ -2,7 +2,7 @@ import type { PaymentKind } from "@/lib/api/generated";
 import type { CustomerDetail } from "@/lib/db/customers";
 import type { InvoiceDetail } from "@/lib/db/invoices";
 import { sumAmounts } from "@/lib/ledger";
-import type { DocumentContent, FieldsBlock, TableBlock, TableColumn, TableRow } from "../content";
+import type { DocumentContent, FieldsBlock, TableBlock, TableRow } from "../content";
 import type { DocumentContext } from "../context";
 import { spellAmount } from "../words";
 import { buildDocument, buildFieldsBlock } from "./parts";
@@ -52,18 +52,17 @@ function buildScheduleBlock(context: DocumentContext, invoice: InvoiceDetail): T
   const { currency } = invoice;
   // The installments of a cancelled or written-off invoice are neither owed nor paid.
   const showsProgress = invoice.status !== "cancelled" && invoice.status !== "written_off";
-  const progressColumns: TableColumn[] = [
-    { label: t("labels.remaining"), kind: "amount", isPageOnly: true },
-    { label: t("labels.status"), kind: "code" },
-  ];
   const rows = invoice.installments.map((installment): TableRow => {
-    const { index, dueDate, amount, remainingAmount, status } = installment;
+    const { index, dueDate, amount, paidAmount, remainingAmount, status } = installment;
     const cells = [String(index + 1), context.formatDate(dueDate), formatFigure(amount, currency)];
     if (!showsProgress) return { cells };
-    return {
-      cells: [...cells, formatFigure(remainingAmount, currency), t(`installmentStatus.${status}`)],
-      tone: status === "paid" || status === "overdue" ? status : undefined,
-    };
+    const tone = status === "paid" || status === "overdue" ? status : undefined;
+    const isPartlyPaid = paidAmount.gt(0) && remainingAmount.gt(0);
+    const progress = context.joinParts(
+      tone && t(`installmentStatus.${tone}`),
+      isPartlyPaid && t("amountLeft", { amount: formatFigure(remainingAmount, currency) }),
+    );
+    return { cells: [...cells, progress], tone };
   });
   return {
     type: "table",
@@ -72,7 +71,7 @@ function buildScheduleBlock(context: DocumentContext, invoice: InvoiceDetail): T
       { label: t("labels.index"), kind: "code" },
       { label: t("labels.dueDate"), kind: "code" },
       { label: t("common:fields.amount"), kind: "amount" },
-      ...(showsProgress ? progressColumns : []),
+      ...(showsProgress ? [{ label: t("labels.status"), kind: "code" } as const] : []),
     ],
     rows,
   };
@@ -109,6 +108,7 @@ export function buildInvoiceDocument(
 ): DocumentContent {
   const { t, formatText } = context;
   const { currency, guarantorName } = invoice;
+  const totalInWords = spellAmount({ amount: invoice.totalAmount, currency }, context.language);
   return buildDocument(context, {
     title: t("titles.invoice"),
     number: invoice.number,
@@ -117,11 +117,13 @@ export function buildInvoiceDocument(
     supportsSlip: true,
     recipientPhone: invoice.customerPhone,
     blocks: [
-      buildPeopleBlock(context, invoice, customer),
-      buildTermsBlock(context, invoice),
+      {
+        type: "pair",
+        blocks: [buildPeopleBlock(context, invoice, customer), buildTermsBlock(context, invoice)],
+      },
       {
         type: "paragraph",
-        text: spellAmount({ amount: invoice.totalAmount, currency }, context.language),
+        text: `${t("labels.installmentTotal")}: ${totalInWords}`,
       },
       buildScheduleBlock(context, invoice),
       (invoice.paidTotal.gt(0) || invoice.status === "cancelled") &&

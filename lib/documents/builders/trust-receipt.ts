@@ -17,11 +17,12 @@ export function buildTrustReceiptDocument(
   const { t, formatText } = context;
   const phone = receipt.phone ?? undefined;
   const depositor = formatText(receipt.depositor);
+  const stamp = getStamp(context, receipt);
   return buildDocument(context, {
     title: t("titles.trustReceipt"),
     number: receipt.number,
     dateLine: context.formatRecordDate(receipt.date, receipt.createdAt),
-    stamp: getStamp(context, receipt),
+    stamp,
     supportsSlip: true,
     recipientPhone: phone,
     blocks: [
@@ -35,7 +36,7 @@ export function buildTrustReceiptDocument(
         [t("labels.purpose"), formatText(receipt.purpose)],
         [t("common:fields.method"), t(`common:method.${receipt.method}`)],
       ]),
-      { type: "paragraph", text: t("trustText") },
+      stamp === undefined && { type: "paragraph", text: t("trustText") },
       {
         type: "signatures",
         signers: [

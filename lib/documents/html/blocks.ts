@@ -75,6 +75,8 @@ function renderBlockBody(block: Block): Markup {
       </div>`;
     case "fields":
       return renderFields(block);
+    case "pair":
+      return html`<div class="pair">${block.blocks.map(renderBlock)}</div>`;
     case "table":
       return renderTable(block);
     case "chart":

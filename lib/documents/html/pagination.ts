@@ -3,11 +3,11 @@
  * heights, in CSS pixels that mirror `styles.ts`. Pages have no fixed height: an estimate that is
  * too low spills onto an extra sheet and never cuts anything off.
  */
-import type { Block, DocumentContent, TableBlock } from "../content";
+import type { Block, DocumentContent, FieldsBlock, TableBlock } from "../content";
 
 /** A4 inside the margins at iOS's print scale, which fits less than Chromium's. */
 const PAGE_WIDTH = 640;
-const PAGE_HEIGHT = 940;
+const PAGE_HEIGHT = 920;
 const LINE_HEIGHT = 18;
 const CHARACTER_WIDTH = 6.6;
 const CELL_PADDING = 16;
@@ -17,6 +17,7 @@ const TITLE_HEIGHT = 26;
 const RUNNING_HEADER_HEIGHT = 30;
 const STAMP_HEIGHT = 54;
 const AMOUNT_HEIGHT = 70;
+const SIGNATURE_WIDTH = 210;
 const SIGNATURES_HEIGHT = 76;
 /** A table does not start at the foot of a page with fewer rows than this. */
 const MIN_FIRST_ROW_COUNT = 3;
@@ -50,6 +51,14 @@ function estimateRowHeights({ columns, rows }: TableBlock): number[] {
   });
 }
 
+function estimateFieldHeights({ fields }: FieldsBlock, width: number): number[] {
+  return fields.map(({ label, value }) => {
+    const labelWidth = Math.min(label.length * CHARACTER_WIDTH, width * 0.6);
+    const valueHeight = estimateTextHeight(value, width - labelWidth - 2 * CELL_PADDING);
+    return Math.max(estimateTextHeight(label, width * 0.6), valueHeight) + ROW_SPACING;
+  });
+}
+
 /** A block's fixed height and the heights of the rows between which it can be split. */
 interface Layout {
   fixedHeight: number;
@@ -74,11 +83,17 @@ function getLayout(block: Block): Layout {
     case "fields":
       return {
         fixedHeight: gap,
-        rowHeights: block.fields.map(
-          ({ label, value }) => estimateTextHeight(label + value, PAGE_WIDTH * 0.9) + ROW_SPACING,
-        ),
+        rowHeights: estimateFieldHeights(block, PAGE_WIDTH),
         slice: (start, end) => ({ ...block, fields: block.fields.slice(start, end) }),
       };
+    case "pair": {
+      const heights = block.blocks.map(
+        (side) =>
+          sumNumbers(estimateFieldHeights(side, PAGE_WIDTH / 2 - CELL_PADDING)) +
+          (side.title ? TITLE_HEIGHT : 0),
+      );
+      return keepWhole(Math.max(...heights));
+    }
     case "chart":
       return {
         fixedHeight: gap,
@@ -90,11 +105,29 @@ function getLayout(block: Block): Layout {
     case "paragraph":
       return keepWhole(estimateTextHeight(block.text, PAGE_WIDTH, 1.2));
     case "signatures": {
-      const width = (PAGE_WIDTH * 0.85) / block.signers.length;
+      const width = Math.min(SIGNATURE_WIDTH, (PAGE_WIDTH * 0.85) / block.signers.length);
       const heights = block.signers.map(({ name = "" }) => estimateTextHeight(name, width));
       return keepWhole(SIGNATURES_HEIGHT + Math.max(...heights));
     }
   }
+}
+
+/** Charges signatures to the row before them, so that nobody signs a page with nothing else on it. */
+function listLayouts(blocks: readonly Block[]): Layout[] {
+  const layouts: Layout[] = [];
+  for (const block of blocks) {
+    const layout = getLayout(block);
+    const previousHeights = layouts.at(-1)?.rowHeights ?? [];
+    if (block.type === "signatures" && previousHeights.length > 0) {
+      previousHeights.push(
+        sumNumbers([...previousHeights.splice(-1), layout.fixedHeight, ...layout.rowHeights]),
+      );
+      layouts.push({ ...layout, fixedHeight: 0, rowHeights: [0] });
+    } else {
+      layouts.push(layout);
+    }
+  }
+  return layouts;
 }
 
 function estimateLetterheadHeight({ letterhead }: DocumentContent): number {
@@ -119,7 +152,7 @@ export function paginateBlocks(content: DocumentContent): Block[][] {
     freeHeight = bodyHeight - RUNNING_HEADER_HEIGHT;
   }
 
-  for (const { fixedHeight, rowHeights, slice } of content.blocks.map(getLayout)) {
+  for (const { fixedHeight, rowHeights, slice } of listLayouts(content.blocks)) {
     const openingHeight = fixedHeight + sumNumbers(rowHeights.slice(0, MIN_FIRST_ROW_COUNT));
     if (openingHeight > freeHeight && page.length > 0) startPage();
     freeHeight -= fixedHeight;

@@ -34,15 +34,19 @@ section, footer, .stamp { margin-top: 16px; }
 .stamp { padding: 6px; border-radius: 8px; color: #b91c1c; }
 h2 { padding-bottom: 6px; font-size: 13px; line-height: 20px; }
 .sum { padding: 14px; border-radius: 12px; background: #e6f4f9; }
-.sum b { font-size: 30px; line-height: 40px; }
+.sum b { margin-inline-end: 4px; font-size: 30px; line-height: 40px; }
 dl > div, th, td { padding: 3px 8px; border-bottom: 1px solid #e2e8f0; }
+.pair { display: flex; gap: 24px; }
+.pair section { flex: 1; margin: 0; }
 .emphasized dt { color: inherit; }
 table { width: 100%; border-collapse: collapse; }
 tr { break-inside: avoid; }
 th { background: #f1f5f9; text-align: start; }
 td { vertical-align: top; }
 .code, .amount { white-space: nowrap; }
-.amount { text-align: end; }
+/* Digits run left to right in both languages, so this lines up the decimal points. */
+.amount { text-align: right; }
+.amount + .code { padding-inline-start: 32px; }
 .paid { background: #ecfdf5; color: #065f46; }
 .overdue { background: #fef2f2; color: #b91c1c; }
 .muted { color: #64748b; }
@@ -50,8 +54,8 @@ td { vertical-align: top; }
 .track { width: 100%; vertical-align: middle; }
 .track div { height: 10px; border-radius: 3px; background: #0a7ea4; }
 .paragraph { font-size: 14px; line-height: 22px; }
-.signatures { display: flex; gap: 32px; padding-top: 52px; break-inside: avoid; }
-.signatures > div { flex: 1; padding-top: 4px; border-top: 1px solid #0f172a; text-align: center; }
+.signatures { display: flex; justify-content: flex-end; gap: 32px; padding-top: 52px; break-inside: avoid; }
+.signatures > div { flex: 0 1 210px; padding-top: 4px; border-top: 1px solid #0f172a; text-align: center; }
 footer { font-size: 11px; }
 `;
 
