@@ -7,6 +7,8 @@ use tokio::task::JoinSet;
 
 use crate::attachments::FileDeletion;
 use crate::jobs::run_worker;
+use crate::live::run_listener;
+use crate::notifications::{PushDelivery, ReminderRun, run_reminder_scheduler};
 use crate::state::AppState;
 use crate::{accounts, rate_limit};
 
@@ -17,6 +19,10 @@ pub fn spawn_tasks(state: &Data<AppState>) -> JoinSet<()> {
     let mut tasks = JoinSet::new();
     tasks.spawn(run_cleanup(state.clone()));
     tasks.spawn_local(run_worker::<FileDeletion>(state.clone()));
+    tasks.spawn(run_listener(state.clone()));
+    tasks.spawn(run_reminder_scheduler(state.clone()));
+    tasks.spawn_local(run_worker::<PushDelivery>(state.clone()));
+    tasks.spawn_local(run_worker::<ReminderRun>(state.clone()));
     tasks
 }
 

@@ -14,8 +14,8 @@ use base64::prelude::BASE64_STANDARD;
 use crate::crypto::SecretKey;
 use crate::rate_limit::RateLimits;
 use crate::services::{
-    AiAnswerer, ChatCompletionsAnswerer, S3FileStore, S3Settings, Services, SmtpCodeSender,
-    SystemClock,
+    AiAnswerer, ChatCompletionsAnswerer, GorushSender, PushSender, S3FileStore, S3Settings,
+    Services, SmtpCodeSender, SystemClock,
 };
 use crate::state::Settings;
 
@@ -24,6 +24,7 @@ const MIN_DISTINCT_BYTE_COUNT: usize = 20;
 /// Below the app's 15 seconds, so that the app shows the cause instead of its own timeout.
 const SMTP_TIMEOUT: Duration = Duration::from_secs(10);
 const S3_TIMEOUT: Duration = Duration::from_secs(30);
+const PUSH_TIMEOUT: Duration = Duration::from_secs(30);
 const CHAT_TIMEOUT: Duration = Duration::from_secs(45);
 
 pub struct Config {
@@ -105,7 +106,7 @@ fn create_services() -> anyhow::Result<Services> {
         code_sender: Arc::new(code_sender),
         file_store: Arc::new(file_store),
         ai_answerer: create_ai_answerer()?,
-        push_sender: None,
+        push_sender: create_push_sender()?,
     })
 }
 
@@ -117,6 +118,18 @@ fn create_ai_answerer() -> anyhow::Result<Option<Arc<dyn AiAnswerer>>> {
     let api_key = read_variable("WAFI_CHAT_API_KEY");
     let answerer = ChatCompletionsAnswerer::new(&base_url, model, api_key, CHAT_TIMEOUT)?;
     Ok(Some(Arc::new(answerer)))
+}
+
+fn create_push_sender() -> anyhow::Result<Option<Arc<dyn PushSender>>> {
+    let Some(push_url) = parse_variable("WAFI_GORUSH_URL")? else {
+        return Ok(None);
+    };
+    let ios_topic = require_variable("WAFI_IOS_BUNDLE_ID")?;
+    Ok(Some(Arc::new(GorushSender::new(
+        push_url,
+        ios_topic,
+        PUSH_TIMEOUT,
+    )?)))
 }
 
 fn read_secret_key(name: &str) -> anyhow::Result<SecretKey> {

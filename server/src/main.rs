@@ -5,9 +5,11 @@ use actix_web::web::Data;
 use anyhow::Context;
 use clap::Parser;
 use wafi_server::config::Config;
+use wafi_server::database::open_database;
 use wafi_server::http::{create_app, run_server};
 use wafi_server::openapi::describe_api;
 use wafi_server::state::AppState;
+use wafi_server::sync::mark_restored;
 use wafi_server::telemetry::init_tracing;
 
 /// The Wafi server. It is configured by environment variables; see docs/operations.md.
@@ -16,6 +18,12 @@ use wafi_server::telemetry::init_tracing;
 enum Command {
     /// Migrates the database, then serves the API and runs the jobs.
     Serve,
+    /// Run once after restoring the database from a backup, before `serve`. Devices then resend
+    /// what the backup lacks.
+    MarkRestored {
+        #[arg(long, env = "DATABASE_URL", hide_env_values = true)]
+        database_url: String,
+    },
     /// Prints the API's OpenAPI description.
     Openapi,
 }
@@ -24,6 +32,10 @@ enum Command {
 async fn main() -> anyhow::Result<()> {
     match Command::parse() {
         Command::Serve => serve_api().await?,
+        Command::MarkRestored { database_url } => {
+            let shop_count = mark_restored(&open_database(&database_url, 1).await?).await?;
+            println!("Marked {shop_count} shops as restored.");
+        }
         Command::Openapi => println!("{}", describe_api().to_pretty_json()?),
     }
     Ok(())

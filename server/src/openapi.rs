@@ -5,7 +5,7 @@ use utoipa::OpenApi;
 use utoipa::openapi::security::{Http, HttpAuthScheme, SecurityScheme};
 use utoipa::openapi::{Content, Ref, ResponseBuilder};
 use utoipa_actix_web::AppExt;
-use wafi_protocol::{accounts, chat, errors, sync};
+use wafi_protocol::{chat, errors, sync};
 
 use crate::routes::configure_routes;
 
@@ -13,11 +13,7 @@ use crate::routes::configure_routes;
 #[openapi(
     info(title = "Wafi API", description = "The API of the Wafi installment and debt ledger."),
     security(("bearer" = [])),
-    components(schemas(
-        accounts::DeviceRegistration, chat::ChatThread, errors::ErrorResponse,
-        sync::PushRequest, sync::PaymentRequest, sync::PushResponse, sync::PullResponse,
-        sync::LiveAuthentication, sync::LiveEvent,
-    ))
+    components(schemas(chat::ChatThread, errors::ErrorResponse, sync::LiveAuthentication, sync::LiveEvent))
 )]
 struct ApiDescription;
 

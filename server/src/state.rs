@@ -11,6 +11,7 @@ use sqlx::PgPool;
 use crate::accounts::TokenSigner;
 use crate::crypto::{Keyring, SecretKey};
 use crate::database::open_database;
+use crate::live::LiveHub;
 use crate::rate_limit::RateLimits;
 use crate::services::Services;
 
@@ -31,6 +32,7 @@ pub struct AppState {
     pub keyring: Keyring,
     pub tokens: TokenSigner,
     pub services: Services,
+    pub live: LiveHub,
     pub rate_limits: RateLimits,
     pub trusted_proxies: Vec<IpAddr>,
     pub web_directory: Option<PathBuf>,
@@ -47,6 +49,7 @@ impl AppState {
             keyring,
             tokens: TokenSigner::new(&settings.token_secret)?,
             services,
+            live: LiveHub::default(),
             rate_limits: settings.rate_limits,
             trusted_proxies: settings.trusted_proxies,
             web_directory: settings.web_directory,

@@ -7,11 +7,12 @@ use actix_web::http::Uri;
 use actix_web::http::header::HeaderValue;
 use actix_web::web::Data;
 use anyhow::Context;
-use clap::Parser;
+use clap::{Parser, Subcommand};
 use wafi_dev::stand_ins::{MessageLog, create_services};
 use wafi_dev::{DEFAULT_DATABASE_URL, create_settings, routes};
 use wafi_server::http::{create_app, run_server};
 use wafi_server::state::AppState;
+use wafi_server::sync::mark_restored;
 use wafi_server::telemetry::init_tracing;
 
 /// The Wafi server with stand-ins for mail, file storage, push and chat. Anyone who can reach it
@@ -32,6 +33,14 @@ struct Arguments {
     /// An exported web app to serve.
     #[arg(long, env = "WAFI_WEB_DIRECTORY")]
     web_directory: Option<PathBuf>,
+    #[command(subcommand)]
+    command: Option<Command>,
+}
+
+#[derive(Subcommand)]
+enum Command {
+    /// Does what `wafi-server mark-restored` does, and exits.
+    MarkRestored,
 }
 
 #[actix_web::main]
@@ -43,6 +52,10 @@ async fn main() -> anyhow::Result<()> {
     let mut settings = create_settings(arguments.database_url);
     settings.web_directory = arguments.web_directory;
     let state = Data::new(AppState::connect(settings, services).await?);
+    if let Some(Command::MarkRestored) = arguments.command {
+        mark_restored(&state.pool).await?;
+        return Ok(());
+    }
 
     let listener = TcpListener::bind((arguments.host, arguments.port)).with_context(|| {
         format!(

@@ -1,5 +1,6 @@
 //! Stable codes. The app translates them and never shows or matches a message.
 
+use rust_decimal::Decimal;
 use serde::{Deserialize, Serialize};
 use serde_with::skip_serializing_none;
 use utoipa::ToSchema;
@@ -64,6 +65,58 @@ pub struct Rejection {
     pub currency: Option<Currency>,
     /// For developers. It never quotes the payload.
     pub detail: Option<String>,
+}
+
+impl Rejection {
+    pub fn new(code: RejectionCode) -> Self {
+        Self {
+            code,
+            field: None,
+            target_id: None,
+            amount: None,
+            currency: None,
+            detail: None,
+        }
+    }
+
+    pub fn invalid_payload(field: &str, detail: &str) -> Self {
+        Self::new(RejectionCode::InvalidPayload)
+            .with_field(field)
+            .with_detail(detail)
+    }
+
+    pub fn not_found(field: &str) -> Self {
+        Self::new(RejectionCode::NotFound).with_field(field)
+    }
+
+    pub fn with_field(self, field: &str) -> Self {
+        Self {
+            field: Some(field.to_owned()),
+            ..self
+        }
+    }
+
+    pub fn with_target(self, target_id: Uuid) -> Self {
+        Self {
+            target_id: Some(target_id),
+            ..self
+        }
+    }
+
+    pub fn with_amount(self, amount: Decimal, currency: Currency) -> Self {
+        Self {
+            amount: Some(Amount(amount)),
+            currency: Some(currency),
+            ..self
+        }
+    }
+
+    pub fn with_detail(self, detail: &str) -> Self {
+        Self {
+            detail: Some(detail.to_owned()),
+            ..self
+        }
+    }
 }
 
 /// Why a whole request failed.

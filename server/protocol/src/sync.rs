@@ -25,6 +25,9 @@ pub struct MutationEnvelope {
     /// Set when the device sends an accepted mutation again after a restore of the server. It is
     /// not part of the payload that the id is bound to.
     pub is_resend: Option<bool>,
+    /// With `is_resend`, for a mutation that was rejected before the restore. The server records
+    /// this rejection and its rejected payment again, and does not apply the mutation.
+    pub original_rejection: Option<Rejection>,
     #[serde(flatten)]
     pub mutation: Mutation,
 }

@@ -94,7 +94,7 @@ pub(super) async fn create_session(
     )
     .execute(&mut *transaction)
     .await?;
-    ledger_events::record_sign_in(&mut transaction, &cipher, &account, now).await?;
+    ledger_events::record_sign_in(&mut transaction, &account, now).await?;
     transaction.commit().await?;
     Ok(Session {
         token: state

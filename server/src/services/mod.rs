@@ -2,6 +2,7 @@
 //! implementations. Errors are logged, so an implementation keeps personal data out of them.
 
 mod chat_completions;
+mod gorush;
 mod s3;
 mod smtp;
 
@@ -16,6 +17,7 @@ use wafi_protocol::chat::{ChatRole, LedgerSummary};
 use wafi_protocol::values::Language;
 
 pub use chat_completions::ChatCompletionsAnswerer;
+pub use gorush::GorushSender;
 pub use s3::{S3FileStore, S3Settings};
 pub use smtp::SmtpCodeSender;
 
@@ -91,13 +93,21 @@ pub trait AiAnswerer: Send + Sync {
 #[serde(rename_all = "camelCase")]
 pub struct PushMessage {
     pub account_id: Uuid,
+    pub notification_id: Uuid,
     pub device_token: String,
     pub platform: PushPlatform,
     pub title: String,
     pub body: String,
 }
 
+#[derive(Clone, Copy, Debug, PartialEq)]
+pub enum PushOutcome {
+    Sent,
+    /// The platform no longer knows the device token, so a retry is pointless.
+    DeadToken,
+}
+
 #[async_trait]
 pub trait PushSender: Send + Sync {
-    async fn send_push(&self, message: &PushMessage) -> anyhow::Result<()>;
+    async fn send_push(&self, message: &PushMessage) -> anyhow::Result<PushOutcome>;
 }

@@ -9,7 +9,9 @@ use async_trait::async_trait;
 use tokio::sync::Mutex;
 use wafi_protocol::values::Language;
 use wafi_server::accounts::Destination;
-use wafi_server::services::{CodeSender, PushMessage, PushSender, Services, SystemClock};
+use wafi_server::services::{
+    CodeSender, PushMessage, PushOutcome, PushSender, Services, SystemClock,
+};
 
 use canned_answerer::CannedAnswerer;
 use directory_file_store::DirectoryFileStore;
@@ -54,9 +56,9 @@ impl CodeSender for MessageLog {
 
 #[async_trait]
 impl PushSender for MessageLog {
-    async fn send_push(&self, message: &PushMessage) -> anyhow::Result<()> {
+    async fn send_push(&self, message: &PushMessage) -> anyhow::Result<PushOutcome> {
         self.pushes.lock().await.push(message.clone());
-        Ok(())
+        Ok(PushOutcome::Sent)
     }
 }
 

@@ -1,0 +1,134 @@
+//! The invoices and debts that payments reduce, with their derived balances.
+
+use std::collections::HashMap;
+
+use anyhow::Result;
+use chrono::NaiveDate;
+use rust_decimal::Decimal;
+use uuid::Uuid;
+use wafi_protocol::errors::Rejection;
+use wafi_protocol::records::{PaymentKind, PaymentTargetType};
+use wafi_protocol::values::Currency;
+
+use super::context::MutationError;
+use super::rows::ShopReader;
+
+pub type PaymentTargets = HashMap<(PaymentTargetType, Uuid), PaymentTarget>;
+
+pub struct PaymentTarget {
+    pub customer_id: Option<Uuid>,
+    /// The representative to whom the customer is assigned.
+    pub rep_id: Option<Uuid>,
+    pub currency: Currency,
+    pub total_amount: Decimal,
+    /// A cancelled invoice or a void debt.
+    pub is_closed: bool,
+    pub payments: Vec<CountedPayment>,
+}
+
+/// A payment that is not void.
+pub struct CountedPayment {
+    pub facts: PaymentFacts,
+    pub device_code: String,
+}
+
+/// What two devices record alike when they enter the same collection.
+#[derive(PartialEq)]
+pub struct PaymentFacts {
+    pub kind: PaymentKind,
+    pub amount: Decimal,
+    pub balance_after: Decimal,
+    pub date: NaiveDate,
+    pub rep_id: Option<Uuid>,
+}
+
+impl PaymentTarget {
+    pub fn sum_payments(&self, is_included: impl Fn(PaymentKind) -> bool) -> Decimal {
+        let facts = self.payments.iter().map(|payment| &payment.facts);
+        facts
+            .filter(|facts| is_included(facts.kind))
+            .map(|facts| facts.amount)
+            .sum()
+    }
+
+    pub fn paid_total(&self) -> Decimal {
+        self.sum_payments(|_| true)
+    }
+
+    pub fn remaining_amount(&self) -> Decimal {
+        self.total_amount - self.paid_total()
+    }
+}
+
+pub async fn load_payment_targets(
+    reader: &mut ShopReader<'_>,
+    ids: &[Uuid],
+) -> Result<PaymentTargets> {
+    let mut ids = ids.to_vec();
+    ids.sort_unstable();
+    ids.dedup();
+    let target_sql = "
+        SELECT target.*,
+               (SELECT rep_id FROM customers WHERE shop_id = $1 AND id = target.customer_id) AS rep_id
+        FROM UNNEST($2) AS requested (id), LATERAL (
+            (SELECT 'invoice' AS target_type, id, customer_id, currency, total_amount,
+                    cancelled_at IS NOT NULL AS is_closed
+             FROM invoices WHERE shop_id = $1 AND id = requested.id LIMIT 1)
+            UNION ALL
+            (SELECT 'debt', id, customer_id, currency, amount, voided_at IS NOT NULL
+             FROM debts WHERE shop_id = $1 AND id = requested.id LIMIT 1)
+        ) AS target";
+    let entries = reader
+        .fetch_by_ids(target_sql, &ids, |row| {
+            let target = PaymentTarget {
+                customer_id: row.get("customer_id")?,
+                rep_id: row.get("rep_id")?,
+                currency: row.get("currency")?,
+                total_amount: row.get("total_amount")?,
+                is_closed: row.get("is_closed")?,
+                payments: Vec::new(),
+            };
+            Ok(((row.get("target_type")?, row.get("id")?), target))
+        })
+        .await?;
+    let mut targets = PaymentTargets::from_iter(entries);
+
+    let payment_sql = "
+        SELECT payment.target_type, payment.target_id, payment.amount, payment.balance_after, receipt.*
+        FROM UNNEST($2) AS requested (id),
+        LATERAL (SELECT * FROM payments WHERE shop_id = $1 AND target_id = requested.id OFFSET 0) AS payment,
+        LATERAL (SELECT kind, date, rep_id, device_code FROM receipts
+                 WHERE shop_id = $1 AND id = payment.receipt_id AND voided_at IS NULL LIMIT 1) AS receipt";
+    reader
+        .fetch_by_ids(payment_sql, &ids, |row| {
+            if let Some(target) = targets.get_mut(&(row.get("target_type")?, row.get("target_id")?))
+            {
+                let facts = PaymentFacts {
+                    kind: row.get("kind")?,
+                    amount: row.get("amount")?,
+                    balance_after: row.get("balance_after")?,
+                    date: row.get("date")?,
+                    rep_id: row.get("rep_id")?,
+                };
+                target.payments.push(CountedPayment {
+                    facts,
+                    device_code: row.get("device_code")?,
+                });
+            }
+            Ok(())
+        })
+        .await?;
+    Ok(targets)
+}
+
+pub async fn require_payment_target(
+    reader: &mut ShopReader<'_>,
+    target_type: PaymentTargetType,
+    target_id: Uuid,
+    field: &str,
+) -> Result<PaymentTarget, MutationError> {
+    let mut targets = load_payment_targets(reader, &[target_id]).await?;
+    targets
+        .remove(&(target_type, target_id))
+        .ok_or_else(|| Rejection::not_found(field).into())
+}

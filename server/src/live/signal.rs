@@ -1,0 +1,80 @@
+//! The message that tells every server instance which of a shop's accounts should pull.
+
+use std::collections::BTreeSet;
+
+use serde::{Deserialize, Serialize};
+use sqlx::types::Json;
+use sqlx::{PgExecutor, PgPool};
+use uuid::Uuid;
+use wafi_protocol::records::RecordType;
+
+use crate::ledger::transaction::Change;
+
+pub const CHANNEL: &str = "ledger_changes";
+/// Keeps the payload below the 8,000 bytes that `NOTIFY` allows.
+const MAX_CUSTOMER_COUNT: usize = 150;
+
+/// It always concerns the shop's staff.
+#[derive(Debug, Serialize, Deserialize)]
+pub struct ChangeSignal {
+    pub shop_id: Uuid,
+    /// `None` stands for every customer.
+    customer_ids: Option<BTreeSet<Uuid>>,
+}
+
+impl ChangeSignal {
+    pub fn for_staff(shop_id: Uuid) -> Self {
+        Self {
+            shop_id,
+            customer_ids: Some(BTreeSet::new()),
+        }
+    }
+
+    pub fn for_everyone(shop_id: Uuid) -> Self {
+        Self {
+            shop_id,
+            customer_ids: None,
+        }
+    }
+
+    pub fn include(&mut self, changes: &[Change]) {
+        let Some(customer_ids) = &mut self.customer_ids else {
+            return;
+        };
+        customer_ids.extend(
+            changes
+                .iter()
+                .filter_map(|change| change.audience.customer_id),
+        );
+        if customer_ids.len() > MAX_CUSTOMER_COUNT
+            || changes
+                .iter()
+                .any(|change| change.record_type == RecordType::Shop)
+        {
+            self.customer_ids = None;
+        }
+    }
+
+    /// `customer_id` is `None` for a staff account.
+    pub fn concerns(&self, customer_id: Option<Uuid>) -> bool {
+        Option::zip(customer_id, self.customer_ids.as_ref())
+            .is_none_or(|(id, customer_ids)| customer_ids.contains(&id))
+    }
+}
+
+/// Inside a transaction, the signal is delivered on commit.
+pub async fn send_signal(executor: impl PgExecutor<'_>, signal: &ChangeSignal) -> sqlx::Result<()> {
+    sqlx::query("SELECT pg_notify($1, $2::text)")
+        .bind(CHANNEL)
+        .bind(Json(signal))
+        .execute(executor)
+        .await?;
+    Ok(())
+}
+
+/// For a change that is committed already. A lost signal only delays a device until its next sync.
+pub async fn publish_signal(pool: &PgPool, signal: &ChangeSignal) {
+    if let Err(error) = send_signal(pool, signal).await {
+        tracing::warn!(%error, "change signal was not sent");
+    }
+}

@@ -1,0 +1,170 @@
+//! Decides a request's mutations, and stores their effects and results in one transaction.
+
+use std::collections::{HashMap, HashSet};
+
+use uuid::Uuid;
+use wafi_protocol::errors::{Rejection, RejectionCode};
+use wafi_protocol::sync::{MutationEnvelope, MutationResult, PushResponse};
+
+use super::cursor::Cursor;
+use super::devices::{Device, cap_timestamp};
+use super::dispatch::{PendingMutation, apply_mutations};
+use super::held::hold_mutations;
+use super::results::{KnownResult, hash_payload, load_results, store_results};
+use crate::accounts::Caller;
+use crate::error::ApiError;
+use crate::ledger::context::{MutationContext, Scope, Verdict};
+use crate::ledger::transaction::ShopTransaction;
+use crate::state::AppState;
+
+pub struct Batch {
+    pub device_code: String,
+    pub cursor: Option<Cursor>,
+    /// A malformed mutation is its rejection.
+    pub envelopes: Vec<Result<MutationEnvelope, Rejection>>,
+}
+
+#[derive(Clone, Copy)]
+pub enum Treatment {
+    Apply,
+    /// Keeps the mutations for the merchant's review.
+    Hold,
+}
+
+struct HashedEnvelope {
+    envelope: MutationEnvelope,
+    payload_hash: Vec<u8>,
+}
+
+pub async fn process_batch(
+    state: &AppState,
+    caller: &Caller,
+    batch: Batch,
+    treatment: Treatment,
+) -> Result<PushResponse, ApiError> {
+    let scope = Scope::from_caller(caller)?;
+    let mut items = Vec::new();
+    for envelope in batch.envelopes {
+        items.push(match envelope {
+            Ok(envelope) => Ok(HashedEnvelope {
+                payload_hash: hash_payload(caller, &envelope.mutation)?,
+                envelope,
+            }),
+            Err(rejection) => Err(rejection),
+        });
+    }
+
+    let mut transaction = ShopTransaction::begin(state, caller.shop_id, &caller.cipher).await?;
+    if let Some(cursor) = batch.cursor {
+        cursor.check_epoch(transaction.epoch, transaction.version)?;
+    }
+    let mut device = Device::load(&mut transaction, caller, batch.device_code).await?;
+    let ids: Vec<Uuid> = items
+        .iter()
+        .flatten()
+        .map(|item| item.envelope.id)
+        .collect();
+    let mut known_results = load_results(&mut transaction.reader(), &ids).await?;
+
+    let mut seen_ids: HashSet<Uuid> = known_results.keys().copied().collect();
+    let new_items: Vec<&HashedEnvelope> = items
+        .iter()
+        .flatten()
+        .filter(|item| seen_ids.insert(item.envelope.id))
+        .collect();
+    let pending_mutations: Vec<PendingMutation> = new_items
+        .iter()
+        .map(|item| prepare_mutation(&item.envelope, scope, &mut device, &transaction))
+        .collect();
+    let verdicts = match treatment {
+        Treatment::Apply => apply_mutations(&mut transaction, &pending_mutations).await?,
+        Treatment::Hold => hold_mutations(&mut transaction, &pending_mutations).await?,
+    };
+    transaction.flush().await?;
+
+    let new_results: Vec<(Uuid, KnownResult)> = (new_items.iter().zip(verdicts))
+        .map(|(item, verdict)| {
+            let result = convert_verdict(&item.envelope, verdict, transaction.version);
+            (
+                item.envelope.id,
+                KnownResult {
+                    payload_hash: item.payload_hash.clone(),
+                    result,
+                },
+            )
+        })
+        .collect();
+    store_results(&mut transaction, &new_results).await?;
+    device.save(&mut transaction, caller).await?;
+    let server_time = transaction.now;
+    transaction.commit().await?;
+
+    known_results.extend(new_results);
+    let results = items
+        .into_iter()
+        .map(|item| select_result(item, &known_results))
+        .collect();
+    Ok(PushResponse {
+        results,
+        server_time,
+    })
+}
+
+fn prepare_mutation<'a>(
+    envelope: &'a MutationEnvelope,
+    scope: Scope,
+    device: &mut Device,
+    transaction: &ShopTransaction<'_>,
+) -> PendingMutation<'a> {
+    let is_resend = envelope.is_resend == Some(true);
+    let timestamp = cap_timestamp(envelope.timestamp, transaction.now);
+    PendingMutation {
+        mutation: &envelope.mutation,
+        original_rejection: envelope.original_rejection.as_ref().filter(|_| is_resend),
+        context: MutationContext {
+            mutation_id: envelope.id,
+            scope,
+            device_code: device.code.clone(),
+            // A deferred resend arrives after newer mutations, and must not overwrite them.
+            timestamp: if is_resend {
+                timestamp
+            } else {
+                device.advance_clock(timestamp)
+            },
+            is_resend,
+        },
+    }
+}
+
+/// A resend was accepted once. If the ledger refuses it now, what it depends on may be on a device
+/// that has not reconnected yet.
+fn convert_verdict(envelope: &MutationEnvelope, verdict: Verdict, version: i64) -> MutationResult {
+    use RejectionCode::*;
+    let Err(rejection) = verdict else {
+        return MutationResult::Accepted { version };
+    };
+    if envelope.is_resend != Some(true) || envelope.original_rejection.is_some() {
+        return MutationResult::Rejected { rejection };
+    }
+    match rejection.code {
+        AlreadyExists | AlreadyReturned => MutationResult::Accepted { version },
+        InvalidPayload | InvalidAmount | InvalidSchedule | Forbidden | SessionRevoked => {
+            MutationResult::Rejected { rejection }
+        }
+        _ => MutationResult::Deferred { rejection },
+    }
+}
+
+fn select_result(
+    item: Result<HashedEnvelope, Rejection>,
+    known_results: &HashMap<Uuid, KnownResult>,
+) -> MutationResult {
+    let rejection = match item {
+        Ok(item) => match known_results.get(&item.envelope.id) {
+            Some(known) if known.payload_hash == item.payload_hash => return known.result.clone(),
+            _ => Rejection::new(RejectionCode::MutationIdReused),
+        },
+        Err(rejection) => rejection,
+    };
+    MutationResult::Rejected { rejection }
+}
