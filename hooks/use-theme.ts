@@ -4,6 +4,7 @@ import { useWindowDimensions } from "react-native";
 
 import {
   FONT_FAMILIES,
+  NARROW_LAYOUT_MAX_WIDTH,
   THEME_COLORS,
   WIDE_LAYOUT_MIN_WIDTH,
   type ColorScheme,
@@ -42,6 +43,11 @@ export function useFontFamily(weight: FontWeight): string {
 
 export function useIsWideLayout(): boolean {
   return useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
+}
+
+export function useIsNarrowLayout(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / Math.max(fontScale, 1) < NARROW_LAYOUT_MAX_WIDTH;
 }
 
 export function useNavigationTheme(): Theme {

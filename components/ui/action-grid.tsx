@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import type { Tone } from "@/constants/theme";
+import { useIsNarrowLayout } from "@/hooks/use-theme";
 
 import { Card } from "./card";
 import { IconTile, type IconName } from "./icon";
@@ -19,12 +20,17 @@ export interface Action {
 /** `false` entries are skipped, so that a list can hold `condition && action`. */
 export type ActionList = readonly (Action | false)[];
 
-const MAX_COLUMN_COUNT = 4;
+interface ActionGridProps {
+  actions: ActionList;
+  /** Use 3 where a label is one long word. */
+  maxColumnCount?: number;
+}
 
-export function ActionGrid({ actions }: { actions: ActionList }): ReactElement | null {
+export function ActionGrid({ actions, maxColumnCount = 4 }: ActionGridProps): ReactElement | null {
+  const isNarrowLayout = useIsNarrowLayout();
   const shownActions = actions.filter((action) => action !== false);
   if (shownActions.length === 0) return null;
-  const columnCount = Math.min(shownActions.length, MAX_COLUMN_COUNT);
+  const columnCount = Math.min(shownActions.length, maxColumnCount);
   return (
     <Card className="flex-row flex-wrap gap-0 p-1">
       {shownActions.map(({ label, icon, tone, disabled, onPress }) => (
@@ -41,7 +47,8 @@ export function ActionGrid({ actions }: { actions: ActionList }): ReactElement |
               weight="semibold"
               tone={disabled ? "muted" : "foreground"}
               align="center"
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={1.15}
+              style={isNarrowLayout ? { fontSize: 11 } : undefined}
               className="max-w-full"
             >
               {label}

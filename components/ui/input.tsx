@@ -10,7 +10,7 @@ import { mergeClasses } from "./class-names";
 import { Icon } from "./icon";
 
 export const INPUT_FRAME_CLASSES =
-  "min-h-12 flex-row items-center gap-2 rounded-xl border border-border bg-card px-3.5";
+  "min-h-12 flex-row items-center gap-2 rounded-xl border border-input bg-card px-3.5";
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -57,7 +57,7 @@ export function Input({
         textAlignVertical={props.multiline ? "top" : "center"}
         aria-invalid={invalid}
         className={mergeClasses(
-          "min-w-0 flex-1 self-stretch px-0 py-2.5 text-foreground web:outline-none",
+          "min-w-0 flex-1 self-stretch px-0 py-2.5 text-foreground web:outline-none web:placeholder:text-muted",
           props.multiline && "min-h-24",
         )}
         style={[

@@ -6,7 +6,7 @@ import { RefreshControl, ScrollView, View, type RefreshControlProps } from "reac
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useIsWideLayout, useThemeColors } from "@/hooks/use-theme";
+import { useIsNarrowLayout, useIsWideLayout, useThemeColors } from "@/hooks/use-theme";
 
 import { Fab, IconButton, type FabProps } from "./button";
 import { CONTENT_WIDTH_CLASSES, mergeClasses } from "./class-names";
@@ -26,11 +26,12 @@ interface HeaderProps {
 function Header({ title, subtitle, leading = "back", onBack, actions }: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useContext(NavigationContext);
+  const isNarrowLayout = useIsNarrowLayout();
   return (
     <View
       className={mergeClasses(
         CONTENT_WIDTH_CLASSES,
-        "min-h-16 flex-row items-center gap-2 px-4 py-2",
+        "min-h-16 flex-row items-center gap-2 px-4 py-2 web:pt-4",
       )}
     >
       {leading !== "none" && (
@@ -45,7 +46,7 @@ function Header({ title, subtitle, leading = "back", onBack, actions }: HeaderPr
           <Text
             role="heading"
             aria-level={1}
-            variant={leading === "none" ? "title" : "heading"}
+            variant={leading === "none" && !isNarrowLayout ? "title" : "heading"}
             numberOfLines={2}
             maxFontSizeMultiplier={1.3}
           >

@@ -16,11 +16,13 @@ const THEME_VARIABLES = {
   dark: createVariables(THEME_COLORS.dark),
 };
 
-/** Gives the color classes below it their values for the current color scheme. */
+/** Gives the color classes below it their values for the current color scheme, and sets the direction. */
 export function ThemeScope({ children }: { children: ReactNode }): ReactElement {
-  const { colorScheme } = useAppearance();
+  const { colorScheme, direction } = useAppearance();
+  // react-native-web resolves start and end styles from the nearest `dir`; phones ignore it.
+  const directionProps = { dir: direction };
   return (
-    <View className="flex-1" style={THEME_VARIABLES[colorScheme]}>
+    <View {...directionProps} className="flex-1" style={THEME_VARIABLES[colorScheme]}>
       {children}
     </View>
   );

@@ -6,8 +6,8 @@ import { mergeClasses } from "../class-names";
 import type { DateInputProps } from "./date-input";
 
 const VARIANT_CLASSES = {
-  field: "h-12 w-full rounded-xl text-[15px]",
-  chip: "my-[5px] h-[34px] self-start rounded-full text-[13px]",
+  field: "h-12 w-full rounded-xl border-input text-[15px]",
+  chip: "my-[5px] h-[34px] self-start rounded-full border-border text-[13px]",
 };
 
 export function DateInput({
@@ -31,7 +31,7 @@ export function DateInput({
       max={maximumDate ?? "2999-12-31"}
       onChange={(event) => onChange(event.target.value)}
       className={mergeClasses(
-        "min-w-0 border border-border bg-card px-3 text-foreground outline-none focus-within:border-primary",
+        "min-w-0 border bg-card px-3 text-foreground outline-none focus-within:border-primary",
         VARIANT_CLASSES[variant],
         invalid && "border-danger",
       )}
