@@ -1,0 +1,51 @@
+import { act, renderHook, waitFor } from "@testing-library/react-native";
+
+import { addCustomer } from "@/testing/ledger-scenario";
+import { createTestLedger } from "@/testing/test-ledger";
+
+import { useCreateCustomer, useCustomers } from "./customers";
+import { LedgerProvider, useLedgerQuery, useToday } from ".";
+
+function renderWithLedger(ledger, useHook) {
+  const wrapper = ({ children }) => <LedgerProvider ledger={ledger}>{children}</LedgerProvider>;
+  return renderHook(useHook, { wrapper });
+}
+
+afterEach(() => jest.useRealTimers());
+
+test("a list shows a write", async () => {
+  const { result } = renderWithLedger(await createTestLedger(), () => ({
+    customers: useCustomers().data,
+    create: useCreateCustomer().mutateAsync,
+  }));
+  await waitFor(() => expect(result.current.customers).toEqual([]));
+
+  await act(() => result.current.create({ name: "Sami K." }));
+
+  await waitFor(() => expect(result.current.customers).toMatchObject([{ name: "Sami K." }]));
+});
+
+test("a first read that began before a change runs again", async () => {
+  const ledger = await createTestLedger();
+  const read = jest
+    .fn()
+    .mockReturnValueOnce(new Promise(() => {}))
+    .mockResolvedValue("current");
+  const { result } = renderWithLedger(ledger, () => useLedgerQuery(["slow"], read).data);
+
+  await act(() => addCustomer(ledger));
+
+  await waitFor(() => expect(result.current).toBe("current"));
+});
+
+test("today changes at the shop's midnight", async () => {
+  const ledger = await createTestLedger({ now: "2026-03-15T20:59:00Z" });
+  jest.useFakeTimers();
+  const { result } = renderWithLedger(ledger, useToday);
+  expect(result.current).toBe("2026-03-15");
+
+  ledger.setNow("2026-03-15T21:00:00Z");
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+
+  expect(result.current).toBe("2026-03-16");
+});
