@@ -29,7 +29,7 @@ export interface DocumentOptions {
   maxByteCount: number;
 }
 
-/** Picked files are read into memory and leave no temporary copy. Photos come back as JPEG. */
+/** Picked files are read into memory and leave no temporary copy. Photos come back as JPEG or PNG. */
 export interface FilePicker {
   /** Absent on a computer. */
   takePhoto?(options: PhotoOptions): Promise<Result<FileContent, PickError>>;

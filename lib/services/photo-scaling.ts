@@ -13,6 +13,6 @@ export function fitWithin(size: PixelSize, maxDimension: number): PixelSize {
   };
 }
 
-export function getJpegName(originalName: string | null | undefined): string {
-  return `${(originalName ?? "photo").replace(/\.[^.]*$/, "")}.jpg`;
+export function getPhotoName(originalName: string | null | undefined, extension: string): string {
+  return `${(originalName ?? "photo").replace(/\.[^.]*$/, "")}.${extension}`;
 }

@@ -17,8 +17,8 @@ async function configureDatabase(database: SQLiteDatabase, key: string): Promise
   if (!(await database.getFirstAsync("PRAGMA cipher_version"))) {
     throw new Error("SQLite was built without SQLCipher; set useSQLCipher and rebuild the app");
   }
-  // These statements read the file, so a wrong key fails here.
-  await database.execAsync("PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL");
+  // This reads the file, so a wrong key fails here.
+  await database.execAsync("PRAGMA journal_mode = WAL");
 }
 
 function createConnection(database: SQLiteDatabase): SqlConnection {

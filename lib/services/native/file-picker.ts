@@ -4,7 +4,7 @@ import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 import { createFailure, createSuccess, type Result } from "@/lib/ledger/result";
 import type { FileContent, FilePicker, PickError } from "../files";
-import { fitWithin, getJpegName, JPEG_QUALITY } from "../photo-scaling";
+import { fitWithin, getPhotoName, JPEG_QUALITY } from "../photo-scaling";
 import { deleteIfPresent } from "./temporary-files";
 
 type PickResult = Result<FileContent, PickError>;
@@ -24,12 +24,16 @@ async function consumeCachedFile(
   }
 }
 
-async function saveScaledJpeg(uri: string, maxDimension: number): Promise<string> {
+async function saveScaledCopy(
+  uri: string,
+  maxDimension: number,
+  format: SaveFormat,
+): Promise<string> {
   // The picker's own width and height can be 0, so they come from the decoded image.
   const context = ImageManipulator.manipulate(uri);
   const original = await context.renderAsync();
   const scaled = await context.resize(fitWithin(original, maxDimension)).renderAsync();
-  const saved = await scaled.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  const saved = await scaled.saveAsync({ format, compress: JPEG_QUALITY });
   [scaled, original, context].forEach((nativeObject) => nativeObject.release());
   return saved.uri;
 }
@@ -40,10 +44,13 @@ async function readPhoto(
 ): Promise<PickResult> {
   const asset = result.assets?.[0];
   if (!asset) return createFailure({ code: "canceled" });
-  const name = getJpegName(asset.fileName);
+  // JPEG would turn a logo's transparent background black.
+  const isPng = asset.mimeType === "image/png";
+  const format = isPng ? SaveFormat.PNG : SaveFormat.JPEG;
+  const name = getPhotoName(asset.fileName, isPng ? "png" : "jpg");
   return consumeCachedFile(asset.uri, async (original) =>
-    consumeCachedFile(await saveScaledJpeg(original.uri, maxDimension), async (file) =>
-      createSuccess({ name, mimeType: "image/jpeg", bytes: await file.bytes() }),
+    consumeCachedFile(await saveScaledCopy(original.uri, maxDimension, format), async (file) =>
+      createSuccess({ name, mimeType: `image/${format}`, bytes: await file.bytes() }),
     ),
   );
 }

@@ -1,6 +1,6 @@
 import { createFailure, createSuccess } from "@/lib/ledger/result";
 import type { FilePicker } from "../files";
-import { fitWithin, getJpegName, JPEG_QUALITY } from "../photo-scaling";
+import { fitWithin, getPhotoName, JPEG_QUALITY } from "../photo-scaling";
 
 function chooseFile(mimeTypes: readonly string[]): Promise<File | undefined> {
   return new Promise((resolve) => {
@@ -44,7 +44,7 @@ export const webFilePicker: FilePicker = {
   async pickPhoto({ maxDimension }) {
     const file = await chooseFile(["image/*"]);
     if (!file) return createFailure({ code: "canceled" });
-    return readBlob(getJpegName(file.name), encodeScaledJpeg(file, maxDimension));
+    return readBlob(getPhotoName(file.name, "jpg"), encodeScaledJpeg(file, maxDimension));
   },
   async pickDocument({ mimeTypes, maxByteCount }) {
     const file = await chooseFile(mimeTypes);

@@ -52,11 +52,10 @@ function configureDatabase(database: Database, key: string): void {
   database.exec(`PRAGMA cipher = 'chacha20'; PRAGMA key = 'raw:${key}'`);
   // This VFS has no shared memory, so WAL needs the exclusive locking mode. The rollback journal
   // is not an alternative: the VFS does not replay it after an interrupted transaction.
-  database.exec("PRAGMA locking_mode = EXCLUSIVE; PRAGMA temp_store = MEMORY");
+  database.exec("PRAGMA locking_mode = EXCLUSIVE");
   if (database.selectValue("PRAGMA journal_mode = WAL") !== "wal") {
     throw new Error("SQLite refused journal_mode = WAL");
   }
-  database.exec("PRAGMA synchronous = FULL");
   if (!database.selectValue("SELECT sqlite3mc_codec_data('cipher_salt')")) {
     throw new Error("SQLite opened the database without a cipher");
   }

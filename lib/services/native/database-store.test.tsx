@@ -1,0 +1,32 @@
+import { openDatabaseAsync } from "expo-sqlite";
+import { nativeDatabaseStore } from "./database-store";
+
+jest.mock("expo-sqlite", () => ({ openDatabaseAsync: jest.fn() }));
+
+const KEY = "ab".repeat(32);
+
+function installDatabase(cipherVersionRow) {
+  const calls = [];
+  openDatabaseAsync.mockResolvedValue({
+    execAsync: async (sql) => void calls.push(sql),
+    getFirstAsync: async () => cipherVersionRow,
+    closeAsync: async () => void calls.push("close"),
+  });
+  return calls;
+}
+
+test("sets the key before any statement that reads the file", async () => {
+  const calls = installDatabase({ cipher_version: "4.7.0 community" });
+  await nativeDatabaseStore.open("shop", KEY);
+  expect(calls).toEqual([`PRAGMA key = "x'${KEY}'"`, "PRAGMA journal_mode = WAL"]);
+});
+
+test("writes nothing to a SQLite without the cipher", async () => {
+  const calls = installDatabase(null);
+  await expect(nativeDatabaseStore.open("shop", KEY)).rejects.toThrow("without SQLCipher");
+  expect(calls.slice(1)).toEqual(["close"]);
+});
+
+test("refuses an empty key, which would turn encryption off", async () => {
+  await expect(nativeDatabaseStore.open("shop", "")).rejects.toThrow("64 hexadecimal digits");
+});
