@@ -22,7 +22,11 @@ const config: ExpoConfig = {
     package: APPLICATION_ID,
     // A backup would hold the databases without their keys, which stay in the Keystore.
     allowBackup: false,
-    adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: BRAND_COLOR },
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      monochromeImage: "./assets/adaptive-icon-monochrome.png",
+      backgroundColor: BRAND_COLOR,
+    },
     blockedPermissions: [
       "android.permission.WRITE_CONTACTS",
       "android.permission.SYSTEM_ALERT_WINDOW",
@@ -50,7 +54,7 @@ const config: ExpoConfig = {
       { contactsPermission: "Wafi reads the contact you pick to fill in a name and phone." },
     ],
     ["expo-local-authentication", { faceIDPermission: "Wafi uses Face ID to unlock your ledger." }],
-    ["expo-notifications", { color: BRAND_COLOR }],
+    ["expo-notifications", { icon: "./assets/adaptive-icon-monochrome.png", color: BRAND_COLOR }],
     [
       "react-native-ble-plx",
       {

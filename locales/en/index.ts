@@ -1,3 +1,4 @@
+export { accounts } from "./accounts";
 export { common } from "./common";
 export { customers } from "./customers";
 export { documents } from "./documents";
@@ -5,4 +6,7 @@ export { errors } from "./errors";
 export { home } from "./home";
 export { printing } from "./printing";
 export { sections } from "./sections";
+export { settings } from "./settings";
+export { shell } from "./shell";
+export { sync } from "./sync";
 export { toCollect } from "./to-collect";

@@ -1,6 +1,9 @@
 import type { AnyRoute } from "../route";
 import { printerRoutes } from "./printer";
+import { settingsRoutes } from "./settings";
 
-const FEATURE_ROUTES: AnyRoute[][] = [printerRoutes];
-
-export const ROUTES = FEATURE_ROUTES.flat();
+export const ROUTES: AnyRoute[] = [
+  // One line per feature.
+  ...printerRoutes,
+  ...settingsRoutes,
+];

@@ -1,0 +1,5 @@
+declare module "*.png" {
+  /** The number under which Metro registered the asset. */
+  const assetId: number;
+  export default assetId;
+}

@@ -1,0 +1,48 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ExpiredSessionNotice } from "@/components/sync/sync-notices";
+import { EmptyState, ErrorState, QueryState, SkeletonList } from "@/components/ui";
+import { useApiErrorMessage } from "@/hooks/use-api-request";
+import { useIsConnected, useSyncValue } from "@/hooks/use-sync-status";
+import type { ApiResult } from "@/lib/api/http-client";
+
+interface ServerQueryStateProps<Data> {
+  query: UseQueryResult<ApiResult<Data>>;
+  children: (data: Data) => ReactNode;
+}
+
+/** The states of a `useServerQuery`: no connection, an expired token, loading and failure. */
+export function ServerQueryState<Data>({
+  query,
+  children,
+}: ServerQueryStateProps<Data>): ReactNode {
+  const { t } = useTranslation("settings");
+  const getErrorMessage = useApiErrorMessage();
+  const isConnected = useIsConnected();
+  const isTokenExpired = useSyncValue((status) => status.isTokenExpired);
+
+  if (!isConnected)
+    return (
+      <EmptyState
+        icon="cloud-off"
+        tone="warning"
+        title={t("needsConnection.title")}
+        message={t("needsConnection.message")}
+      />
+    );
+  if (isTokenExpired) return <ExpiredSessionNotice />;
+  if (query.isPending) return <SkeletonList rowCount={2} />;
+  return (
+    <QueryState query={query}>
+      {(result) =>
+        result.ok ? (
+          children(result.value)
+        ) : (
+          <ErrorState message={getErrorMessage(result.error)} onRetry={() => query.refetch()} />
+        )
+      }
+    </QueryState>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ListRow, Money, type ListRowProps } from "@/components/ui";
+import { useFormat } from "@/hooks/use-format";
+import type { Mutation } from "@/lib/api/generated";
+import type { OutboxItem } from "@/lib/db/outbox/outbox-items";
+import type { MutationKey } from "@/locales/en/sync";
+
+const MAX_LABEL_LENGTH = 120;
+
+function getTitleKey({
+  type,
+  payload,
+}: Mutation): `mutations.${MutationKey}` | `receiptKinds.${"discount" | "write_off"}` {
+  if (type === "receipt.create" && (payload.kind === "discount" || payload.kind === "write_off")) {
+    return `receiptKinds.${payload.kind}`;
+  }
+  return `mutations.${type.replace(".", "_") as MutationKey}`;
+}
+
+/** A mutation in the user's words: what it does, to whom, when and for how much. */
+export function OutboxRow({
+  item,
+  ...row
+}: { item: OutboxItem } & Pick<ListRowProps, "icon" | "iconTone">): ReactElement {
+  const { t } = useTranslation("sync");
+  const { joinParts, formatDateTime } = useFormat();
+  const { customerName, label, number, amount, currency } = item.subject;
+  const description = joinParts(customerName, label?.slice(0, MAX_LABEL_LENGTH), number);
+  return (
+    <ListRow
+      {...row}
+      title={t(getTitleKey(item.mutation))}
+      subtitle={[description, formatDateTime(item.timestamp)].filter(Boolean).join("\n")}
+      value={amount && currency && <Money amount={amount} currency={currency} />}
+    />
+  );
+}

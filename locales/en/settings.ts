@@ -1,0 +1,41 @@
+export const settings = {
+  title: "Settings",
+  switchAccount: "Switch",
+  appearance: "Appearance",
+  language: "Language",
+  theme: "Theme",
+  systemOption: "Same as device",
+  themes: { light: "Light", dark: "Dark" },
+  account: "Account",
+  needsConnection: {
+    title: "Needs connection",
+    message: "Go online to see and change this.",
+  },
+  identities: {
+    title: "Phone and e-mail",
+    rowHint: "How you sign in",
+    message:
+      "You can sign in with either. Keep both, so that a lost SIM card does not lock you out of your shop.",
+    notSet: "Not added",
+    add: "Add",
+    change: "Change",
+    addLabel: "Add: {{name}}",
+    changeLabel: "Change: {{name}}",
+    newPhone: "New phone number",
+    newEmail: "New e-mail address",
+    verifyHint: "We will send a code there to check that it is yours.",
+    saved: "You can now sign in with {{destination}}",
+  },
+  devices: {
+    title: "Signed-in devices",
+    rowHint: "Sign out a lost phone",
+    subtitle: "Yours and your representatives'",
+    current: "This device",
+    code: "Numbers start with {{code}}",
+    signOutLabel: "Sign out {{deviceName}}",
+    confirmTitle: "Sign out {{deviceName}}?",
+    confirmMessage:
+      "The next time it connects, it sends you anything unsynced to review, then erases your shop's records.",
+    signedOut: "{{deviceName}} was signed out",
+  },
+};

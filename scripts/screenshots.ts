@@ -1,0 +1,106 @@
+/**
+ * Saves screenshots of the demo shop in screenshots/.
+ *
+ *   npm run screenshots -- [--login merchant] [--variant ar-dark-320] [--height 844] [target...]
+ *
+ * A target is a path with optional steps after `>`: a name to tap, or `label=text` to type.
+ * For example: "/customers>Sami K.>Record payment>Amount=150". `--login` takes a key of
+ * TEST_LOGINS, a phone, or `none`.
+ */
+import path from "node:path";
+import { parseArgs } from "node:util";
+
+import { type Browser, chromium, type Page } from "@playwright/test";
+
+import { seedDemoShops } from "@/dev/demo/seed";
+import { TEST_LOGINS } from "@/dev/demo/test-logins";
+import { createSessionLink } from "@/dev/session-link";
+import { findChromium, PHONE_VIEWPORT } from "@/testing/chromium";
+import { signIn } from "@/testing/sign-in";
+import { startWebApp, type WebApp } from "@/testing/web-app";
+
+const OUTPUT_DIRECTORY = path.join(__dirname, "..", "screenshots");
+const DEFAULT_TARGETS = ["/", "/customers", "/invoices", "/more", "/settings", "/settings/sync"];
+const LOAD_TIMEOUT_MS = 180_000;
+const STEP_TIMEOUT_MS = 15_000;
+/** Longer than a sheet's or a screen's transition. */
+const ANIMATION_DURATION_MS = 700;
+
+const { values: options, positionals } = parseArgs({
+  allowPositionals: true,
+  options: {
+    login: { type: "string", default: "merchant" },
+    variant: { type: "string", multiple: true, default: ["en-light-390", "ar-dark-390"] },
+    height: { type: "string", default: String(PHONE_VIEWPORT.height) },
+  },
+});
+
+async function runStep(page: Page, step: string): Promise<void> {
+  const [name = "", text] = step.split("=");
+  const byLabel = page.getByLabel(name, { exact: true });
+  const locator = text === undefined ? byLabel.or(page.getByText(name)) : byLabel;
+  const element = locator.filter({ visible: true }).last();
+  await (text === undefined ? element.click() : element.fill(text));
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
+}
+
+async function openUrl(page: Page, url: string): Promise<void> {
+  await page.goto(url, { timeout: LOAD_TIMEOUT_MS });
+  await page.getByRole("heading").first().waitFor({ timeout: LOAD_TIMEOUT_MS });
+  await page.getByTestId("initial-sync").waitFor({ state: "detached", timeout: LOAD_TIMEOUT_MS });
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
+}
+
+async function captureVariant(
+  browser: Browser,
+  app: WebApp,
+  variant: string,
+  targets: string[],
+): Promise<void> {
+  const [locale, theme, width] = variant.split("-");
+  const page = await browser.newPage({
+    locale,
+    colorScheme: theme === "dark" ? "dark" : "light",
+    timezoneId: "Asia/Amman",
+    viewport: { width: Number(width ?? PHONE_VIEWPORT.width), height: Number(options.height) },
+  });
+  page.setDefaultTimeout(STEP_TIMEOUT_MS);
+  page.on("pageerror", (error) => console.error(error));
+  page.on("console", (message) => message.type() === "error" && console.error(message.text()));
+
+  const phone = new Map(Object.entries(TEST_LOGINS)).get(options.login)?.phone ?? options.login;
+  const session = phone === "none" ? undefined : await signIn(app.serverUrl, phone);
+  for (const [index, target] of targets.entries()) {
+    const [targetPath = "/", ...steps] = target.split(">");
+    await openUrl(
+      page,
+      session && index === 0
+        ? createSessionLink(app.appUrl, targetPath, session)
+        : app.appUrl + targetPath,
+    );
+    for (const step of steps) await runStep(page, step);
+    const name = target.replace(/[^\p{L}\d]+/gu, "-").replace(/^-|-$/g, "") || "home";
+    const filePath = path.join(
+      OUTPUT_DIRECTORY,
+      `${options.login}-${name.slice(0, 80)}-${variant}.png`,
+    );
+    await page.screenshot({ path: filePath });
+    console.log(filePath);
+  }
+  await page.close();
+}
+
+async function captureScreenshots(): Promise<void> {
+  const app = await startWebApp();
+  const browser = await chromium.launch({ executablePath: findChromium() });
+  try {
+    await seedDemoShops(app.serverUrl);
+    const targets = positionals.length > 0 ? positionals : DEFAULT_TARGETS;
+    for (const variant of options.variant) await captureVariant(browser, app, variant, targets);
+  } finally {
+    await browser.close();
+    await app.stop();
+  }
+}
+
+void captureScreenshots();
