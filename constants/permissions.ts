@@ -9,6 +9,18 @@ export const PERMISSIONS = {
   addContactNote: ["merchant", "rep"],
   editReminderTemplate: ["merchant"],
   viewRepresentatives: ["merchant"],
+  viewCustomers: ["merchant", "rep"],
+  /** Edit, reschedule, discount, write off, cancel and delete. */
+  manageInvoices: ["merchant"],
+  issueClearance: ["merchant"],
+  viewProfit: ["merchant"],
+  /** Name another collector, or re-enter a paper receipt under its number. */
+  recordForOthers: ["merchant"],
+  chooseInstallment: ["rep"],
+  voidPayment: ["merchant"],
+  /** Print, or send to the customer's chat. Every role can save a PDF. */
+  sendDocuments: ["merchant", "rep"],
+  viewSync: ["merchant", "rep"],
 } as const satisfies Record<string, readonly Role[]>;
 
 export type Permission = keyof typeof PERMISSIONS;

@@ -1,0 +1,65 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Badge, CardRow, Money, ProgressBar, Text } from "@/components/ui";
+import { useFormat } from "@/hooks/use-format";
+import type { InvoiceSummary } from "@/lib/db/invoices";
+
+import { INVOICE_STATUS_STYLES, isInvoiceOpen } from "./invoice-status";
+import { useInvoiceCaption } from "./use-invoice-caption";
+
+interface InvoiceCardProps {
+  invoice: InvoiceSummary;
+  /** Adds the customer and the number, for a list that spans customers. */
+  showsCustomer?: boolean;
+  /** A control at the end, such as a clearance button. */
+  action?: ReactNode;
+}
+
+/** An invoice in a list. It opens the invoice. */
+export function InvoiceCard({ invoice, showsCustomer, action }: InvoiceCardProps): ReactElement {
+  const { t } = useTranslation("invoices");
+  const { formatDate, joinParts } = useFormat();
+  const navigation = useNavigation();
+  const getCaption = useInvoiceCaption();
+  const { status, currency } = invoice;
+  const { icon, tone } = INVOICE_STATUS_STYLES[status];
+  const isOpen = isInvoiceOpen(invoice);
+  const caption = isOpen ? getCaption(invoice) : formatDate(invoice.saleDate);
+  return (
+    <CardRow
+      testID={`invoice-${invoice.number}`}
+      icon={status === "overdue" ? icon : "receipt-long"}
+      iconTone={tone}
+      title={invoice.item}
+      subtitle={
+        <>
+          {showsCustomer && (
+            <Text variant="caption" numberOfLines={1} className="w-full">
+              {joinParts(invoice.customerName, invoice.number)}
+            </Text>
+          )}
+          <Text
+            variant="caption"
+            tone={status === "overdue" ? "danger" : "muted"}
+            className="shrink"
+          >
+            {caption}
+          </Text>
+        </>
+      }
+      value={
+        isOpen ? (
+          <Money amount={invoice.remainingAmount} currency={currency} />
+        ) : (
+          !action && <Badge icon={icon} tone={tone} label={t(`status.${status}`)} />
+        )
+      }
+      action={action}
+      onPress={() => navigation.navigate("Invoice", { invoiceId: invoice.id })}
+    >
+      {isOpen && <ProgressBar progress={invoice.paidRatio} label={caption} />}
+    </CardRow>
+  );
+}

@@ -1,0 +1,97 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Icon, ListGroup, ListRow, Money, Text, type IconName } from "@/components/ui";
+import type { Tone } from "@/constants/theme";
+import { useFormat } from "@/hooks/use-format";
+import type { AllocatedInstallment, Currency, Installment, InstallmentStatus } from "@/lib/ledger";
+
+type ScheduleEntry = Installment | AllocatedInstallment;
+
+const STATUS_STYLES: Record<InstallmentStatus, { icon?: IconName; tone?: Tone }> = {
+  paid: { icon: "check-circle", tone: "success" },
+  overdue: { icon: "error", tone: "danger" },
+  partial: { icon: "timelapse", tone: "warning" },
+  pending: {},
+};
+
+interface ScheduleListProps {
+  /** Allocated installments show their status; plain ones only their date and amount. */
+  installments: readonly ScheduleEntry[];
+  currency: Currency;
+  firstNumber?: number;
+  /** Ignores the hide-amounts preference, as a form's preview must. */
+  isPreview?: boolean;
+}
+
+export function ScheduleList({
+  installments,
+  firstNumber = 1,
+  ...row
+}: ScheduleListProps): ReactElement {
+  return (
+    <ListGroup>
+      {installments.map((installment, index) => (
+        <ScheduleRow key={index} {...row} installment={installment} number={firstNumber + index} />
+      ))}
+    </ListGroup>
+  );
+}
+
+interface ScheduleRowProps extends Pick<ScheduleListProps, "currency" | "isPreview"> {
+  installment: ScheduleEntry;
+  number: number;
+}
+
+function ScheduleRow({ installment, number, currency, isPreview }: ScheduleRowProps): ReactElement {
+  const { t } = useTranslation(["invoices", "common"]);
+  const format = useFormat();
+  const formatAmount = isPreview ? format.formatAmount : format.formatPrivateAmount;
+  const allocated = "status" in installment ? installment : undefined;
+  const { icon, tone } = STATUS_STYLES[allocated?.status ?? "pending"];
+
+  function describeStatus(share: AllocatedInstallment): string {
+    const { status, paidAmount, remainingAmount } = share;
+    if (status === "pending") return "";
+    if (status === "paid") return t("schedule.paid");
+    return format.joinParts(
+      t(`schedule.${status}`),
+      paidAmount.isZero()
+        ? t("common:dayCount", { count: share.daysOverdue })
+        : t("schedule.progress", {
+            paid: formatAmount(paidAmount, currency),
+            remaining: formatAmount(remainingAmount, currency),
+          }),
+    );
+  }
+
+  return (
+    <ListRow
+      testID={`${isPreview ? "preview" : "installment"}-${number}`}
+      tone={tone}
+      title={format.formatDate(installment.dueDate)}
+      subtitle={allocated && describeStatus(allocated)}
+      leading={
+        icon ? (
+          <Icon name={icon} tone={tone} size={28} />
+        ) : (
+          <View className="h-7 w-7 items-center justify-center rounded-full bg-neutral-soft">
+            <Text variant="small" tone="neutral" align="center" allowFontScaling={false}>
+              {number}
+            </Text>
+          </View>
+        )
+      }
+      value={
+        <Money
+          hideCurrency
+          alwaysVisible={isPreview}
+          amount={installment.amount}
+          currency={currency}
+          tone={tone}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,71 @@
+import type { SaleParams } from "@/components/sales/sale-params";
+import { PERMISSIONS } from "@/constants/permissions";
+import { ClearanceScreen } from "@/screens/invoices/clearance-screen";
+import { InvoiceScreen } from "@/screens/invoices/invoice-screen";
+import { InvoicesScreen } from "@/screens/invoices/invoices-screen";
+import { DownPaymentScreen } from "@/screens/payments/down-payment-screen";
+import { ReceiptScreen } from "@/screens/payments/receipt-screen";
+import { CalculatorScreen } from "@/screens/sales/calculator-screen";
+import { NewSaleScreen } from "@/screens/sales/new-sale-screen";
+
+import type { AnyRoute } from "../route";
+
+declare module "../route" {
+  interface RouteParams {
+    NewSale: SaleParams | undefined;
+    Calculator: undefined;
+    Invoices: { filter?: string } | undefined;
+    Invoice: { invoiceId: string };
+    DownPayment: { invoiceId: string };
+    Clearance: { invoiceId: string };
+    Receipt: { receiptId: string };
+  }
+}
+
+const ALL_ROLES = ["merchant", "rep", "customer"] as const;
+const options = { animation: "slide_from_bottom" } as const;
+
+export const saleRoutes: AnyRoute[] = [
+  {
+    name: "NewSale",
+    component: NewSaleScreen,
+    path: "sales/new",
+    roles: PERMISSIONS.createSale,
+    options,
+  },
+  {
+    name: "Calculator",
+    component: CalculatorScreen,
+    path: "calculator",
+    roles: PERMISSIONS.createSale,
+  },
+  {
+    name: "Invoices",
+    component: InvoicesScreen,
+    path: "invoices",
+    roles: PERMISSIONS.manageInvoices,
+    tab: "invoices",
+  },
+  { name: "Invoice", component: InvoiceScreen, path: "invoices/:invoiceId", roles: ALL_ROLES },
+  {
+    name: "DownPayment",
+    component: DownPaymentScreen,
+    path: "invoices/:invoiceId/down-payment",
+    roles: ALL_ROLES,
+    options,
+  },
+  {
+    name: "Clearance",
+    component: ClearanceScreen,
+    path: "invoices/:invoiceId/clearance",
+    roles: ALL_ROLES,
+    options,
+  },
+  {
+    name: "Receipt",
+    component: ReceiptScreen,
+    path: "receipts/:receiptId",
+    roles: ALL_ROLES,
+    options,
+  },
+];

@@ -1,0 +1,90 @@
+import { useDeferredValue, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { InvoiceCard } from "@/components/invoices/invoice-card";
+import { Card, ChipGroup, IconButton, ListScreen, MoneyTotals, Text } from "@/components/ui";
+import { useFormat } from "@/hooks/use-format";
+import { usePageLimit } from "@/hooks/use-page-limit";
+import { useSyncNow } from "@/hooks/use-sync-status";
+import type { InvoiceFilter } from "@/lib/db/invoices";
+import { listTotals } from "@/lib/ledger";
+import { useInvoices, useInvoiceTotals } from "@/lib/queries/invoices";
+import type { ScreenProps } from "@/navigation/route";
+
+const COMMON_FILTERS: InvoiceFilter[] = ["all", "active", "overdue", "settled"];
+const FILTERS: InvoiceFilter[] = [...COMMON_FILTERS, "written_off", "cancelled"];
+
+export function InvoicesScreen({ route, navigation }: ScreenProps<"Invoices">): ReactElement {
+  const { t } = useTranslation(["invoices", "sales", "common"]);
+  const { joinParts } = useFormat();
+  const syncNow = useSyncNow();
+  const [search, setSearch] = useState("");
+  const filter = FILTERS.find((name) => name === route.params?.filter) ?? "all";
+  const scope = { search: useDeferredValue(search), filter };
+  const { limit, loadMore } = usePageLimit(`${filter}:${scope.search}`);
+  const isByDueDate = filter === "active" || filter === "overdue";
+  const invoices = useInvoices({ ...scope, sort: isByDueDate ? "due_date" : "newest", limit });
+  const totals = useInvoiceTotals(scope).data;
+  const newSale = { label: t("sales:title"), onPress: () => navigation.navigate("NewSale") };
+
+  const filterOptions = FILTERS.filter(
+    (name) => COMMON_FILTERS.includes(name) || name === filter || totals?.counts[name],
+  ).map((value) => ({
+    value,
+    label:
+      value === "all"
+        ? t("common:all")
+        : joinParts(t(`status.${value}`), totals?.counts[value] || undefined),
+  }));
+
+  return (
+    <ListScreen
+      leading="none"
+      title={t("title")}
+      subtitle={totals && t("invoiceCount", { count: totals.counts.all })}
+      actions={
+        <IconButton
+          icon="calculate"
+          label={t("sales:calculator.title")}
+          onPress={() => navigation.navigate("Calculator")}
+        />
+      }
+      fab={newSale}
+      query={invoices}
+      getKey={({ id }) => id}
+      renderItem={(invoice) => <InvoiceCard showsCustomer invoice={invoice} />}
+      search={{
+        value: search,
+        placeholder: t("list.search"),
+        onChangeText: setSearch,
+      }}
+      isFiltered={filter !== "all"}
+      empty={{
+        icon: "receipt-long",
+        title: t("list.emptyTitle"),
+        message: t("list.emptyMessage"),
+        action: newSale,
+      }}
+      header={
+        <>
+          <ChipGroup
+            label={t("list.filter")}
+            options={filterOptions}
+            value={filter}
+            onChange={(value) => navigation.setParams({ filter: value })}
+          />
+          {totals && listTotals(totals.remainingAmounts).length > 0 && (
+            <Card testID="invoice-totals" tone="primary" className="gap-1">
+              <Text variant="caption">
+                {t(filter === "overdue" ? "list.remainingOverdue" : "list.remaining")}
+              </Text>
+              <MoneyTotals totals={totals.remainingAmounts} size="xl" tone="primary" layout="row" />
+            </Card>
+          )}
+        </>
+      }
+      onRefresh={syncNow}
+      onEndReached={() => loadMore(invoices.data?.length)}
+    />
+  );
+}
