@@ -1,0 +1,58 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { createFailure, createSuccess } from "@/lib/ledger";
+import { setDefaultPrinter, usePrinterSettings } from "@/store/printer";
+import { renderScreen } from "@/testing/render-screen";
+import { createTestServices } from "@/testing/test-services";
+import { createTestThermalPrinting, layOutSlip, pressButton } from "@/testing/thermal-printing";
+
+async function renderSetup(printer = null) {
+  await setDefaultPrinter(printer);
+  const thermalPrinting = createTestThermalPrinting();
+  const links = { ...createTestServices().links, openAppSettings: jest.fn() };
+  await renderScreen("Printer", { services: { thermalPrinting, links } });
+  return { ...thermalPrinting, links };
+}
+
+test("finds a printer, prints a test page and saves it as the default", async () => {
+  const { transport } = await renderSetup();
+  await pressButton("Search for printers");
+  await pressButton(/Virtual printer/);
+  fireEvent.press(screen.getByRole("radio", { name: "80 mm" }));
+  await pressButton("Print a test page");
+  await layOutSlip();
+  await screen.findByText("Sent to the printer");
+  expect(transport.output.getState().paper.width).toBe(576);
+  expect(usePrinterSettings.getState().defaultPrinter).toBeNull();
+
+  await pressButton("Save as default");
+  await screen.findByText("Printer saved");
+  expect(usePrinterSettings.getState().defaultPrinter).toEqual({
+    deviceId: "virtual-printer",
+    name: "Virtual printer",
+    widthMm: 80,
+  });
+});
+
+test("says so when the search finds nothing", async () => {
+  const { transport } = await renderSetup();
+  jest.spyOn(transport, "scan").mockResolvedValue(createSuccess(undefined));
+  await pressButton("Search for printers");
+  expect(await screen.findByText("No printers found")).toBeOnTheScreen();
+});
+
+test("opens the settings when the permission is denied for good", async () => {
+  const { transport, links } = await renderSetup();
+  jest
+    .spyOn(transport, "scan")
+    .mockResolvedValue(createFailure({ code: "permission_denied", canAskAgain: false }));
+  await pressButton("Search for printers");
+  await pressButton("Open settings");
+  expect(links.openAppSettings).toHaveBeenCalledTimes(1);
+});
+
+test("forgets the default printer", async () => {
+  await renderSetup({ deviceId: "id", name: "MTP-II", widthMm: 58 });
+  await pressButton("Forget this printer");
+  await waitFor(() => expect(screen.queryByText("MTP-II")).toBeNull());
+  expect(screen.getByText("No printer yet")).toBeOnTheScreen();
+});
