@@ -74,11 +74,6 @@ export const customers: Translation<typeof source> = {
     message: "تُحذف بياناته وملاحظات التواصل من كل الأجهزة.",
     done: "حُذف العميل",
   },
-  payment: {
-    title: "عن ماذا هذه الدفعة؟",
-    spread: "كل المستحق ({{currency}})",
-    spreadHint: "الأقدم أولاً، بسند قبض واحد",
-  },
   form: {
     newTitle: "عميل جديد",
     editTitle: "تعديل العميل",

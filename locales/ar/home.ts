@@ -17,7 +17,6 @@ export const home: Translation<typeof source> = {
   newSale: "بيع جديد",
   payment: "دفعة",
   newCustomer: "عميل",
-  whoIsPaying: "من الذي يدفع؟",
   seeAll: "عرض الكل ({{total}})",
   sections: "الأقسام",
   firstSale: {

@@ -4,7 +4,6 @@ import type { Translation } from "../translation";
 export const sections: Translation<typeof source> = {
   title: "المزيد",
   subtitle: "الأقسام والإعدادات",
-  switch: "تبديل",
   groups: {
     money: "المال",
     people: "الأشخاص",

@@ -71,8 +71,6 @@ export const toCollect: Translation<typeof source> = {
   collected: {
     title: "تحصيل اليوم",
     total: "الدفعات المستلمة",
-    voided: "محذوفة",
-    pending: "بانتظار المزامنة",
     emptyTitle: "لا دفعات اليوم بعد",
     emptyMessage: "تظهر هنا كل دفعة تسجّلها أنت أو أحد المندوبين.",
   },

@@ -67,11 +67,6 @@ export const customers = {
     message: "Their details and contact notes are removed from every device.",
     done: "Customer deleted",
   },
-  payment: {
-    title: "What is the payment for?",
-    spread: "Everything in {{currency}}",
-    spreadHint: "Oldest due first, on one receipt",
-  },
   form: {
     newTitle: "New customer",
     editTitle: "Edit customer",

@@ -14,7 +14,6 @@ export const home = {
   newSale: "New sale",
   payment: "Payment",
   newCustomer: "Customer",
-  whoIsPaying: "Who is paying?",
   seeAll: "See all {{total}}",
   sections: "Sections",
   firstSale: {

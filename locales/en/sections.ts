@@ -1,7 +1,6 @@
 export const sections = {
   title: "More",
   subtitle: "Sections and settings",
-  switch: "Switch",
   groups: {
     money: "Money",
     people: "People",

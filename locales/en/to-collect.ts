@@ -64,8 +64,6 @@ export const toCollect = {
   collected: {
     title: "Collected today",
     total: "Payments received",
-    voided: "Deleted",
-    pending: "waiting to sync",
     emptyTitle: "No payments yet today",
     emptyMessage: "Each payment that you or a representative records appears here.",
   },

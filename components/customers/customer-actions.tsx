@@ -1,0 +1,60 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useContactActions } from "@/components/collections/use-contact-actions";
+import { ContactNoteSheet } from "@/components/collections/contact-note-sheet";
+import { ActionGrid } from "@/components/ui";
+import { usePermission } from "@/hooks/use-permission";
+import type { CustomerDetail } from "@/lib/db/customers";
+import { useAmountsDue } from "@/lib/queries/amounts-due";
+
+export function CustomerActions({ customer }: { customer: CustomerDetail }): ReactElement {
+  const { t } = useTranslation(["customers", "toCollect", "common"]);
+  const navigation = useNavigation();
+  const { callPhone, sendReminder } = useContactActions();
+  const canCreateSale = usePermission("createSale");
+  const canAddNote = usePermission("addContactNote");
+  const amounts = useAmountsDue(customer.id).data;
+  const [isAddingNote, setIsAddingNote] = useState(false);
+  const { id, name, phone, nextDueDate } = customer;
+  return (
+    <>
+      <ActionGrid
+        actions={[
+          {
+            label: t("common:actions.call"),
+            icon: "call",
+            disabled: !phone,
+            onPress: () => phone && callPhone(phone),
+          },
+          {
+            label: t("toCollect:remind"),
+            icon: "chat",
+            tone: "success",
+            disabled: customer.isPaidUp || !amounts,
+            onPress: () => amounts && sendReminder(phone, { name, amounts, dueDate: nextDueDate }),
+          },
+          canAddNote && {
+            label: t("toCollect:note"),
+            icon: "edit-note",
+            tone: "warning",
+            onPress: () => setIsAddingNote(true),
+          },
+          canCreateSale && {
+            label: t("detail.newSale"),
+            icon: "add-shopping-cart",
+            onPress: () => navigation.navigate("NewSale", { customerId: id }),
+          },
+        ]}
+      />
+      {isAddingNote && (
+        <ContactNoteSheet
+          customerId={id}
+          customerName={name}
+          onClose={() => setIsAddingNote(false)}
+        />
+      )}
+    </>
+  );
+}

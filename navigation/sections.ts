@@ -1,0 +1,60 @@
+import type { ComponentType } from "react";
+
+import { PrinterSummary } from "@/components/more/section-summaries";
+import type { IconName } from "@/components/ui";
+import type { Tone } from "@/constants/theme";
+import type { AppServices } from "@/lib/services/app-services";
+import type { sections as labels } from "@/locales/en/sections";
+
+import type { RouteName, RouteParams } from "./route";
+
+export const SECTION_GROUPS = ["money", "people", "tools", "shop"] as const;
+
+export type ParameterlessRouteName = {
+  [Name in RouteName]: undefined extends RouteParams[Name] ? Name : never;
+}[RouteName];
+
+export interface AppSection {
+  /** Its label in the `sections` namespace. */
+  name: keyof typeof labels.names;
+  route: ParameterlessRouteName;
+  group: (typeof SECTION_GROUPS)[number];
+  icon: IconName;
+  tone: Tone;
+  /** Also shown among Home's quick actions. */
+  isQuickAction?: boolean;
+  /** Absent means that every device has the section. */
+  isAvailable?: (services: AppServices) => boolean;
+  /** A short figure at the end of its row in More, such as "7 open". */
+  Summary?: ComponentType;
+}
+
+/** The merchant's sections, in the order in which More and Home's grid show them. */
+export const SECTIONS: AppSection[] = [
+  {
+    name: "toCollect",
+    route: "ToCollect",
+    group: "people",
+    icon: "event-available",
+    tone: "success",
+  },
+  {
+    name: "calculator",
+    route: "Calculator",
+    group: "tools",
+    icon: "calculate",
+    tone: "warning",
+    isQuickAction: true,
+  },
+  { name: "sync", route: "Sync", group: "shop", icon: "sync", tone: "neutral" },
+  {
+    name: "printer",
+    route: "Printer",
+    group: "shop",
+    icon: "print",
+    tone: "neutral",
+    isAvailable: (services) => services.thermalPrinting !== undefined,
+    Summary: PrinterSummary,
+  },
+  { name: "settings", route: "Settings", group: "shop", icon: "settings", tone: "neutral" },
+];

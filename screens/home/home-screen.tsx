@@ -1,0 +1,95 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { ToCollectSection } from "@/components/collections/to-collect-section";
+import { CurrencyFilter, parseCurrencyFilter } from "@/components/home/currency-filter";
+import { AccountButton, HideAmountsButton } from "@/components/home/header-buttons";
+import { HomeStats } from "@/components/home/home-stats";
+import { QuickActions } from "@/components/home/quick-actions";
+import { useGreeting } from "@/components/home/use-greeting";
+import { SyncNotices } from "@/components/sync/sync-notices";
+import { SyncPill } from "@/components/sync/sync-pill";
+import { ActionGrid, EmptyState, ListGroup, QueryState, Screen, Section } from "@/components/ui";
+import { useAccountNames } from "@/hooks/use-account-names";
+import { useFormat } from "@/hooks/use-format";
+import { useRememberedChoice } from "@/hooks/use-remembered-choice";
+import { useSyncNow } from "@/hooks/use-sync-status";
+import { CURRENCIES } from "@/lib/ledger";
+import { useToday } from "@/lib/queries";
+import { useHomeSummary } from "@/lib/queries/home";
+import type { ScreenProps } from "@/navigation/route";
+import { useSectionActions } from "@/navigation/use-section-actions";
+
+const CURRENCY_CHOICES = ["all", ...CURRENCIES] as const;
+
+export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
+  const { t } = useTranslation("home");
+  const { formatDate, joinParts } = useFormat();
+  const { displayName, shopName } = useAccountNames();
+  const greeting = useGreeting(displayName);
+  const today = useToday();
+  const syncNow = useSyncNow();
+  const sections = useSectionActions();
+  const [currencyChoice, setCurrencyChoice] = useRememberedChoice(
+    "homeCurrency",
+    CURRENCY_CHOICES,
+    "all",
+  );
+  const currency = parseCurrencyFilter(currencyChoice);
+  const query = useHomeSummary({ currency });
+
+  return (
+    <Screen
+      leading="none"
+      title={greeting}
+      subtitle={joinParts(shopName, formatDate(today, "weekdayDayMonth"))}
+      onRefresh={syncNow}
+      actions={
+        <>
+          <HideAmountsButton />
+          <AccountButton name={displayName} />
+        </>
+      }
+    >
+      <View className="-my-1 flex-row flex-wrap items-center justify-between gap-x-2">
+        <CurrencyFilter
+          value={currency}
+          onChange={(choice) => setCurrencyChoice(choice ?? "all")}
+        />
+        <SyncPill />
+      </View>
+      <SyncNotices />
+      <QueryState query={query}>
+        {(summary) => (
+          <>
+            <HomeStats summary={summary} currency={currency} />
+            <QuickActions sectionActions={sections.filter((section) => section.isQuickAction)} />
+            {summary.hasInvoices || summary.toCollect.count > 0 ? (
+              <ToCollectSection toCollect={summary.toCollect} currency={currency} />
+            ) : (
+              <ListGroup>
+                <EmptyState
+                  compact
+                  icon="storefront"
+                  title={t("firstSale.title")}
+                  message={t("firstSale.message")}
+                  action={{
+                    label: t("firstSale.action"),
+                    onPress: () => navigation.navigate("NewSale"),
+                  }}
+                />
+              </ListGroup>
+            )}
+            <Section title={t("sections")}>
+              <ActionGrid
+                maxColumnCount={3}
+                actions={sections.filter((section) => !section.isQuickAction)}
+              />
+            </Section>
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

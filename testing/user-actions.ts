@@ -1,0 +1,12 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+/** Waits for the control with `role` and `name`, presses it, and lets the result render. */
+export async function pressControl(name: string | RegExp, role = "button"): Promise<void> {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+export async function typeText(label: string, text: string): Promise<void> {
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
+}
