@@ -2,7 +2,7 @@ import { randomBytes } from "node:crypto";
 
 import { Client, escapeIdentifier } from "pg";
 
-const DEFAULT_DATABASE_URL = "postgres://postgres:postgres@127.0.0.1:5432/wafi";
+const DEFAULT_DATABASE_URL = "postgres://postgres:postgres@127.0.0.1:5432/wafi_dev";
 
 function replaceDatabaseName(databaseUrl: string, name: string): string {
   const url = new URL(databaseUrl);

@@ -10,6 +10,8 @@ import { createSyncEngine, type SyncEngine } from "@/lib/sync/sync-engine";
 
 import { openMemoryConnection } from "./sqlite-connection";
 
+export class SyncFailure extends Error {}
+
 export interface TestDeviceOptions {
   connection?: SqlConnection;
   getDeviceTime?(): number;
@@ -62,7 +64,7 @@ export async function openDevice(
       await engine.syncNow();
       if (lastException) throw lastException;
       const { errorCode } = engine.getStatus();
-      if (errorCode) throw new Error(`Sync failed with ${errorCode}`);
+      if (errorCode) throw new SyncFailure(`Sync failed with ${errorCode}`);
     },
     async close() {
       await engine.stop();

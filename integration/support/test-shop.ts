@@ -1,3 +1,4 @@
+/// <reference types="jest" />
 import type { SyncApi } from "@/lib/api/account-api";
 import type { Session } from "@/lib/api/generated";
 import { createFailure } from "@/lib/ledger/result";
