@@ -1,6 +1,7 @@
 import { updateCustomer } from "@/lib/db/customers";
 import { createRepresentative } from "@/lib/db/representatives";
-import { createPhone, getResultValue, signIn } from "@/testing/sign-in";
+import { getValueOrThrow } from "@/lib/ledger/result";
+import { createPhone, signIn } from "@/testing/sign-in";
 import { enqueueMutations } from "@/testing/test-ledger";
 import { waitUntil } from "@/testing/wait-until";
 
@@ -17,7 +18,7 @@ const fixture = setUpServer();
 
 async function addRepresentative(merchant) {
   const phone = createPhone();
-  const { id } = getResultValue(
+  const { id } = getValueOrThrow(
     await createRepresentative(merchant.ledger, { name: "Omar", phone }),
   );
   await merchant.sync();
@@ -93,7 +94,7 @@ test("the sale in the outbox of a remotely signed-out device reaches review", as
   const customerId = await addCustomer(first);
   await syncAll(first, second);
   const invoiceId = await addSale(second, customerId);
-  const sessions = getResultValue(await first.api.listSessions());
+  const sessions = getValueOrThrow(await first.api.listSessions());
   await first.api.revokeSession(sessions.find(({ isCurrent }) => !isCurrent).id);
 
   await second.sync();

@@ -6,14 +6,9 @@ import { v7 as createUuidV7 } from "uuid";
 import { createAuthApi } from "@/lib/api/auth-api";
 import type { OpenShopRequest, Session, VerifyResponse } from "@/lib/api/generated";
 import { createRequestSender } from "@/lib/api/http-client";
-import type { Result } from "@/lib/ledger/result";
+import { getValueOrThrow } from "@/lib/ledger/result";
 
 const DEVICE_NAME = "Test phone";
-
-export function getResultValue<Value>(result: Result<Value>): Value {
-  if (!result.ok) throw new Error(`Expected a success, received ${JSON.stringify(result.error)}`);
-  return result.value;
-}
 
 let nextPhoneSuffix = randomInt(1_000_000);
 
@@ -22,12 +17,15 @@ export function createPhone(): string {
   return `+96279${String(nextPhoneSuffix++).padStart(7, "0")}`;
 }
 
-async function verifyDestination(serverUrl: string, destination: string): Promise<VerifyResponse> {
+export async function verifyDestination(
+  serverUrl: string,
+  destination: string,
+): Promise<VerifyResponse> {
   const api = createAuthApi(serverUrl);
-  getResultValue(await api.requestCode({ destination, language: "en" }));
+  getValueOrThrow(await api.requestCode({ destination, language: "en" }));
   const url = `/dev/codes/${encodeURIComponent(destination)}`;
-  const { code } = getResultValue(await createRequestSender(serverUrl)<{ code: string }>({ url }));
-  return getResultValue(await api.verifyCode({ destination, code, deviceName: DEVICE_NAME }));
+  const { code } = getValueOrThrow(await createRequestSender(serverUrl)<{ code: string }>({ url }));
+  return getValueOrThrow(await api.verifyCode({ destination, code, deviceName: DEVICE_NAME }));
 }
 
 export async function openShop(
@@ -45,7 +43,7 @@ export async function openShop(
     deviceName: DEVICE_NAME,
     ...fields,
   };
-  return getResultValue(await createAuthApi(serverUrl).openShop(request));
+  return getValueOrThrow(await createAuthApi(serverUrl).openShop(request));
 }
 
 /** A new session of the only account that `destination` has. */

@@ -1,7 +1,8 @@
 import type { Session } from "@/lib/api/generated";
 import { createCustomer } from "@/lib/db/customers";
 import { createRepresentative } from "@/lib/db/representatives";
-import { createPhone, getResultValue, openShop, signIn } from "@/testing/sign-in";
+import { getValueOrThrow } from "@/lib/ledger/result";
+import { createPhone, openShop, signIn } from "@/testing/sign-in";
 
 import { runRandomAction } from "./actions";
 import type { ActionContext } from "./actions/action";
@@ -112,10 +113,10 @@ class ShopSimulation {
     const repPhones = [createPhone(), createPhone()];
     let customerPhone = "";
     for (const phone of repPhones) {
-      const rep = getResultValue(await createRepresentative(ledger, { name: "Omar", phone }));
+      const rep = getValueOrThrow(await createRepresentative(ledger, { name: "Omar", phone }));
       customerPhone = createPhone();
       const customer = { name: "Sami", phone: customerPhone, repId: rep.id };
-      this.signedInCustomerId = getResultValue(await createCustomer(ledger, customer)).id;
+      this.signedInCustomerId = getValueOrThrow(await createCustomer(ledger, customer)).id;
       await sellToCustomer(this.getContext(owner), this.signedInCustomerId);
     }
     await owner.app.sync();
@@ -128,9 +129,9 @@ class ShopSimulation {
   /** The first device signs the third out remotely. */
   private async signOutDevice(): Promise<void> {
     const api = this.devices[0]?.app.api;
-    const sessions = api ? getResultValue(await api.listSessions()) : [];
+    const sessions = api ? getValueOrThrow(await api.listSessions()) : [];
     const session = sessions.find(({ deviceCode }) => deviceCode === "C");
-    if (api && session) getResultValue(await api.revokeSession(session.id));
+    if (api && session) getValueOrThrow(await api.revokeSession(session.id));
   }
 
   private async runSteps(stepCount: number): Promise<void> {

@@ -10,14 +10,14 @@ import { decodeAmount } from "@/lib/db/records/columns";
 import { readRecords } from "@/lib/db/records/read-records";
 import type { RecordData } from "@/lib/db/records/record-types";
 import { addMonths } from "@/lib/ledger";
-import { getResultValue } from "@/testing/sign-in";
+import { getValueOrThrow } from "@/lib/ledger/result";
 import type { TestDevice } from "@/testing/test-device";
 
 export async function addCustomer(
   { ledger }: TestDevice,
   fields: Partial<CustomerInput> = {},
 ): Promise<string> {
-  return getResultValue(await createCustomer(ledger, { name: "Sami K.", ...fields })).id;
+  return getValueOrThrow(await createCustomer(ledger, { name: "Sami K.", ...fields })).id;
 }
 
 /** `financedAmount` in two installments, with no interest. */
@@ -36,7 +36,7 @@ export async function addSale(
     monthCount: 2,
     firstDueDate: addMonths(ledger.getToday(), 2),
   });
-  return getResultValue(result).id;
+  return getValueOrThrow(result).id;
 }
 
 export async function addPayment(
@@ -47,7 +47,7 @@ export async function addPayment(
 ): Promise<string> {
   const target = { type: "invoice", id: invoiceId } as const;
   const result = await recordPayment(ledger, { target, amount: new Decimal(amount), ...fields });
-  return getResultValue(result).id;
+  return getValueOrThrow(result).id;
 }
 
 export async function getRemainingAmount(

@@ -1,6 +1,6 @@
-import type { SqlBool, Expression } from "kysely";
+import type { Expression, SqlBool } from "kysely";
 
-import type { MutationEnvelope, Rejection } from "@/lib/api/generated";
+import type { MutationEnvelope } from "@/lib/api/generated";
 
 import type { Ledger } from "../ledger";
 import type { Row } from "../schema";
@@ -34,10 +34,7 @@ export async function readBatch(ledger: Ledger, query: BatchQuery): Promise<Row<
   });
 }
 
-export function buildEnvelope(
-  row: Row<"outbox">,
-  now: Date,
-): MutationEnvelope & { originalRejection?: Rejection | null } {
+export function buildEnvelope(row: Row<"outbox">, now: Date): MutationEnvelope {
   const { id, timestamp, mutation } = decodeOutboxEntry(row);
   const envelope = { id, timestamp, ...mutation };
   if (row.resend_since === null) return envelope;
