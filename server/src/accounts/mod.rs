@@ -19,6 +19,7 @@ pub use codes::delete_stale_codes;
 pub use destination::Destination;
 pub use identities::load_identities;
 pub use record_accounts::{RecordAccount, link_record_accounts};
+pub use sessions::load_sessions;
 pub use tokens::TokenSigner;
 
 pub fn configure_routes(config: &mut ServiceConfig) {

@@ -2,6 +2,7 @@
 
 use actix_web::web::{Data, Json, Path};
 use actix_web::{HttpResponse, delete, get, post, put};
+use sqlx::PgConnection;
 use uuid::Uuid;
 use wafi_protocol::accounts::{DeviceSession, PushPlatform, PushTokenRequest, Role};
 use wafi_protocol::values::Language;
@@ -35,21 +36,33 @@ pub async fn list_sessions(
     caller: Caller,
 ) -> Result<Json<Vec<DeviceSession>>, ApiError> {
     caller.require_merchant()?;
+    let mut connection = state.pool.acquire().await?;
+    Ok(Json(load_sessions(&mut connection, &caller).await?))
+}
+
+/// The caller's own active sessions and, for a merchant, the representatives'.
+pub async fn load_sessions(
+    connection: &mut PgConnection,
+    caller: &Caller,
+) -> Result<Vec<DeviceSession>, ApiError> {
     let rows = sqlx::query!(
         r#"SELECT s.id, a.role AS "role: Role", a.record_id, s.device_name, s.device_code,
                   s.last_sync_at, s.created_at
            FROM sessions s JOIN accounts a ON a.id = s.account_id
-           WHERE s.shop_id = $1 AND s.revoked_at IS NULL AND a.role <> 'customer'
+           WHERE s.shop_id = $1 AND s.revoked_at IS NULL
+             AND (a.id = $2 OR $3 AND a.role = 'rep')
            ORDER BY s.id DESC"#,
         caller.shop_id,
+        caller.account_id,
+        caller.role == Role::Merchant,
     )
-    .fetch_all(&state.pool)
+    .fetch_all(connection)
     .await?;
     let sessions = rows.into_iter().map(|row| {
         Ok(DeviceSession {
             id: row.id,
             role: row.role,
-            rep_id: row.record_id,
+            rep_id: row.record_id.filter(|_| row.role == Role::Rep),
             device_name: caller.cipher.decrypt_text(&row.device_name)?,
             device_code: row.device_code,
             is_current: row.id == caller.session_id,
@@ -57,7 +70,7 @@ pub async fn list_sessions(
             created_at: row.created_at,
         })
     });
-    sessions.collect::<Result<_, _>>().map(Json)
+    sessions.collect()
 }
 
 /// Signs a device of the shop out. It can still submit its outbox to `POST /sync/held`.

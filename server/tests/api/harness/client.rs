@@ -20,6 +20,12 @@ pub struct ApiResponse {
 }
 
 impl ApiClient {
+    pub fn new(base_url: String) -> Self {
+        // Loading the system's certificates is slow, and tests use plain HTTP.
+        let http = reqwest::Client::builder().no_proxy().tls_certs_only([]).build().unwrap();
+        Self { http, base_url, token: None }
+    }
+
     pub fn with_token(&self, token: &str) -> Self {
         Self {
             token: Some(token.into()),
@@ -43,6 +49,10 @@ impl ApiClient {
 
     pub async fn post(&self, path: &str, body: Value) -> ApiResponse {
         send_request(self.build_request(Method::POST, path).json(&body)).await
+    }
+
+    pub async fn put_bytes(&self, path: &str, bytes: &[u8]) -> ApiResponse {
+        send_request(self.build_request(Method::PUT, path).body(bytes.to_vec())).await
     }
 
     pub async fn delete(&self, path: &str) -> ApiResponse {

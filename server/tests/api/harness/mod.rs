@@ -3,10 +3,10 @@
 mod client;
 mod database;
 mod production;
+mod wait;
 
 use std::net::TcpListener;
 use std::sync::{Arc, Mutex};
-use std::time::Duration;
 
 use actix_web::HttpServer;
 use actix_web::web::Data;
@@ -23,11 +23,11 @@ use wafi_server::state::{AppState, Settings};
 pub use client::{ApiClient, ApiResponse, send_request};
 pub use database::TestDatabase;
 pub use production::build_server_command;
+pub use wait::wait_until;
 
 /// Noon in Amman.
 pub const START_TIME: &str = "2026-03-15T09:00:00Z";
 
-const WAIT_TIMEOUT: Duration = Duration::from_secs(60);
 
 /// Stands still at `START_TIME` until a test moves it.
 pub struct TestClock(Mutex<DateTime<Utc>>);
@@ -94,16 +94,7 @@ impl TestApp {
             .run();
         actix_web::rt::spawn(run_server(server, state.clone()));
 
-        let http = reqwest::Client::builder()
-            .no_proxy()
-            .tls_certs_only([])
-            .build()
-            .unwrap();
-        let client = ApiClient {
-            http,
-            base_url,
-            token: None,
-        };
+        let client = ApiClient::new(base_url);
         Self {
             state,
             clock,
@@ -167,12 +158,3 @@ impl TestApp {
     }
 }
 
-pub async fn wait_until(description: &str, is_met: impl AsyncFn() -> bool) {
-    let polling = async {
-        while !is_met().await {
-            tokio::time::sleep(Duration::from_millis(20)).await;
-        }
-    };
-    let result = tokio::time::timeout(WAIT_TIMEOUT, polling).await;
-    assert!(result.is_ok(), "timed out waiting until {description}");
-}
