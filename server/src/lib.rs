@@ -8,6 +8,7 @@ pub mod config;
 pub mod crypto;
 pub mod database;
 pub mod error;
+pub mod export;
 pub mod http;
 pub mod jobs;
 pub mod ledger;

@@ -3,14 +3,17 @@
 
 use std::net::IpAddr;
 use std::path::PathBuf;
+use std::sync::Arc;
 
 use anyhow::Context;
 use chrono::{DateTime, Utc};
 use sqlx::PgPool;
+use tokio::sync::Semaphore;
 
 use crate::accounts::TokenSigner;
 use crate::crypto::{Keyring, SecretKey};
 use crate::database::open_database;
+use crate::export::MAX_CONCURRENT_EXPORT_COUNT;
 use crate::live::LiveHub;
 use crate::rate_limit::RateLimits;
 use crate::services::Services;
@@ -33,6 +36,7 @@ pub struct AppState {
     pub tokens: TokenSigner,
     pub services: Services,
     pub live: LiveHub,
+    pub export_permits: Arc<Semaphore>,
     pub rate_limits: RateLimits,
     pub trusted_proxies: Vec<IpAddr>,
     pub web_directory: Option<PathBuf>,
@@ -50,6 +54,7 @@ impl AppState {
             tokens: TokenSigner::new(&settings.token_secret)?,
             services,
             live: LiveHub::default(),
+            export_permits: Arc::new(Semaphore::new(MAX_CONCURRENT_EXPORT_COUNT)),
             rate_limits: settings.rate_limits,
             trusted_proxies: settings.trusted_proxies,
             web_directory: settings.web_directory,

@@ -10,6 +10,7 @@ use super::Caller;
 use crate::attachments::FileDeletion;
 use crate::error::ApiError;
 use crate::jobs::{delete_shop_jobs, enqueue_jobs};
+use crate::live::{ChangeSignal, publish_signal};
 use crate::state::AppState;
 
 /// Deletes the caller's account. A merchant's takes the whole shop with it; a representative's or
@@ -42,6 +43,9 @@ pub async fn delete_account(
         delete_shop(&mut transaction, caller.shop_id).await?;
     }
     transaction.commit().await?;
+    if is_merchant {
+        publish_signal(&state.pool, &ChangeSignal::for_everyone(caller.shop_id)).await;
+    }
     Ok(HttpResponse::NoContent().finish())
 }
 

@@ -10,6 +10,7 @@ use wafi_protocol::values::Language;
 use super::Caller;
 use super::caller::KnownSession;
 use crate::error::ApiError;
+use crate::live::{ChangeSignal, publish_signal};
 use crate::state::AppState;
 
 /// Ends the caller's session, also when it is expired or revoked.
@@ -92,6 +93,7 @@ pub async fn revoke_session(
     .fetch_optional(&state.pool)
     .await?
     .ok_or(ApiError::NotFound)?;
+    publish_signal(&state.pool, &ChangeSignal::for_staff(caller.shop_id)).await;
     Ok(HttpResponse::NoContent().finish())
 }
 

@@ -16,15 +16,18 @@ pub use files::{detect_file_type, load_file};
 
 use crate::accounts::Caller;
 use crate::error::ApiError;
-use crate::ledger::attachments::{MAX_ATTACHMENT_BYTE_COUNT, load_attachments, mark_attachment_uploaded};
+use crate::ledger::attachments::{
+    MAX_ATTACHMENT_BYTE_COUNT, find_readable_attachment, mark_attachment_uploaded,
+};
 use crate::ledger::context::Scope;
 use crate::ledger::rows::ShopReader;
 use crate::ledger::transaction::ShopTransaction;
 use crate::state::AppState;
-use crate::sync::list_versions;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
-    config.service(upload_attachment).service(download_attachment);
+    config
+        .service(upload_attachment)
+        .service(download_attachment);
 }
 
 /// Stores the bytes of an attachment whose `attachment.create` was accepted. It can be repeated.
@@ -33,14 +36,19 @@ pub fn configure_routes(config: &mut ServiceConfig) {
     responses((status = 204, description = "The file is stored."))
 )]
 #[put("/attachments/{id}")]
-async fn upload_attachment(state: Data<AppState>, caller: Caller, id: Path<Uuid>, payload: Payload) -> Result<HttpResponse, ApiError> {
+async fn upload_attachment(
+    state: Data<AppState>,
+    caller: Caller,
+    id: Path<Uuid>,
+    payload: Payload,
+) -> Result<HttpResponse, ApiError> {
     let max_byte_count = MAX_ATTACHMENT_BYTE_COUNT as usize;
     let bytes = payload
         .to_bytes_limited(max_byte_count)
         .await
         .map_err(|_| ApiError::PayloadTooLarge { max_byte_count })?
         .map_err(|_| ApiError::InvalidRequest("request body is incomplete".into()))?;
-    let attachment = find_visible_attachment(&state, &caller, *id).await?;
+    let attachment = require_attachment(&state, &caller, *id).await?;
     let content_type = detect_file_type(&bytes)?.mime_type();
     // A representative can delete nothing, so neither can they replace a file.
     if !attachment.is_uploaded || caller.role == Role::Merchant {
@@ -53,9 +61,15 @@ async fn upload_attachment(state: Data<AppState>, caller: Caller, id: Path<Uuid>
 
 #[utoipa::path(responses((status = 200, description = "The file, with its own content type.", content_type = "application/octet-stream")))]
 #[get("/attachments/{id}")]
-async fn download_attachment(state: Data<AppState>, caller: Caller, id: Path<Uuid>) -> Result<HttpResponse, ApiError> {
-    let attachment = find_visible_attachment(&state, &caller, *id).await?;
-    let bytes = load_file(&state, &caller, attachment.id).await?.ok_or(ApiError::NotFound)?;
+async fn download_attachment(
+    state: Data<AppState>,
+    caller: Caller,
+    id: Path<Uuid>,
+) -> Result<HttpResponse, ApiError> {
+    let attachment = require_attachment(&state, &caller, *id).await?;
+    let bytes = load_file(&state, &caller, attachment.id)
+        .await?
+        .ok_or(ApiError::NotFound)?;
     let file_type = detect_file_type(&bytes)?;
     let file_name = format!("{}.{}", attachment.id, file_type.extension());
     Ok(HttpResponse::Ok()
@@ -64,31 +78,31 @@ async fn download_attachment(state: Data<AppState>, caller: Caller, id: Path<Uui
         .body(bytes))
 }
 
-/// The attachment is visible exactly when a pull that starts just below its version returns it.
-async fn find_visible_attachment(state: &AppState, caller: &Caller, id: Uuid) -> Result<Attachment, ApiError> {
-    let mut snapshot = state.pool.begin_with("BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY").await?;
-    let version = sqlx::query_scalar!(
-        "SELECT version FROM record_versions
-         WHERE shop_id = $1 AND record_type = 'attachment' AND record_id = $2",
-        caller.shop_id,
-        id,
-    )
-    .fetch_optional(&mut *snapshot)
-    .await?
-    .ok_or(ApiError::NotFound)?;
-    let mut reader = ShopReader { connection: &mut snapshot, shop_id: caller.shop_id, cipher: &caller.cipher };
-    let rows = list_versions(&mut reader, Scope::from_caller(caller)?, version - 1, 1).await?;
-    if rows.first().is_none_or(|row| row.version != version) {
-        return Err(ApiError::NotFound);
-    }
-    let attachment = load_attachments(&mut reader, &[id]).await?.pop();
-    snapshot.commit().await?;
-    attachment.ok_or(ApiError::NotFound)
+async fn require_attachment(
+    state: &AppState,
+    caller: &Caller,
+    id: Uuid,
+) -> Result<Attachment, ApiError> {
+    let mut connection = state.pool.acquire().await?;
+    let mut reader = ShopReader {
+        connection: &mut connection,
+        shop_id: caller.shop_id,
+        cipher: &caller.cipher,
+    };
+    find_readable_attachment(&mut reader, Scope::from_caller(caller)?, id)
+        .await?
+        .ok_or(ApiError::NotFound)
 }
 
 /// If the attachment or its shop was deleted during the upload, that deletion's job may have run
 /// already, so the file gets another.
-async fn record_upload(state: &AppState, caller: &Caller, id: Uuid, content_type: &str, byte_count: i32) -> Result<(), ApiError> {
+async fn record_upload(
+    state: &AppState,
+    caller: &Caller,
+    id: Uuid,
+    content_type: &str,
+    byte_count: i32,
+) -> Result<(), ApiError> {
     let result = async {
         let mut transaction = ShopTransaction::begin(state, caller.shop_id, &caller.cipher).await?;
         mark_attachment_uploaded(&mut transaction, id, content_type, byte_count).await?;
@@ -96,9 +110,13 @@ async fn record_upload(state: &AppState, caller: &Caller, id: Uuid, content_type
     }
     .await;
     let mut connection = state.pool.acquire().await?;
-    let row = sqlx::query!("SELECT id FROM attachments WHERE shop_id = $1 AND id = $2", caller.shop_id, id)
-        .fetch_optional(&mut *connection)
-        .await?;
+    let row = sqlx::query!(
+        "SELECT id FROM attachments WHERE shop_id = $1 AND id = $2",
+        caller.shop_id,
+        id
+    )
+    .fetch_optional(&mut *connection)
+    .await?;
     if row.is_none() {
         enqueue_file_deletion(&mut connection, caller.shop_id, &[id]).await?;
         return Err(ApiError::NotFound);

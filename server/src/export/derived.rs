@@ -56,27 +56,31 @@ impl Balances {
     /// Payments fill the oldest installment first.
     pub fn list_installments(&self, invoice: &Invoice, today: NaiveDate) -> Vec<Value> {
         let mut unallocated = self.get_paid_total(invoice.id);
-        let rows = invoice.installments.iter().zip(1..).map(|(installment, sequence_number)| {
-            let paid = unallocated.min(installment.amount.0);
-            unallocated -= paid;
-            let status = match invoice.cancellation {
-                _ if paid == installment.amount.0 => "paid",
-                Some(_) => "cancelled",
-                None if installment.due_date < today => "overdue",
-                None if paid.is_zero() => "pending",
-                None => "partial",
-            };
-            json!({
-                "invoiceId": invoice.id,
-                "invoiceNumber": invoice.number,
-                "seq": sequence_number,
-                "dueDate": installment.due_date,
-                "currency": invoice.currency,
-                "amount": installment.amount,
-                "paid": paid.normalize(),
-                "status": status,
-            })
-        });
+        let rows = invoice
+            .installments
+            .iter()
+            .zip(1..)
+            .map(|(installment, sequence_number)| {
+                let paid = unallocated.min(installment.amount.0);
+                unallocated -= paid;
+                let status = match invoice.cancellation {
+                    _ if paid == installment.amount.0 => "paid",
+                    Some(_) => "cancelled",
+                    None if installment.due_date < today => "overdue",
+                    None if paid.is_zero() => "pending",
+                    None => "partial",
+                };
+                json!({
+                    "invoiceId": invoice.id,
+                    "invoiceNumber": invoice.number,
+                    "seq": sequence_number,
+                    "dueDate": installment.due_date,
+                    "currency": invoice.currency,
+                    "amount": installment.amount,
+                    "paid": paid.normalize(),
+                    "status": status,
+                })
+            });
         rows.collect()
     }
 
@@ -93,7 +97,10 @@ impl Balances {
     }
 
     fn get_paid_total(&self, target_id: Uuid) -> Decimal {
-        self.paid_totals.get(&target_id).copied().unwrap_or_default()
+        self.paid_totals
+            .get(&target_id)
+            .copied()
+            .unwrap_or_default()
     }
 }
 
@@ -107,22 +114,35 @@ pub struct Capital {
 
 impl Capital {
     pub fn new(currency: Currency) -> Self {
-        Self { currency, merchant_amount: Decimal::ZERO, shareholder_amount: Decimal::ZERO, updated_at: None }
+        Self {
+            currency,
+            merchant_amount: Decimal::ZERO,
+            shareholder_amount: Decimal::ZERO,
+            updated_at: None,
+        }
     }
 
     pub fn add_entry(&mut self, entry: &LedgerEntry) {
         if entry.currency != self.currency {
             return;
         }
-        let amount = entry.void.as_ref().map_or(entry.amount.0, |_| Decimal::ZERO);
+        let amount = entry
+            .void
+            .as_ref()
+            .map_or(entry.amount.0, |_| Decimal::ZERO);
         match entry.kind {
             LedgerEntryKind::CapitalDeposit => self.merchant_amount += amount,
             LedgerEntryKind::CapitalWithdrawal => self.merchant_amount -= amount,
-            LedgerEntryKind::ShareholderContribution | LedgerEntryKind::ProfitDistribution => self.shareholder_amount += amount,
+            LedgerEntryKind::ShareholderContribution | LedgerEntryKind::ProfitDistribution => {
+                self.shareholder_amount += amount
+            }
             LedgerEntryKind::ShareholderWithdrawal => self.shareholder_amount -= amount,
             _ => return,
         }
-        let changed_at = entry.void.as_ref().map_or(entry.created_at, |void| void.voided_at);
+        let changed_at = entry
+            .void
+            .as_ref()
+            .map_or(entry.created_at, |void| void.voided_at);
         self.updated_at = self.updated_at.max(Some(changed_at));
     }
 

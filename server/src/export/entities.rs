@@ -29,7 +29,11 @@ const ENTRY_COLUMNS: &str = "id kind date currency amount method isOpeningBalanc
     periodStart periodEnd void.voidedAt void.reason void.deviceCode createdAt";
 
 pub const ENTITIES: &[Entity] = &[
-    Entity { name: "Account", source: Source::Account, columns: "id role shopId recordId phone email" },
+    Entity {
+        name: "Account",
+        source: Source::Account,
+        columns: "id role shopId recordId phone email",
+    },
     Entity {
         name: "DeviceSession",
         source: Source::Sessions,
@@ -48,7 +52,10 @@ pub const ENTITIES: &[Entity] = &[
     },
     Entity {
         name: "CapitalEntry",
-        source: Source::RecordsOfKinds(RecordType::LedgerEntry, &["capital_deposit", "capital_withdrawal"]),
+        source: Source::RecordsOfKinds(
+            RecordType::LedgerEntry,
+            &["capital_deposit", "capital_withdrawal"],
+        ),
         columns: ENTRY_COLUMNS,
     },
     Entity {
@@ -102,7 +109,10 @@ pub const ENTITIES: &[Entity] = &[
     },
     Entity {
         name: "SupplierEntry",
-        source: Source::RecordsOfKinds(RecordType::LedgerEntry, &["supplier_purchase", "supplier_payment"]),
+        source: Source::RecordsOfKinds(
+            RecordType::LedgerEntry,
+            &["supplier_purchase", "supplier_payment"],
+        ),
         columns: ENTRY_COLUMNS,
     },
     Entity {
@@ -121,7 +131,11 @@ pub const ENTITIES: &[Entity] = &[
         name: "ShareEntry",
         source: Source::RecordsOfKinds(
             RecordType::LedgerEntry,
-            &["shareholder_contribution", "shareholder_withdrawal", "profit_distribution"],
+            &[
+                "shareholder_contribution",
+                "shareholder_withdrawal",
+                "profit_distribution",
+            ],
         ),
         columns: ENTRY_COLUMNS,
     },
@@ -129,7 +143,13 @@ pub const ENTITIES: &[Entity] = &[
         name: "CashEntry",
         source: Source::RecordsOfKinds(
             RecordType::LedgerEntry,
-            &["expense", "income", "cash_adjustment_in", "cash_adjustment_out", "handover"],
+            &[
+                "expense",
+                "income",
+                "cash_adjustment_in",
+                "cash_adjustment_out",
+                "handover",
+            ],
         ),
         columns: ENTRY_COLUMNS,
     },
@@ -174,3 +194,26 @@ pub const ENTITIES: &[Entity] = &[
         columns: "id targetType label number currency amount deviceCode createdAt",
     },
 ];
+
+#[cfg(test)]
+mod tests {
+    use utoipa::PartialSchema;
+    use wafi_protocol::records::{LedgerEntryKind, PartyKind};
+
+    use super::{ENTITIES, Source};
+
+    #[test]
+    fn assigns_every_entry_kind_and_party_kind_to_one_entity() {
+        for schema in [LedgerEntryKind::schema(), PartyKind::schema()] {
+            for kind in serde_json::to_value(schema).unwrap()["enum"]
+                .as_array()
+                .unwrap()
+            {
+                let entities = ENTITIES.iter().filter(|entity| {
+                    matches!(entity.source, Source::RecordsOfKinds(_, kinds) if kinds.iter().any(|name| kind == name))
+                });
+                assert_eq!(entities.count(), 1, "{kind}");
+            }
+        }
+    }
+}

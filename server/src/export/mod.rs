@@ -68,20 +68,43 @@ impl ExportOptions {
     responses((status = 200, description = "The export.", content(("application/json"), ("application/zip"))))
 )]
 #[get("/export")]
-pub async fn export_data(state: Data<AppState>, caller: Caller, options: Query<ExportOptions>) -> Result<HttpResponse, ApiError> {
+pub async fn export_data(
+    state: Data<AppState>,
+    caller: Caller,
+    options: Query<ExportOptions>,
+) -> Result<HttpResponse, ApiError> {
     let options = options.into_inner();
-    let permit = state.export_permits.clone().try_acquire_owned().map_err(|_| ApiError::RateLimited {
-        retry_after_seconds: BUSY_RETRY_AFTER_SECONDS,
-    })?;
+    let permit = state
+        .export_permits
+        .clone()
+        .try_acquire_owned()
+        .map_err(|_| ApiError::RateLimited {
+            retry_after_seconds: BUSY_RETRY_AFTER_SECONDS,
+        })?;
     let max_request_count = state.rate_limits.exports_per_account;
-    enforce_rate_limit(&state, "exports per account", &caller.account_id.to_string(), max_request_count).await?;
-    let time_zone = sqlx::query_scalar!("SELECT time_zone FROM shops WHERE id = $1", caller.shop_id)
-        .fetch_one(&state.pool)
-        .await?;
-    let today = state.now().with_timezone(&parse_time_zone(&time_zone)?).date_naive();
+    enforce_rate_limit(
+        &state,
+        "exports per account",
+        &caller.account_id.to_string(),
+        max_request_count,
+    )
+    .await?;
+    let time_zone =
+        sqlx::query_scalar!("SELECT time_zone FROM shops WHERE id = $1", caller.shop_id)
+            .fetch_one(&state.pool)
+            .await?;
+    let today = state
+        .now()
+        .with_timezone(&parse_time_zone(&time_zone)?)
+        .date_naive();
 
     let (output, input) = tokio::io::duplex(BUFFER_BYTE_COUNT);
-    let export = Export { state, caller, options, today };
+    let export = Export {
+        state,
+        caller,
+        options,
+        today,
+    };
     let task = actix_web::rt::spawn(export.write(output.compat_write(), permit));
     // A body that ends in an error aborts the connection, so a partial file never looks complete.
     let failure = stream::once(task).filter_map(async |result| {
@@ -89,10 +112,16 @@ pub async fn export_data(state: Data<AppState>, caller: Caller, options: Query<E
         tracing::error!(cause = format!("{error:#}"), "export failed");
         Some(Err(io::Error::other("export failed")))
     });
-    let (content_type, extension) = if options.is_archive() { ("application/zip", "zip") } else { ("application/json", "json") };
+    let (content_type, extension) = if options.is_archive() {
+        ("application/zip", "zip")
+    } else {
+        ("application/json", "json")
+    };
     Ok(HttpResponse::Ok()
         .content_type(content_type)
-        .insert_header(ContentDisposition::attachment(format!("wafi-{today}.{extension}")))
+        .insert_header(ContentDisposition::attachment(format!(
+            "wafi-{today}.{extension}"
+        )))
         .streaming(ReaderStream::with_capacity(input, BUFFER_BYTE_COUNT).chain(failure)))
 }
 
@@ -104,15 +133,26 @@ struct Export {
 }
 
 impl Export {
-    async fn write(self, mut output: impl AsyncWrite + Unpin, permit: OwnedSemaphorePermit) -> Result<()> {
+    async fn write(
+        self,
+        mut output: impl AsyncWrite + Unpin,
+        permit: OwnedSemaphorePermit,
+    ) -> Result<()> {
         if !self.options.is_archive() {
-            return self.read_snapshot(permit, async |reader| write_json(reader, &mut output).await).await;
+            return self
+                .read_snapshot(permit, async |reader| write_json(reader, &mut output).await)
+                .await;
         }
         let mut archive = Archive::new(output, self.state.now());
         let mut attachments: Vec<Attachment> = Vec::new();
         self.read_snapshot(permit, async |reader| {
             if self.options.attachments {
-                reader.records.visit_records(RecordType::Attachment, |attachment| attachments.push(attachment)).await?;
+                reader
+                    .records
+                    .visit_records(RecordType::Attachment, |attachment| {
+                        attachments.push(attachment)
+                    })
+                    .await?;
             }
             match self.options.format {
                 ExportFormat::Json => archive.add_json(reader).await,
@@ -124,26 +164,49 @@ impl Export {
         archive.close().await
     }
 
-    async fn read_snapshot(&self, _permit: OwnedSemaphorePermit, read: impl AsyncFnOnce(&mut RowReader<'_>) -> Result<()>) -> Result<()> {
-        let mut snapshot = self.state.pool.begin_with("BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY").await?;
+    async fn read_snapshot(
+        &self,
+        _permit: OwnedSemaphorePermit,
+        read: impl AsyncFnOnce(&mut RowReader<'_>) -> Result<()>,
+    ) -> Result<()> {
+        let mut snapshot = self
+            .state
+            .pool
+            .begin_with("BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY")
+            .await?;
         let mut reader = RowReader::new(&mut snapshot, &self.caller, self.today).await?;
-        tokio::time::timeout(SNAPSHOT_TIMEOUT, read(&mut reader)).await.context("download exceeded SNAPSHOT_TIMEOUT")??;
+        tokio::time::timeout(SNAPSHOT_TIMEOUT, read(&mut reader))
+            .await
+            .context("download exceeded SNAPSHOT_TIMEOUT")??;
         Ok(snapshot.commit().await?)
     }
 
     /// Files are named by id, because a user's file name can repeat or hold a path.
-    async fn add_attachments(&self, archive: &mut Archive<impl AsyncWrite + Unpin>, attachments: &[Attachment]) -> Result<()> {
+    async fn add_attachments(
+        &self,
+        archive: &mut Archive<impl AsyncWrite + Unpin>,
+        attachments: &[Attachment],
+    ) -> Result<()> {
         let mut missing_ids = Vec::new();
         for attachment in attachments {
             let Some(bytes) = load_file(&self.state, &self.caller, attachment.id).await? else {
                 missing_ids.push(attachment.id.to_string());
                 continue;
             };
-            let name = format!("attachments/{}.{}", attachment.id, detect_file_type(&bytes)?.extension());
+            let name = format!(
+                "attachments/{}.{}",
+                attachment.id,
+                detect_file_type(&bytes)?.extension()
+            );
             archive.add_file(&name, &bytes).await?;
         }
         if !missing_ids.is_empty() {
-            archive.add_file("attachments/missing.txt", missing_ids.join("\r\n").as_bytes()).await?;
+            archive
+                .add_file(
+                    "attachments/missing.txt",
+                    missing_ids.join("\r\n").as_bytes(),
+                )
+                .await?;
         }
         Ok(())
     }

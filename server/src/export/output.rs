@@ -11,10 +11,15 @@ use super::entities::ENTITIES;
 use super::rows::RowReader;
 use super::spreadsheet::{BYTE_ORDER_MARK, encode_lines, format_cell};
 
-pub async fn write_json(reader: &mut RowReader<'_>, output: &mut (impl AsyncWrite + Unpin)) -> Result<()> {
+pub async fn write_json(
+    reader: &mut RowReader<'_>,
+    output: &mut (impl AsyncWrite + Unpin),
+) -> Result<()> {
     let mut entity_separator = "{";
     for entity in ENTITIES {
-        output.write_all(format!("{entity_separator}\n\"{}\":[", entity.name).as_bytes()).await?;
+        output
+            .write_all(format!("{entity_separator}\n\"{}\":[", entity.name).as_bytes())
+            .await?;
         entity_separator = ",";
         let mut row_separator = "";
         let write_page = async |rows: Vec<Value>| {
@@ -45,7 +50,10 @@ impl<W: AsyncWrite + Unpin> Archive<W> {
             .hour(now.hour())
             .minute(now.minute())
             .build();
-        Self { writer: ZipFileWriter::new(output), modified_at }
+        Self {
+            writer: ZipFileWriter::new(output),
+            modified_at,
+        }
     }
 
     pub async fn add_json(&mut self, reader: &mut RowReader<'_>) -> Result<()> {
@@ -60,9 +68,15 @@ impl<W: AsyncWrite + Unpin> Archive<W> {
             let columns: Vec<&str> = entity.columns.split(' ').collect();
             let entry = self.build_entry(&format!("{}.csv", entity.name), Compression::Deflate);
             let mut file = self.writer.write_entry_stream(entry).await?;
-            file.write_all(format!("{BYTE_ORDER_MARK}{}\r\n", columns.join(",")).as_bytes()).await?;
+            file.write_all(format!("{BYTE_ORDER_MARK}{}\r\n", columns.join(",")).as_bytes())
+                .await?;
             let write_page = async |rows: Vec<Value>| {
-                let lines = rows.iter().map(|row| columns.iter().map(|column| format_cell(row, column)).collect());
+                let lines = rows.iter().map(|row| {
+                    columns
+                        .iter()
+                        .map(|column| format_cell(row, column))
+                        .collect()
+                });
                 Ok(file.write_all(&encode_lines(lines)?).await?)
             };
             reader.read_rows(entity.source, write_page).await?;
@@ -83,6 +97,8 @@ impl<W: AsyncWrite + Unpin> Archive<W> {
     }
 
     fn build_entry(&self, name: &str, compression: Compression) -> ZipEntryBuilder {
-        ZipEntryBuilder::new(name.into(), compression).last_modification_date(self.modified_at).unix_permissions(0o644)
+        ZipEntryBuilder::new(name.into(), compression)
+            .last_modification_date(self.modified_at)
+            .unix_permissions(0o644)
     }
 }

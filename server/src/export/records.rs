@@ -30,23 +30,42 @@ impl<'a> RecordReader<'a> {
             let rows = list_versions(&mut shop, scope, version, ID_PAGE_SIZE).await?;
             start_version = rows.last().map(|row| row.version);
             for row in rows.into_iter().filter(|row| !row.is_deleted) {
-                ids_by_type.entry(row.record_type).or_default().push(row.record_id);
+                ids_by_type
+                    .entry(row.record_type)
+                    .or_default()
+                    .push(row.record_id);
             }
         }
         // Ids are time-ordered, so this lists records by creation instead of by last change.
         ids_by_type.values_mut().for_each(|ids| ids.sort_unstable());
-        Ok(Self { shop, scope, ids_by_type })
+        Ok(Self {
+            shop,
+            scope,
+            ids_by_type,
+        })
     }
 
     pub fn count_pages(&self, record_type: RecordType) -> usize {
-        self.ids_by_type.get(&record_type).map_or(0, |ids| ids.len().div_ceil(RECORD_PAGE_SIZE))
+        self.ids_by_type
+            .get(&record_type)
+            .map_or(0, |ids| ids.len().div_ceil(RECORD_PAGE_SIZE))
     }
 
-    pub async fn load_page(&mut self, record_type: RecordType, page_index: usize) -> Result<Vec<Value>> {
-        let ids = self.ids_by_type.get(&record_type).and_then(|ids| ids.chunks(RECORD_PAGE_SIZE).nth(page_index));
+    pub async fn load_page(
+        &mut self,
+        record_type: RecordType,
+        page_index: usize,
+    ) -> Result<Vec<Value>> {
+        let ids = self
+            .ids_by_type
+            .get(&record_type)
+            .and_then(|ids| ids.chunks(RECORD_PAGE_SIZE).nth(page_index));
         let records = load_records(&mut self.shop, record_type, ids.unwrap_or_default()).await?;
         let mut page = Vec::new();
-        for record in records.into_iter().filter_map(|record| restrict_record(record, self.scope)) {
+        for record in records
+            .into_iter()
+            .filter_map(|record| restrict_record(record, self.scope))
+        {
             page.push(serde_json::to_value(record)?["data"].take());
         }
         page.sort_by(|left, right| left["id"].as_str().cmp(&right["id"].as_str()));
@@ -54,7 +73,11 @@ impl<'a> RecordReader<'a> {
     }
 
     /// `T` is the merchant's type of the record, which every role's record fits.
-    pub async fn visit_records<T: DeserializeOwned>(&mut self, record_type: RecordType, mut visit: impl FnMut(T)) -> Result<()> {
+    pub async fn visit_records<T: DeserializeOwned>(
+        &mut self,
+        record_type: RecordType,
+        mut visit: impl FnMut(T),
+    ) -> Result<()> {
         for page_index in 0..self.count_pages(record_type) {
             for record in self.load_page(record_type, page_index).await? {
                 visit(serde_json::from_value(record).map_err(ApiError::from)?);

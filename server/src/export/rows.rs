@@ -12,12 +12,11 @@ use wafi_protocol::values::Currency;
 
 use super::derived::{Balances, Capital};
 use super::entities::Source;
-use crate::accounts::{Caller, load_identities, load_sessions};
 use super::records::RecordReader;
+use crate::accounts::{Caller, load_identities, load_sessions};
 use crate::error::ApiError;
 use crate::ledger::context::Scope;
 use crate::ledger::rows::ShopReader;
-
 
 pub struct RowReader<'a> {
     pub records: RecordReader<'a>,
@@ -28,15 +27,36 @@ pub struct RowReader<'a> {
 
 impl<'a> RowReader<'a> {
     /// `connection` must be in a repeatable-read transaction, so that all entities agree.
-    pub async fn new(connection: &'a mut PgConnection, caller: &'a Caller, today: NaiveDate) -> Result<Self> {
-        let shop = ShopReader { connection, shop_id: caller.shop_id, cipher: &caller.cipher };
-let mut records = RecordReader::new(shop, Scope::from_caller(caller)?).await?;
+    pub async fn new(
+        connection: &'a mut PgConnection,
+        caller: &'a Caller,
+        today: NaiveDate,
+    ) -> Result<Self> {
+        let shop = ShopReader {
+            connection,
+            shop_id: caller.shop_id,
+            cipher: &caller.cipher,
+        };
+        let mut records = RecordReader::new(shop, Scope::from_caller(caller)?).await?;
         let mut balances = Balances::default();
-        records.visit_records(RecordType::Receipt, |receipt| balances.add_receipt(&receipt)).await?;
-        Ok(Self { records, caller, balances, today })
+        records
+            .visit_records(RecordType::Receipt, |receipt| {
+                balances.add_receipt(&receipt)
+            })
+            .await?;
+        Ok(Self {
+            records,
+            caller,
+            balances,
+            today,
+        })
     }
 
-    pub async fn read_rows(&mut self, source: Source, mut write_page: impl AsyncFnMut(Vec<Value>) -> Result<()>) -> Result<()> {
+    pub async fn read_rows(
+        &mut self,
+        source: Source,
+        mut write_page: impl AsyncFnMut(Vec<Value>) -> Result<()>,
+    ) -> Result<()> {
         let record_type = match source {
             Source::Account => return write_page(vec![self.read_account().await?]).await,
             Source::Sessions => return write_page(self.read_sessions().await?).await,
@@ -57,16 +77,23 @@ let mut records = RecordReader::new(shop, Scope::from_caller(caller)?).await?;
         Ok(())
     }
 
-
     fn convert_record(&self, source: Source, mut record: Value) -> Result<Vec<Value>, ApiError> {
         Ok(match source {
-            Source::RecordsOfKinds(_, kinds) if !kinds.iter().any(|kind| record["kind"] == *kind) => Vec::new(),
+            Source::RecordsOfKinds(_, kinds)
+                if !kinds.iter().any(|kind| record["kind"] == *kind) =>
+            {
+                Vec::new()
+            }
             Source::Invoices => {
-                let figures = self.balances.describe_invoice(&Invoice::deserialize(&record)?);
+                let figures = self
+                    .balances
+                    .describe_invoice(&Invoice::deserialize(&record)?);
                 remove_field(&mut record, "installments");
                 vec![merge_objects(record, figures)]
             }
-            Source::Installments => self.balances.list_installments(&Invoice::deserialize(&record)?, self.today),
+            Source::Installments => self
+                .balances
+                .list_installments(&Invoice::deserialize(&record)?, self.today),
             Source::Debts => {
                 let figures = self.balances.describe_debt(&Debt::deserialize(&record)?);
                 vec![merge_objects(record, figures)]
@@ -80,9 +107,13 @@ let mut records = RecordReader::new(shop, Scope::from_caller(caller)?).await?;
                 vec![merge_objects(record, json!({ "status": status }))]
             }
             Source::Payments => {
-                let payments: Vec<Value> = serde_json::from_value(remove_field(&mut record, "payments"))?;
+                let payments: Vec<Value> =
+                    serde_json::from_value(remove_field(&mut record, "payments"))?;
                 record["receiptId"] = remove_field(&mut record, "id");
-                payments.into_iter().map(|payment| merge_objects(record.clone(), payment)).collect()
+                payments
+                    .into_iter()
+                    .map(|payment| merge_objects(record.clone(), payment))
+                    .collect()
             }
             _ => vec![record],
         })
@@ -110,14 +141,23 @@ let mut records = RecordReader::new(shop, Scope::from_caller(caller)?).await?;
             return Ok(Vec::new());
         }
         let mut totals = [Currency::Jod, Currency::Usd].map(Capital::new);
-        let add_entry = |entry| totals.iter_mut().for_each(|capital| capital.add_entry(&entry));
-        self.records.visit_records(RecordType::LedgerEntry, add_entry).await?;
+        let add_entry = |entry| {
+            totals
+                .iter_mut()
+                .for_each(|capital| capital.add_entry(&entry))
+        };
+        self.records
+            .visit_records(RecordType::LedgerEntry, add_entry)
+            .await?;
         Ok(totals.iter().map(Capital::to_row).collect())
     }
 }
 
 fn remove_field(object: &mut Value, name: &str) -> Value {
-    object.as_object_mut().and_then(|fields| fields.remove(name)).unwrap_or_default()
+    object
+        .as_object_mut()
+        .and_then(|fields| fields.remove(name))
+        .unwrap_or_default()
 }
 
 fn merge_objects(mut object: Value, other_object: Value) -> Value {

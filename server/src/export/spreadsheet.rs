@@ -21,7 +21,9 @@ const IDENTIFIER_COLUMNS: [&str; 2] = ["nationalId", "contractNumber"];
 const SIGNED_COLUMNS: [&str; 3] = ["amount", "merchantAmount", "shareholderAmount"];
 
 pub fn encode_lines(lines: impl IntoIterator<Item = Vec<String>>) -> anyhow::Result<Vec<u8>> {
-    let mut writer = csv::WriterBuilder::new().terminator(csv::Terminator::CRLF).from_writer(Vec::new());
+    let mut writer = csv::WriterBuilder::new()
+        .terminator(csv::Terminator::CRLF)
+        .from_writer(Vec::new());
     for cells in lines {
         writer.write_record(cells)?;
     }
@@ -32,7 +34,9 @@ pub fn format_cell(row: &Value, column: &str) -> String {
     match column.split('.').fold(row, |value, key| &value[key]) {
         Value::Null => String::new(),
         Value::String(text) if SIGNED_COLUMNS.contains(&column) => text.clone(),
-        Value::String(text) if IDENTIFIER_COLUMNS.contains(&column) => format!("{TEXT_MARK}{}", escape_formulas(text)),
+        Value::String(text) if IDENTIFIER_COLUMNS.contains(&column) => {
+            format!("{TEXT_MARK}{}", escape_formulas(text))
+        }
         Value::String(text) => escape_formulas(text),
         value => escape_formulas(&value.to_string()),
     }
@@ -42,7 +46,10 @@ pub fn format_cell(row: &Value, column: &str) -> String {
 fn escape_formulas(text: &str) -> String {
     let mut escaped_text = String::with_capacity(text.len());
     for part in text.split_inclusive(CELL_SEPARATORS) {
-        if part.trim_start_matches(|character: char| character.is_whitespace() || character == '"').starts_with(FORMULA_PREFIXES) {
+        if part
+            .trim_start_matches(|character: char| character.is_whitespace() || character == '"')
+            .starts_with(FORMULA_PREFIXES)
+        {
             escaped_text.push(TEXT_MARK);
         }
         escaped_text.push_str(part);

@@ -13,6 +13,8 @@ mod results;
 mod routes;
 mod views;
 
-pub use pull::{MAX_PAGE_SIZE, Page, load_page};
+pub use pull::list_versions;
+pub use records::load_records;
 pub use restore::mark_restored;
 pub use routes::configure_routes;
+pub use views::restrict_record;

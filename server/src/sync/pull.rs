@@ -56,11 +56,11 @@ pub struct Page {
 }
 
 #[derive(sqlx::FromRow)]
-struct VersionRow {
-    record_type: RecordType,
-    record_id: Uuid,
-    version: i64,
-    is_deleted: bool,
+pub struct VersionRow {
+    pub record_type: RecordType,
+    pub record_id: Uuid,
+    pub version: i64,
+    pub is_deleted: bool,
 }
 
 pub async fn pull_page(
@@ -138,19 +138,7 @@ pub async fn load_page(
     start_version: i64,
     page_size: usize,
 ) -> Result<Page> {
-    let (sql, record_id) = match scope {
-        Scope::Merchant => (MERCHANT_VERSIONS_SQL, None),
-        Scope::Rep(rep_id) => (REP_VERSIONS_SQL, Some(rep_id)),
-        Scope::Customer(customer_id) => (CUSTOMER_VERSIONS_SQL, Some(customer_id)),
-    };
-    let rows: Vec<VersionRow> = sqlx::query_as(sql)
-        .bind(reader.shop_id)
-        .bind(start_version)
-        .bind(i64::try_from(page_size)?)
-        .bind(record_id)
-        .fetch_all(&mut *reader.connection)
-        .await?;
-
+    let rows = list_versions(reader, scope, start_version, page_size).await?;
     let mut tombstones = Vec::new();
     let mut ids_by_type: BTreeMap<RecordType, Vec<Uuid>> = BTreeMap::new();
     for row in &rows {
@@ -184,6 +172,27 @@ pub async fn load_page(
         tombstones,
         next_version,
     })
+}
+
+/// Which records `scope` may read, in the order of their versions.
+pub async fn list_versions(
+    reader: &mut ShopReader<'_>,
+    scope: Scope,
+    start_version: i64,
+    page_size: usize,
+) -> Result<Vec<VersionRow>> {
+    let (sql, record_id) = match scope {
+        Scope::Merchant => (MERCHANT_VERSIONS_SQL, None),
+        Scope::Rep(rep_id) => (REP_VERSIONS_SQL, Some(rep_id)),
+        Scope::Customer(customer_id) => (CUSTOMER_VERSIONS_SQL, Some(customer_id)),
+    };
+    Ok(sqlx::query_as(sql)
+        .bind(reader.shop_id)
+        .bind(start_version)
+        .bind(i64::try_from(page_size)?)
+        .bind(record_id)
+        .fetch_all(&mut *reader.connection)
+        .await?)
 }
 
 async fn update_last_sync(state: &AppState, caller: &Caller) -> sqlx::Result<()> {

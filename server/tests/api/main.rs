@@ -2,10 +2,16 @@
 
 mod harness;
 
+mod account_deletion;
+mod attachments;
 mod bad_input;
 mod chat;
+mod encryption;
+mod export;
 mod health;
+mod outages;
 mod rate_limits;
+mod record_accounts;
 mod sessions;
 mod sign_in;
 mod startup;

@@ -31,11 +31,18 @@ impl Mailpit {
         );
         wait_until_listening(&smtp_address).await;
         wait_until_listening(&http_address).await;
-        Self { smtp_url: format!("smtp://{smtp_address}"), api: create_client(&http_address), _process: process }
+        Self {
+            smtp_url: format!("smtp://{smtp_address}"),
+            api: create_client(&http_address),
+            _process: process,
+        }
     }
 
     pub async fn get_latest_message(&self) -> Value {
-        self.api.get("/api/v1/message/latest").await.expect_success()
+        self.api
+            .get("/api/v1/message/latest")
+            .await
+            .expect_success()
     }
 }
 
@@ -61,7 +68,11 @@ impl Garage {
         wait_until_listening(&rpc_address).await;
         wait_until_listening(&s3_address).await;
 
-        let garage = Self { endpoint: format!("http://{s3_address}"), directory, process };
+        let garage = Self {
+            endpoint: format!("http://{s3_address}"),
+            directory,
+            process,
+        };
         let node_id = garage.run_command("node id --quiet").await;
         for arguments in [
             format!("layout assign --zone test --capacity 1G {}", &node_id[..16]),
@@ -85,13 +96,22 @@ impl Garage {
 
     pub async fn count_objects(&self) -> u32 {
         let description = self.run_command("bucket info wafi").await;
-        let count = description.lines().find_map(|line| line.strip_prefix("Objects:"));
+        let count = description
+            .lines()
+            .find_map(|line| line.strip_prefix("Objects:"));
         count.unwrap().trim().parse().unwrap()
     }
 
     async fn run_command(&self, arguments: &str) -> String {
-        let output = build_garage_command(self.directory.path(), arguments).output().await.unwrap();
-        assert!(output.status.success(), "{}", String::from_utf8_lossy(&output.stderr));
+        let output = build_garage_command(self.directory.path(), arguments)
+            .output()
+            .await
+            .unwrap();
+        assert!(
+            output.status.success(),
+            "{}",
+            String::from_utf8_lossy(&output.stderr)
+        );
         String::from_utf8(output.stdout).unwrap()
     }
 }
@@ -107,9 +127,17 @@ impl Server {
         let log_file = NamedTempFile::new().unwrap();
         let [address] = find_free_addresses();
         let (_, port) = address.split_once(':').unwrap();
-        let process = spawn_process(command.env("WAFI_PORT", port).stdout(log_file.reopen().unwrap()));
+        let process = spawn_process(
+            command
+                .env("WAFI_PORT", port)
+                .stdout(log_file.reopen().unwrap()),
+        );
         wait_until_listening(&address).await;
-        Self { client: create_client(&address), process, log_file }
+        Self {
+            client: create_client(&address),
+            process,
+            log_file,
+        }
     }
 
     pub fn read_log(&self) -> String {
@@ -128,7 +156,12 @@ fn build_garage_command(directory: &Path, arguments: &str) -> Command {
 
 fn spawn_process(command: &mut Command) -> Child {
     let result = command.stdin(Stdio::null()).kill_on_drop(true).spawn();
-    result.unwrap_or_else(|error| panic!("{:?} must be on PATH: {error}", command.as_std().get_program()))
+    result.unwrap_or_else(|error| {
+        panic!(
+            "{:?} must be on PATH: {error}",
+            command.as_std().get_program()
+        )
+    })
 }
 
 fn find_free_addresses<const COUNT: usize>() -> [String; COUNT] {
@@ -137,7 +170,10 @@ fn find_free_addresses<const COUNT: usize>() -> [String; COUNT] {
 }
 
 async fn wait_until_listening(address: &str) {
-    wait_until(&format!("{address} listens"), async || TcpStream::connect(address).is_ok()).await;
+    wait_until(&format!("{address} listens"), async || {
+        TcpStream::connect(address).is_ok()
+    })
+    .await;
 }
 
 fn create_client(address: &str) -> ApiClient {

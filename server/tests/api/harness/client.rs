@@ -22,8 +22,16 @@ pub struct ApiResponse {
 impl ApiClient {
     pub fn new(base_url: String) -> Self {
         // Loading the system's certificates is slow, and tests use plain HTTP.
-        let http = reqwest::Client::builder().no_proxy().tls_certs_only([]).build().unwrap();
-        Self { http, base_url, token: None }
+        let http = reqwest::Client::builder()
+            .no_proxy()
+            .tls_certs_only([])
+            .build()
+            .unwrap();
+        Self {
+            http,
+            base_url,
+            token: None,
+        }
     }
 
     pub fn with_token(&self, token: &str) -> Self {

@@ -3,6 +3,8 @@
 mod client;
 mod database;
 mod production;
+pub mod sample_shop;
+mod storage;
 mod wait;
 
 use std::net::TcpListener;
@@ -27,7 +29,6 @@ pub use wait::wait_until;
 
 /// Noon in Amman.
 pub const START_TIME: &str = "2026-03-15T09:00:00Z";
-
 
 /// Stands still at `START_TIME` until a test moves it.
 pub struct TestClock(Mutex<DateTime<Utc>>);
@@ -157,4 +158,3 @@ impl TestApp {
         }
     }
 }
-
