@@ -15,6 +15,8 @@ import { type Browser, chromium, type Page } from "@playwright/test";
 import { seedDemoShops } from "@/dev/demo/seed";
 import { TEST_LOGINS } from "@/dev/demo/test-logins";
 import { createSessionLink } from "@/dev/session-link";
+import * as ar from "@/locales/ar";
+import * as en from "@/locales/en";
 import { findChromium, PHONE_VIEWPORT } from "@/testing/chromium";
 import { signIn } from "@/testing/sign-in";
 import { startWebApp, type WebApp } from "@/testing/web-app";
@@ -35,10 +37,29 @@ const { values: options, positionals } = parseArgs({
   },
 });
 
-async function runStep(page: Page, step: string): Promise<void> {
-  const [name = "", text] = step.split("=");
-  const byLabel = page.getByLabel(name, { exact: true });
-  const locator = text === undefined ? byLabel.or(page.getByText(name)) : byLabel;
+function listTexts(resource: unknown, keyPath = ""): [string, string][] {
+  if (typeof resource === "string") return [[keyPath, resource]];
+  return Object.entries(resource ?? {}).flatMap(([key, value]) =>
+    listTexts(value, `${keyPath}.${key}`),
+  );
+}
+
+/** Steps are written in English. In Arabic they match any translation of the same text. */
+function listNames(englishName: string, locale: string | undefined): string[] {
+  if (locale !== "ar") return [englishName];
+  const arabicTexts = new Map(listTexts(ar));
+  const keys = listTexts(en).filter(([, text]) => text === englishName);
+  return [englishName, ...keys.flatMap(([key]) => arabicTexts.get(key) ?? [])];
+}
+
+async function runStep(page: Page, step: string, locale: string | undefined): Promise<void> {
+  const [englishName = "", text] = step.split("=");
+  const locator = listNames(englishName, locale)
+    .flatMap((name) => [
+      page.getByLabel(name, { exact: true }),
+      ...(text === undefined ? [page.getByText(name)] : []),
+    ])
+    .reduce((union, alternative) => union.or(alternative));
   const element = locator.filter({ visible: true }).last();
   await (text === undefined ? element.click() : element.fill(text));
   await page.waitForTimeout(ANIMATION_DURATION_MS);
@@ -78,7 +99,7 @@ async function captureVariant(
         ? createSessionLink(app.appUrl, targetPath, session)
         : app.appUrl + targetPath,
     );
-    for (const step of steps) await runStep(page, step);
+    for (const step of steps) await runStep(page, step, locale);
     const name = target.replace(/[^\p{L}\d]+/gu, "-").replace(/^-|-$/g, "") || "home";
     const filePath = path.join(
       OUTPUT_DIRECTORY,
