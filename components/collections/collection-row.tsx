@@ -47,10 +47,10 @@ export function CollectionRow({ item, onCollect }: CollectionRowProps): ReactEle
       leading={<Avatar name={name} />}
       subtitle={
         <>
-          <Money amount={item.amount} currency={item.currency} size="sm" tone={tone} />
-          {dueDate !== undefined && (
-            <Text variant="caption" tone={tone}>{`· ${getDueText()}`}</Text>
-          )}
+          <Text variant="caption" tone={tone} className="max-w-full">
+            <Money amount={item.amount} currency={item.currency} size="sm" tone={tone} />
+            {dueDate !== undefined && ` · ${getDueText()}`}
+          </Text>
           {item.promiseDate !== undefined && <PromiseBadge date={item.promiseDate} />}
         </>
       }

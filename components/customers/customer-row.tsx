@@ -26,7 +26,7 @@ export function CustomerRow({ customer, onPress, isCurrent }: CustomerRowProps):
             <Badge
               icon="schedule"
               tone="danger"
-              label={t("common:daysLate", { count: daysOverdue })}
+              label={t(isBlocked ? "common:dayCount" : "common:daysLate", { count: daysOverdue })}
             />
           )}
           {isDueToday && <Badge icon="event" tone="warning" label={t("dueToday")} />}

@@ -39,16 +39,17 @@ export function Banner({
       className={mergeClasses("flex-row gap-2.5 rounded-2xl p-3.5", SOFT_CLASSES[tone])}
     >
       <Icon name={icon ?? TONE_ICONS[tone]} tone={tone} />
-      <View className="min-w-0 flex-1 gap-0.5">
-        {title !== undefined && (
-          <Text variant="strong" tone={tone}>
-            {title}
-          </Text>
-        )}
-        <Text style={{ fontSize: 14 }}>{message}</Text>
-        {action && (
-          <Button {...action} variant="link" size="sm" className="-mb-3 -ms-1 self-start" />
-        )}
+      {/* The action sits beside a short message, and wraps under a long one. */}
+      <View className="min-w-0 flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-2">
+        <View className="max-w-full shrink gap-0.5">
+          {title !== undefined && (
+            <Text variant="strong" tone={tone}>
+              {title}
+            </Text>
+          )}
+          <Text style={{ fontSize: 14 }}>{message}</Text>
+        </View>
+        {action && <Button {...action} variant="link" size="sm" className="-mx-1 -my-3" />}
       </View>
     </View>
   );

@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import type { Tone } from "@/constants/theme";
 import { useFormat } from "@/hooks/use-format";
+import { useIsNarrowLayout } from "@/hooks/use-theme";
 
 import { mergeClasses, SOLID_CLASSES } from "./class-names";
 import { Icon, type IconName } from "./icon";
@@ -77,6 +78,7 @@ export function StatTile({
   ...totals
 }: StatTileProps): ReactElement {
   const { joinParts } = useFormat();
+  const isNarrowLayout = useIsNarrowLayout();
   const Container = onPress ? Touchable : View;
   return (
     <Container
@@ -84,11 +86,16 @@ export function StatTile({
       onPress={onPress}
       className={mergeClasses("grow justify-between gap-2 rounded-2xl p-3", SOLID_CLASSES[tone])}
     >
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row items-center gap-1.5">
         <View className="h-7 w-7 items-center justify-center rounded-lg bg-white/20">
           <Icon name={icon} size={16} tone="inverse" />
         </View>
-        <Text variant="caption" weight="medium" tone="inverse" className="flex-1">
+        <Text
+          variant={isNarrowLayout ? "small" : "caption"}
+          weight="medium"
+          tone="inverse"
+          className="flex-1"
+        >
           {joinParts(label, count)}
         </Text>
       </View>

@@ -53,7 +53,8 @@ export function Money({
 }: MoneyProps): ReactElement {
   const { t } = useTranslation();
   const { formatAmount, isolate } = useFormat();
-  const isHidden = useAppearance().areAmountsHidden && !alwaysVisible;
+  const { areAmountsHidden, direction } = useAppearance();
+  const isHidden = areAmountsHidden && !alwaysVisible;
   const sign = signed && amount.greaterThan(0) ? "+" : "";
   const figures = isHidden ? HIDDEN_AMOUNT : `${sign}${formatAmount(amount, currency)}`;
   const { fontSize, fittingLength } = MONEY_SIZES[size];
@@ -73,15 +74,15 @@ export function Money({
         fontVariant: ["tabular-nums"],
       }}
     >
-      {isolate(figures)}
+      {hideCurrency ? isolate(figures) : `${isolate(figures)} `}
       {!hideCurrency && (
         <Text
           variant="small"
           weight="regular"
           tone={tone === "foreground" ? "muted" : tone}
-          style={{ fontSize: 11, lineHeight: undefined }}
+          style={{ fontSize: direction === "rtl" ? 12 : 11, lineHeight: undefined }}
         >
-          {` ${t(`currency.${currency}`)}`}
+          {t(`currency.${currency}`)}
         </Text>
       )}
     </Text>

@@ -2,7 +2,7 @@ import { NavigationContext } from "@react-navigation/native";
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useContext, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { RefreshControl, ScrollView, View, type RefreshControlProps } from "react-native";
+import { RefreshControl, View, type RefreshControlProps } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -10,6 +10,7 @@ import { useIsNarrowLayout, useIsWideLayout, useThemeColors } from "@/hooks/use-
 
 import { Fab, IconButton, type FabProps } from "./button";
 import { CONTENT_WIDTH_CLASSES, mergeClasses } from "./class-names";
+import { FormScrollView } from "./form-scroll-view";
 import { Text } from "./text";
 
 interface HeaderProps {
@@ -133,18 +134,14 @@ export function Screen({
         <Header {...header} />
         <View className="flex-1">
           {scroll ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              refreshControl={refreshControl}
-              contentContainerClassName="grow"
-            >
+            <FormScrollView refreshControl={refreshControl}>
               <View
                 className={mergeClasses(CONTENT_WIDTH_CLASSES, "grow gap-3 px-4 pt-1")}
                 style={{ paddingBottom: fab ? FAB_CLEARANCE : 20 }}
               >
                 {children}
               </View>
-            </ScrollView>
+            </FormScrollView>
           ) : (
             <View className={mergeClasses(CONTENT_WIDTH_CLASSES, "flex-1")}>{children}</View>
           )}

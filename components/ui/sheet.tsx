@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetView } from "@gorhom/bottom-sheet";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, useWindowDimensions, View, type ViewProps } from "react-native";
+import { useWindowDimensions, View, type ViewProps } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -10,6 +10,7 @@ import { useIsWideLayout } from "@/hooks/use-theme";
 import { Backdrop } from "./backdrop";
 import { IconButton } from "./button";
 import { useConfirmDiscard } from "./discard-guard";
+import { FormScrollView } from "./form-scroll-view";
 import { Overlay } from "./overlay";
 import { Text } from "./text";
 
@@ -126,13 +127,9 @@ function SheetContent({
         <IconButton icon="close" label={t("actions.close")} onPress={onClose} />
       </View>
       {scroll ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          className="shrink grow-0"
-          contentContainerClassName="gap-3 px-4 pb-3 pt-1"
-        >
-          {children}
-        </ScrollView>
+        <FormScrollView style={{ flexGrow: 0, flexShrink: 1 }}>
+          <View className="gap-3 px-4 pb-3 pt-1">{children}</View>
+        </FormScrollView>
       ) : (
         <View className="flex-1">{children}</View>
       )}

@@ -26,7 +26,7 @@ export const customers: Translation<typeof source> = {
     newest: "الأحدث إضافة",
   },
   dueToday: "مستحق اليوم",
-  nextDue: "القسط القادم {{date}}",
+  nextDue: "القادم {{date}}",
   empty: {
     title: "لا عملاء بعد",
     message: "أضف عميلاً لتسجيل أقساطه ودفعاته.",
@@ -92,8 +92,8 @@ export const customers: Translation<typeof source> = {
     contactsDenied:
       "لا يملك وافي إذن قراءة جهات الاتصال. اكتب البيانات أو امنحه الإذن من إعدادات الهاتف.",
     openSettings: "فتح الإعدادات",
-    samePhone: "رقم الهاتف مسجل للعميل {{name}}.",
-    sameName: "لديك عميل باسم {{name}}.",
+    samePhone: "رقم الهاتف مسجل للعميل «{{name}}».",
+    sameName: "لديك عميل باسم «{{name}}».",
     useExisting: "استخدام ذلك العميل",
   },
 };

@@ -86,7 +86,7 @@ export const customers = {
       "Wafi may not read your contacts. Type the details, or allow it in the phone's settings.",
     openSettings: "Open settings",
     samePhone: "{{name}} already has this phone number.",
-    sameName: "You already have a customer named {{name}}.",
+    sameName: "You already have a customer named “{{name}}”.",
     useExisting: "Use that customer",
   },
 };

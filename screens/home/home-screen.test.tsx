@@ -67,5 +67,5 @@ it("leads a new shop to its first sale", async () => {
 
 it("words the delay in Arabic", async () => {
   await renderHome({ language: "ar" });
-  expect(await screen.findByText("· تأخير 5 أيام")).toBeOnTheScreen();
+  expect(await screen.findByText(/· تأخير 5 أيام$/)).toBeOnTheScreen();
 });
