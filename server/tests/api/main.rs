@@ -9,6 +9,7 @@ mod chat;
 mod encryption;
 mod export;
 mod health;
+mod ledger;
 mod outages;
 mod rate_limits;
 mod record_accounts;

@@ -1,0 +1,170 @@
+//! A resent mutation that the server has no result for is what a restore from backup leaves.
+
+use serde_json::json;
+use wafi_server::sync::mark_restored;
+
+use super::support::*;
+
+#[actix_web::test]
+async fn refuses_cursor_from_before_a_restore() {
+    let shop = TestShop::open().await;
+    let page = shop.merchant.pull().await;
+    let cursor = page["cursor"].as_str().unwrap();
+
+    mark_restored(&shop.app.state.pool).await.unwrap();
+
+    let user = &shop.merchant.user;
+    user.get(&format!("/sync?since={cursor}"))
+        .await
+        .assert_error(409, "server_restored");
+    let body = json!({ "deviceCode": "A", "cursor": cursor, "mutations": [] });
+    user.post("/sync", body)
+        .await
+        .assert_error(409, "server_restored");
+}
+
+#[actix_web::test]
+async fn refuses_cursor_above_the_shop_version() {
+    let shop = TestShop::open().await;
+    let page = shop.merchant.pull().await;
+
+    sqlx::query("UPDATE shops SET version = version - 1")
+        .execute(&shop.app.state.pool)
+        .await
+        .unwrap();
+
+    let path = format!("/sync?since={}", page["cursor"].as_str().unwrap());
+    shop.merchant
+        .user
+        .get(&path)
+        .await
+        .assert_error(409, "server_restored");
+}
+
+#[actix_web::test]
+async fn skips_device_codes_and_clearance_numbers() {
+    let shop = TestShop::open().await;
+    shop.pay("1100").await;
+
+    mark_restored(&shop.app.state.pool).await.unwrap();
+
+    shop.merchant.accept(&shop.sale.build_clearance()).await;
+    assert_eq!(shop.merchant.list("clearance").await[0]["number"], 1001);
+    assert_eq!(shop.sign_in(MERCHANT_PHONE).await.code, "CX");
+}
+
+#[actix_web::test]
+async fn accepts_forgotten_device_code_and_never_issues_it() {
+    let mut shop = TestShop::open().await;
+    shop.merchant.code = "B".into();
+
+    shop.pay("110").await;
+
+    assert_eq!(shop.sign_in(MERCHANT_PHONE).await.code, "C");
+}
+
+#[actix_web::test]
+async fn defers_resent_payment_until_its_sale_is_back() {
+    let shop = TestShop::open().await;
+    shop.update_customer(json!({ "isBlocked": true })).await;
+    let sale = shop.merchant.build_sale(&shop.customer).to_resend();
+    let receipt = shop.merchant.build_receipt(&sale, "110").to_resend();
+
+    assert_eq!(shop.merchant.push([&receipt]).await, ["deferred"]);
+    assert_eq!(
+        shop.merchant
+            .get("rejected_payment", &receipt)
+            .await
+            .get("resolution"),
+        None
+    );
+    shop.merchant.accept_all([&sale, &receipt]).await;
+
+    assert_eq!(
+        shop.merchant.get("rejected_payment", &receipt).await["resolution"]["isRetried"],
+        true
+    );
+}
+
+#[actix_web::test]
+async fn brings_back_payment_void_and_replacement_in_every_order() {
+    let shop = TestShop::open().await;
+    for order in [
+        [0, 1, 2],
+        [0, 2, 1],
+        [1, 0, 2],
+        [1, 2, 0],
+        [2, 0, 1],
+        [2, 1, 0],
+    ] {
+        let sale = shop.merchant.build_sale(&shop.customer);
+        shop.merchant.accept(&sale).await;
+        let [voided, replacement] = [(); 2].map(|()| shop.merchant.build_receipt(&sale, "1100"));
+        let history = [&voided, &void_record("receipt.void", &voided), &replacement]
+            .map(TestMutation::to_resend);
+        let resends = order.map(|index| &history[index]);
+
+        shop.merchant.push(resends).await;
+        shop.merchant.accept_all(resends).await;
+
+        assert!(
+            shop.merchant.get("receipt", &voided).await["void"].is_object(),
+            "{order:?}"
+        );
+        assert_eq!(
+            shop.merchant.get("receipt", &replacement).await.get("void"),
+            None,
+            "{order:?}"
+        );
+    }
+    let rejected_payments = shop.merchant.list("rejected_payment").await;
+    assert!(
+        rejected_payments
+            .iter()
+            .all(|payment| payment["resolution"]["isRetried"] == true)
+    );
+}
+
+#[actix_web::test]
+async fn brings_back_reschedule_after_a_later_payment() {
+    let shop = TestShop::open().await;
+    shop.pay("550").await;
+
+    shop.merchant
+        .accept(
+            &shop
+                .sale
+                .build_reschedule("0", &build_installments(&["550"; 2], "2026-06-01"))
+                .to_resend(),
+        )
+        .await;
+}
+
+#[actix_web::test]
+async fn brings_back_rejected_payment_and_resolution_in_both_orders() {
+    let shop = TestShop::open().await;
+    for order in [[0, 1], [1, 0]] {
+        let [rejected, part] =
+            ["110", "50"].map(|amount| shop.merchant.build_receipt(&shop.sale, amount));
+        let history = [
+            rejected
+                .to_resend()
+                .with_envelope_field("originalRejection", json!({ "code": "overpayment" })),
+            rejected.build_resolution(&[&part], "60").to_resend(),
+        ];
+
+        shop.merchant.push(order.map(|index| &history[index])).await;
+
+        let payment = shop.merchant.get("rejected_payment", &rejected).await;
+        assert_eq!(payment["rejection"]["code"], "overpayment", "{order:?}");
+        assert_eq!(
+            payment["resolution"]["receiptIds"],
+            json!([part.id()]),
+            "{order:?}"
+        );
+    }
+    assert_eq!(
+        pluck(&shop.merchant.list("receipt").await, "/payments/0/amount"),
+        json!(["50", "50"])
+    );
+}
