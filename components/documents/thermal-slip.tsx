@@ -116,7 +116,14 @@ export function ThermalSlip({ content, dotCount, onReady }: ThermalSlipProps): R
         // Android would otherwise flatten the view away, leaving nothing to capture.
         collapsable={false}
         onLayout={() => setIsLaidOut(true)}
-        style={[styles.paper, { width: convertDots(dotCount), padding: convertDots(GAP / 2) }]}
+        style={[
+          styles.paper,
+          {
+            width: convertDots(dotCount),
+            paddingHorizontal: convertDots(GAP / 2),
+            paddingVertical: convertDots(GAP),
+          },
+        ]}
       >
         {logo !== null && (
           <Image

@@ -1,3 +1,5 @@
+import "./view-capture.css";
+
 import { createSuccess } from "@/lib/ledger/result";
 import type { AppServices } from "@/lib/services/app-services";
 import { captureView } from "@/lib/services/native/capture-view";

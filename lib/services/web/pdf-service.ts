@@ -3,9 +3,10 @@ import { sanitizeFileName } from "../file-name";
 import type { HtmlDocument, PdfService } from "../files";
 
 const FRAME_ID = "wafi-print-frame";
+/** Some browsers still read the frame after `afterprint`, while they spool the job. */
+const FRAME_RETENTION_MS = 60_000;
 
 async function printInFrame({ name, html }: HtmlDocument): Promise<void> {
-  // `print` returns before the dialog closes in some browsers, so a frame stays until the next job.
   document.getElementById(FRAME_ID)?.remove();
   const frame = document.createElement("iframe");
   frame.id = FRAME_ID;
@@ -25,6 +26,9 @@ async function printInFrame({ name, html }: HtmlDocument): Promise<void> {
   frameWindow.document.fonts.forEach((font) => fontLoads.push(font.load()));
   await Promise.all(fontLoads);
 
+  frameWindow.addEventListener("afterprint", () => {
+    setTimeout(() => frame.remove(), FRAME_RETENTION_MS);
+  });
   // Chromium names the saved PDF after the top page's title.
   const pageTitle = document.title;
   document.title = sanitizeFileName(name);
