@@ -10,9 +10,10 @@ export interface ApiError {
   retryAfterSeconds?: number;
 }
 
-/** For answers without our body, such as a proxy's. */
+/** For an answer whose body is not our JSON, such as a proxy's or a failed download's. */
 const CODES_BY_STATUS: Partial<Record<number, ApiErrorCode>> = {
   401: "token_expired",
+  404: "not_found",
   408: "timeout",
   413: "payload_too_large",
   429: "rate_limited",

@@ -34,10 +34,12 @@ export async function insertRows<Table extends keyof Tables>(
   const columns = Object.keys(rows[0] ?? {});
   const selections = columns.map((_, index) => `value ->> ${index}`);
   for (const chunk of splitIntoChunks(rows, INSERT_ROW_COUNT)) {
+    const json = JSON.stringify(chunk.map((row) => Object.values(row)));
+    // Unless it is materialized, `value` is rendered again for every column.
     await sql`
+      WITH new_rows AS MATERIALIZED (SELECT value FROM json_each(${json}))
       INSERT OR ${sql.raw(conflictAction)} INTO ${sql.table(table)} (${sql.raw(columns.join())})
-      SELECT ${sql.raw(selections.join())}
-      FROM json_each(${JSON.stringify(chunk.map((row) => Object.values(row)))})
+      SELECT ${sql.raw(selections.join())} FROM new_rows
     `.execute(db);
   }
 }

@@ -10,6 +10,8 @@ import { migrateDatabase } from "./schema/migrations";
 import type { SqlConnection } from "./sql-connection";
 
 const PAGE_CACHE_KIBIBYTES = 64 * 1024;
+/** With the default of 1,000, nearly every pulled page would be encrypted and written twice. */
+const CHECKPOINT_PAGE_COUNT = 4_000;
 
 export type DeviceState = Row<"device_state">;
 
@@ -79,6 +81,7 @@ export async function openLedger(options: LedgerOptions): Promise<Ledger> {
   const { account, createId, getDeviceTime = () => Date.now() } = options;
   const db = createDatabase(options.connection);
   await sql.raw(`PRAGMA cache_size = -${PAGE_CACHE_KIBIBYTES}`).execute(db);
+  await sql.raw(`PRAGMA wal_autocheckpoint = ${CHECKPOINT_PAGE_COUNT}`).execute(db);
   // A receipt is printed as soon as it is saved, so a commit has to survive a loss of power.
   await sql`PRAGMA synchronous = FULL`.execute(db);
   // Temporary files are not encrypted.

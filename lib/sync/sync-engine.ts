@@ -1,7 +1,7 @@
 import type { SyncApi } from "@/lib/api/account-api";
 import type { ApiResult } from "@/lib/api/http-client";
 import type { Ledger } from "@/lib/db/ledger";
-import { getUnsyncedCounts } from "@/lib/db/outbox/outbox-items";
+import { getOutboxCounts } from "@/lib/db/outbox/outbox-items";
 import { MAX_BATCH_MUTATION_COUNT } from "@/lib/db/outbox/push-batches";
 import { createFailure, createSuccess } from "@/lib/ledger/result";
 import { createStore } from "zustand/vanilla";
@@ -89,7 +89,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
 
   async function refreshStatus(): Promise<void> {
     if (phase === "stopped") return;
-    const { waitingCount, failedCount } = await getUnsyncedCounts(ledger);
+    const { waitingCount, failedCount } = await getOutboxCounts(ledger);
     status.setState({ waitingCount, failedCount, ...readSyncProgress(ledger) });
   }
 

@@ -3,13 +3,15 @@ import { sql, type SqlBool } from "kysely";
 /** The second term lets the status index return the rows in sequence order. */
 export const IS_QUEUED = sql<SqlBool>`(status = 'queued' AND answered_at IS NULL)`;
 
-/** The server does not have the mutation: it is unanswered, or a restore may have undone it. */
-export const IS_WAITING = sql<SqlBool>`outbox.sequence IN (
+/** What the server does not have: unanswered mutations, and those that a restore may have undone. */
+export const WAITING_SEQUENCES = sql`(
   SELECT sequence FROM outbox WHERE status = 'queued'
   UNION ALL
   SELECT sequence FROM outbox
   WHERE resend_since IS NOT NULL AND +status IN ('accepted', 'confirmed')
 )`;
+
+export const IS_WAITING = sql<SqlBool>`outbox.sequence IN ${WAITING_SEQUENCES}`;
 
 /** Once rejected, such a mutation leaves a rejected payment on the server, under its record's id. */
 export const CARRIES_MONEY = sql<SqlBool>`(

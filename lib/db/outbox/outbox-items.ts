@@ -7,7 +7,7 @@ import type { Ledger } from "../ledger";
 import { canDiscardEntry, type FailedEntry, listFailedGroups } from "./failed-groups";
 import { findEntrySubject, type MutationSubject } from "./mutation-subject";
 import { decodeOutboxEntry, type OutboxEntry } from "./outbox-entry";
-import { CARRIES_MONEY, IS_FAILED, IS_WAITING } from "./outbox-filters";
+import { CARRIES_MONEY, IS_FAILED, IS_WAITING, WAITING_SEQUENCES } from "./outbox-filters";
 
 const DEFAULT_ITEM_LIMIT = 100;
 
@@ -30,10 +30,13 @@ export interface FailedItem extends RejectedItem {
   canCorrect: boolean;
 }
 
-export interface UnsyncedCounts {
+export interface OutboxCounts {
   waitingCount: number;
   /** Dependents included. */
   failedCount: number;
+}
+
+export interface UnsyncedCounts extends OutboxCounts {
   /** The waiting mutations that carry money. */
   paymentCount: number;
   /** Attachments whose bytes the server does not have. */
@@ -81,17 +84,26 @@ export async function listFailedItems(
   );
 }
 
-export function getUnsyncedCounts(ledger: Ledger): Promise<UnsyncedCounts> {
+export function getOutboxCounts(ledger: Ledger): Promise<OutboxCounts> {
   return ledger.db
     .selectNoFrom([
-      sql<number>`(SELECT count(*) FROM outbox WHERE ${IS_WAITING})`.as("waitingCount"),
+      sql<number>`(SELECT count(*) FROM ${WAITING_SEQUENCES})`.as("waitingCount"),
       sql<number>`(SELECT count(*) FROM outbox WHERE ${IS_FAILED})`.as("failedCount"),
+    ])
+    .executeTakeFirstOrThrow();
+}
+
+/** What signing out would lose. It reads every waiting payload, so it is slower. */
+export async function getUnsyncedCounts(ledger: Ledger): Promise<UnsyncedCounts> {
+  const counts = await ledger.db
+    .selectNoFrom([
       sql<number>`(SELECT count(*) FROM outbox WHERE ${IS_WAITING} AND ${CARRIES_MONEY})`.as(
         "paymentCount",
       ),
       sql<number>`(SELECT count(*) FROM attachment_uploads)`.as("uploadCount"),
     ])
     .executeTakeFirstOrThrow();
+  return { ...counts, ...(await getOutboxCounts(ledger)) };
 }
 
 /** Whether the record has a change that the server has not accepted yet. */

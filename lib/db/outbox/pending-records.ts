@@ -94,13 +94,22 @@ export async function replayEntries(
 export async function releaseEntries(ledger: Ledger, sequences: readonly number[]): Promise<void> {
   if (sequences.length === 0) return;
   const { db } = ledger;
+  const sequenceList = toSqlList(sequences);
   const links = await db
-    .deleteFrom("outbox_records")
-    .where("sequence", "in", toSqlList(sequences))
-    .returning("record_id")
+    .selectFrom("outbox_records")
+    .select("record_id")
+    .where("sequence", "in", sequenceList)
     .execute();
   const recordIds = links.map((link) => link.record_id);
-  await writeRecords(db, await replayEntries(ledger, recordIds));
+  const previousStates = await replayEntries(ledger, recordIds);
+  await db.deleteFrom("outbox_records").where("sequence", "in", sequenceList).execute();
+  // A confirmed mutation's effect is in the server state, so most records stay as they are.
+  const previousJson = new Set(previousStates.map((state) => JSON.stringify(state)));
+  const states = await replayEntries(ledger, recordIds);
+  await writeRecords(
+    db,
+    states.filter((state) => !previousJson.has(JSON.stringify(state))),
+  );
   await sql`
     DELETE FROM confirmed_records AS confirmed
     WHERE record_id IN ${toSqlList(recordIds)} AND NOT EXISTS (

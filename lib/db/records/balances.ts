@@ -1,5 +1,5 @@
 /** The cached balances of invoices, debts and customers, and the `dues` table. */
-import { sql } from "kysely";
+import { type RawBuilder, sql } from "kysely";
 
 import type { Debt, Invoice, Receipt } from "@/lib/api/generated";
 
@@ -58,6 +58,29 @@ export async function findBalanceScope(
 const PAID_TOTAL = sql`coalesce(sum(payments.amount), 0)`;
 const IS_WRITTEN_OFF = sql`max(payments.kind IN ('write_off', 'closure'))`;
 
+/** Leaves unchanged rows alone, since each lies on another page of the index by date. */
+async function refreshInvoiceDues(db: Database, invoiceIds: RawBuilder<string>): Promise<void> {
+  await sql`
+    DELETE FROM dues WHERE target_id IN ${invoiceIds} AND NOT EXISTS (
+      SELECT 1 FROM invoices WHERE id = target_id AND remaining_amount > 0
+        AND installments ->> format('$[%d][2]', installment_index) > paid_total
+    )
+  `.execute(db);
+  await sql`
+    INSERT INTO dues
+      (target_id, installment_index, target_type, customer_id, currency, due_date, unpaid_amount)
+    SELECT invoices.id, installment.key, 'invoice', customer_id, currency, installment.value ->> 0,
+      min(installment.value ->> 1, (installment.value ->> 2) - paid_total)
+    FROM invoices CROSS JOIN json_each(invoices.installments) AS installment
+    WHERE invoices.id IN ${invoiceIds}
+      AND remaining_amount > 0 AND installment.value ->> 2 > paid_total
+    ON CONFLICT DO UPDATE SET (customer_id, currency, due_date, unpaid_amount) =
+      (excluded.customer_id, excluded.currency, excluded.due_date, excluded.unpaid_amount)
+    WHERE (customer_id, currency, due_date, unpaid_amount) !=
+      (excluded.customer_id, excluded.currency, excluded.due_date, excluded.unpaid_amount)
+  `.execute(db);
+}
+
 /**
  * `paid_total` can exceed the total while a queued payment awaits its rejection, so remainders are
  * clamped to 0.
@@ -78,15 +101,7 @@ async function refreshInvoices(db: Database, invoiceIds: Set<string>): Promise<v
       FROM payments WHERE target_id = invoices.id AND voided_at IS NULL
     ) WHERE id IN ${ids}
   `.execute(db);
-  await sql`DELETE FROM dues WHERE target_id IN ${ids}`.execute(db);
-  await sql`
-    INSERT INTO dues
-      (target_id, installment_index, target_type, customer_id, currency, due_date, unpaid_amount)
-    SELECT invoices.id, installment.key, 'invoice', customer_id, currency, installment.value ->> 0,
-      min(installment.value ->> 1, (installment.value ->> 2) - paid_total)
-    FROM invoices CROSS JOIN json_each(invoices.installments) AS installment
-    WHERE invoices.id IN ${ids} AND remaining_amount > 0 AND installment.value ->> 2 > paid_total
-  `.execute(db);
+  await refreshInvoiceDues(db, ids);
   await sql`
     UPDATE invoices SET (next_due_date, next_due_amount) = (
       SELECT due_date, unpaid_amount FROM dues

@@ -16,7 +16,8 @@ export function encodeFlag(value: boolean): Flag {
 
 /** The server varies the number of fractional digits, which would break ordering as text. */
 export function encodeInstant(instant: string): string {
-  return new Date(instant).toISOString();
+  const hasMilliseconds = instant[19] === "." && instant[23] === "Z";
+  return hasMilliseconds ? instant : new Date(instant).toISOString();
 }
 
 export function encodeOptionalInstant(instant: Optional<string>): string | null {
@@ -55,9 +56,11 @@ export function decodeVoid(row: VoidColumns): Void | null {
 
 export function encodeInstallments(installments: Installment[], currency: Currency): string {
   let runningTotal = 0;
+  let minorUnits = 0;
   return JSON.stringify(
-    installments.map(({ amount, dueDate }): StoredInstallment => {
-      const minorUnits = convertToMinorUnits(amount, currency);
+    installments.map(({ amount, dueDate }, index): StoredInstallment => {
+      const isRepeated = amount === installments[index - 1]?.amount;
+      if (!isRepeated) minorUnits = convertToMinorUnits(amount, currency);
       runningTotal += minorUnits;
       return [dueDate, minorUnits, runningTotal];
     }),

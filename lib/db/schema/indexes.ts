@@ -21,7 +21,7 @@ const INDEXES: Record<string, string> = {
   payments_by_date: "payments (date, currency, kind, voided_at, method, rep_id, amount)",
   payments_by_customer: "payments (customer_id)",
   payments_by_number: "payments (number)",
-  dues_by_date: "dues (due_date, currency, unpaid_amount, target_type)",
+  dues_by_date: "dues (due_date, currency, unpaid_amount, target_type, customer_id)",
   clearances_by_invoice: "clearances (invoice_id)",
   ledger_entries_by_date: "ledger_entries (date)",
   ledger_entries_by_party: "ledger_entries (party_id) WHERE party_id IS NOT NULL",
