@@ -1,5 +1,5 @@
 import type { Ledger } from "@/lib/db/ledger";
-import { addDays } from "@/lib/ledger";
+import { addDays, compareText } from "@/lib/ledger";
 
 const MILLISECONDS_PER_MINUTE = 60_000;
 const OPENING_TIME_MINUTES = 9 * 60;
@@ -33,7 +33,7 @@ export function createTimeline(ledger: Ledger, clock: DemoClock): Timeline {
   const events: { date: string; write: () => Promise<unknown> }[] = [];
 
   async function run(): Promise<void> {
-    events.sort((left, right) => Date.parse(left.date) - Date.parse(right.date));
+    events.sort((left, right) => compareText(left.date, right.date));
     for (const [index, { date, write }] of events.entries()) {
       const indexInDay = index - events.findIndex((event) => event.date === date);
       const minutes =

@@ -5,10 +5,12 @@ import type { Ledger } from "./ledger";
 import { getReceiptTotals, type ReceiptTotals } from "./receipts/list";
 import {
   buildPeriodCondition,
+  buildToCollect,
   type CollectionPeriod,
+  type DueGroup,
+  getDueGroupKey,
   type DueTotals,
   listDueGroups,
-  listToCollect,
   sumDueGroups,
   type ToCollect,
 } from "./to-collect";
@@ -35,24 +37,38 @@ export interface HomeSummary {
 
 const DEFAULT_LIST_LENGTH = 5;
 
+/** Spares a second pass over everything that is overdue. */
+function subtractDueGroups(groups: DueGroup[], parts: DueGroup[]): DueGroup[] {
+  const partsByKey = new Map(parts.map((part) => [getDueGroupKey(part), part]));
+  return groups.flatMap((group) => {
+    const part = partsByKey.get(getDueGroupKey(group));
+    if (!part) return group;
+    const amount = group.amount - part.amount;
+    const installmentCount = group.installment_count - part.installment_count;
+    return amount > 0 ? { ...group, amount, installment_count: installmentCount } : [];
+  });
+}
+
 export async function getHomeSummary(
   ledger: Ledger,
   { currency, limit = DEFAULT_LIST_LENGTH }: HomeOptions = {},
 ): Promise<HomeSummary> {
   const today = ledger.getToday();
-  const sumPeriod = async (period: CollectionPeriod): Promise<DueTotals> =>
-    sumDueGroups(await listDueGroups(ledger.db, buildPeriodCondition(period, today), { currency }));
+  const listGroups = (period: CollectionPeriod): Promise<DueGroup[]> =>
+    listDueGroups(ledger.db, buildPeriodCondition(period, today), { currency });
+  const dueGroups = await listGroups("due");
+  const todayGroups = await listGroups("today");
   const hasRows = async (table: "customers" | "invoices"): Promise<boolean> =>
     (await ledger.db.selectFrom(table).select("id").limit(1).execute()).length > 0;
   const range = { startDate: today, endDate: today };
 
   return {
     today,
-    dueToday: await sumPeriod("today"),
-    overdue: await sumPeriod("overdue"),
+    dueToday: sumDueGroups(todayGroups),
+    overdue: sumDueGroups(subtractDueGroups(dueGroups, todayGroups)),
     collectedToday: await getReceiptTotals(ledger, { range, currency }),
     capitalUsed: filterTotals(await getInvestedAmounts(ledger), currency),
-    toCollect: await listToCollect(ledger, { currency, limit }),
+    toCollect: await buildToCollect(ledger, dueGroups, { currency, limit }),
     hasCustomers: await hasRows("customers"),
     hasInvoices: await hasRows("invoices"),
   };

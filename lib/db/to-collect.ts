@@ -3,6 +3,7 @@ import { type RawBuilder, sql } from "kysely";
 
 import type { PaymentTargetType } from "@/lib/api/generated";
 import {
+  compareText,
   convertFromMinorUnits,
   type Currency,
   type CurrencyTotals,
@@ -102,6 +103,10 @@ export function listDueGroups(
     .execute();
 }
 
+export function getDueGroupKey(group: DueGroup): string {
+  return `${group.customer_id ?? group.target_id}:${group.currency}`;
+}
+
 export function sumDueGroups(groups: DueGroup[]): DueTotals {
   return {
     count: groups.length,
@@ -151,7 +156,7 @@ export async function describeDueGroups(
     const customer = customersById.get(customerId ?? "");
     const target = group.has_one_target ? targetsById.get(group.target_id) : undefined;
     return {
-      key: `${customerId ?? group.target_id}:${currency}`,
+      key: getDueGroupKey(group),
       target:
         customerId && !group.has_one_target
           ? { type: "customer", id: customerId, currency }
@@ -197,28 +202,37 @@ function rankPromise(promiseDate: string | undefined, today: string): number {
   return promiseDate < today ? 1 : 3;
 }
 
-/** Ordered by promise to pay, and then oldest due first. */
-export async function listToCollect(
+/** The list of `dueGroups`, which are the groups of the period and scope in `options`. */
+export async function buildToCollect(
   ledger: Ledger,
-  { period = "due", limit, ...scope }: ToCollectOptions = {},
+  dueGroups: DueGroup[],
+  { period = "due", limit, ...scope }: ToCollectOptions,
 ): Promise<ToCollect> {
   const today = ledger.getToday();
   const promiseDates = await listOpenPromises(ledger);
   const groups = [
-    ...(await listDueGroups(ledger.db, buildPeriodCondition(period, today), scope)),
+    ...dueGroups,
     ...(period === "due" ? await listPromisedGroups(ledger, promiseDates, scope) : []),
   ];
   const shownGroups = groups
     .map((group) => ({
       group,
-      rank: rankPromise(promiseDates.get(group.customer_id), today),
-      dueTime: Date.parse(group.due_date ?? today),
+      order: `${rankPromise(promiseDates.get(group.customer_id), today)} ${group.due_date ?? today}`,
     }))
-    .sort((left, right) => left.rank - right.rank || left.dueTime - right.dueTime)
+    .sort((left, right) => compareText(left.order, right.order))
     .slice(0, limit)
     .map(({ group }) => group);
   return {
     ...sumDueGroups(groups),
     items: await describeDueGroups(ledger, shownGroups, promiseDates),
   };
+}
+
+/** Ordered by promise to pay, and then oldest due first. */
+export async function listToCollect(
+  ledger: Ledger,
+  options: ToCollectOptions = {},
+): Promise<ToCollect> {
+  const condition = buildPeriodCondition(options.period ?? "due", ledger.getToday());
+  return buildToCollect(ledger, await listDueGroups(ledger.db, condition, options), options);
 }

@@ -1,8 +1,9 @@
 import Decimal from "decimal.js";
 
-import { countDaysBetween, getDaysOverdue } from "./dates";
+import { getDaysOverdue } from "./dates";
 import { sumAmounts, ZERO } from "./money";
 import type { Installment } from "./schedule";
+import { compareText } from "./text";
 
 export type InstallmentStatus = "pending" | "partial" | "paid" | "overdue";
 
@@ -87,7 +88,7 @@ export function findCompletingPayments<Payment extends DatedAmount>(
   installments: readonly Installment[],
   payments: readonly Payment[],
 ): (Payment | undefined)[] {
-  const queue = [...payments].sort((left, right) => countDaysBetween(right.date, left.date));
+  const queue = [...payments].sort((left, right) => compareText(left.date, right.date));
   let credit = ZERO;
   let payment: Payment | undefined;
   return installments.map(({ amount }) => {

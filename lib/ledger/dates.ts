@@ -67,6 +67,12 @@ export function countDaysBetween(startDate: string, endDate: string): number {
   return (Date.parse(endDate) - Date.parse(startDate)) / MILLISECONDS_PER_DAY;
 }
 
+/** Calendar months, whatever the days: from 31 January to 1 February is 1. */
+export function countMonthsBetween(startDate: string, endDate: string): number {
+  const getMonthIndex = (date: string) => Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7));
+  return getMonthIndex(endDate) - getMonthIndex(startDate);
+}
+
 /** Saturday to Friday. */
 export function getWeekRange(date: string): DateRange {
   const daysSinceSaturday = (new Date(date).getUTCDay() + 1) % 7;

@@ -1,8 +1,8 @@
-import { MAX_SCHEDULE_ROW_COUNT } from "@/constants/limits";
+import { MAX_MONTH_COUNT, MAX_SCHEDULE_ROW_COUNT } from "@/constants/limits";
 
 import { fillInstallments, type PaidSchedule } from "./allocation";
 import type { Currency } from "./currency";
-import { addDays, addMonths, validateDate } from "./dates";
+import { addDays, addMonths, countMonthsBetween, validateDate } from "./dates";
 import { findFieldError, type LedgerResult } from "./errors";
 import { sumAmounts } from "./money";
 import { MONTH_COUNT_RANGE, validateCount } from "./numbers";
@@ -28,17 +28,22 @@ function postponeInstallments(
   const error = findFieldError({ monthCount: validateCount(monthCount, MONTH_COUNT_RANGE) });
   if (error) return createFailure(error);
 
-  // A date that February clamped to the 28th returns to the day that the other rows show.
-  const days = installments.map(({ dueDate }) => Number(dueDate.slice(8)));
-  const anchorIndex = days.indexOf(Math.max(...days));
+  const latestDayDate = installments
+    .map(({ dueDate }) => dueDate)
+    .reduce((latest, date) => (date.slice(8) > latest.slice(8) ? date : latest));
+  let previousDate = "";
   return createSuccess(
-    installments.map(({ amount, dueDate }, index) => ({
-      amount,
-      dueDate: addMonths(
-        installments[anchorIndex]?.dueDate ?? dueDate,
-        index - anchorIndex + monthCount,
-      ),
-    })),
+    installments.map(({ amount, dueDate }) => {
+      // A date that February clamped to the 28th returns to the day that the other rows show.
+      const offset = countMonthsBetween(latestDayDate, dueDate);
+      const movedDate =
+        addMonths(latestDayDate, offset) === dueDate
+          ? addMonths(latestDayDate, offset + monthCount)
+          : addMonths(dueDate, monthCount);
+      // Clamping can also put two dates of one month on the same day.
+      previousDate = movedDate > previousDate ? movedDate : addDays(previousDate, 1);
+      return { amount, dueDate: previousDate };
+    }),
   );
 }
 
@@ -71,7 +76,7 @@ export function buildReschedule(
         });
   if (!newInstallments.ok) return newInstallments;
 
-  const limit = MAX_SCHEDULE_ROW_COUNT - paidInstallments.length;
+  const limit = Math.min(MAX_MONTH_COUNT, MAX_SCHEDULE_ROW_COUNT - paidInstallments.length);
   return newInstallments.value.length > limit
     ? createFailure({ code: "too_many_months", field: "monthCount", limit })
     : createSuccess({ paidInstallments, newInstallments: newInstallments.value });

@@ -45,6 +45,17 @@ test("postponing cuts a partly paid installment and keeps month-end due dates", 
   });
 });
 
+test("postponing moves every row of an irregular schedule later and keeps the dates distinct", () => {
+  const installments = createRows([40, "2027-01-30"], [70, "2027-01-31"], [110, "2027-06-01"]);
+  const plan = { mode: "postpone", monthCount: 1 };
+
+  const { value } = buildReschedule({ ...invoice, installments, paidTotal: ZERO }, plan);
+
+  expect(value.newInstallments).toEqual(
+    createRows([40, "2027-02-28"], [70, "2027-03-01"], [110, "2027-07-01"]),
+  );
+});
+
 test("a new plan splits the remaining balance", () => {
   const plan = { mode: "replace", monthlyAmount: new Decimal(100), firstDueDate: "2027-05-01" };
 

@@ -2,10 +2,10 @@ import Decimal from "decimal.js";
 
 import { fillInstallments, type PaidSchedule } from "./allocation";
 import type { Currency } from "./currency";
-import { countDaysBetween } from "./dates";
 import { findFieldError, type LedgerResult } from "./errors";
 import { sumAmounts, validatePositiveAmount, ZERO } from "./money";
 import { createFailure, createSuccess } from "./result";
+import { compareText } from "./text";
 
 export interface SpreadLine<Target> {
   target: Target;
@@ -24,7 +24,7 @@ export function spreadPayment<Target extends PaidSchedule>(
   const unpaidShares = targets
     .flatMap((target) => fillInstallments(target).map((share) => ({ ...share, target })))
     .filter(({ remainingAmount }) => remainingAmount.gt(0))
-    .sort((left, right) => countDaysBetween(right.dueDate, left.dueDate));
+    .sort((left, right) => compareText(left.dueDate, right.dueDate));
   const balance = sumAmounts(unpaidShares.map(({ remainingAmount }) => remainingAmount));
   const error = findFieldError({
     amount: amount.gt(balance)

@@ -74,3 +74,8 @@ export function parseDocumentNumber(text: string): LedgerResult<string> {
     ? createSuccess(`${deviceCode}-${String(Number(counter)).padStart(4, "0")}`)
     : createFailure({ code: "invalid_document_number" });
 }
+
+/** A sort comparator by code unit, which orders calendar dates, instants and ids. */
+export function compareText(left: string, right: string): number {
+  return Number(left > right) - Number(left < right);
+}

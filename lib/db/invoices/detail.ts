@@ -7,6 +7,7 @@ import {
   calculateSaleProfit,
   convertFromMinorUnits,
   sumAmounts,
+  ZERO,
 } from "@/lib/ledger";
 
 import type { Ledger } from "../ledger";
@@ -72,9 +73,11 @@ function mapCancellation(row: Row<"invoices">): InvoiceCancellation | undefined 
   };
 }
 
-/** The last row takes the remainder, and a reschedule changes only the later rows. */
-function getMonthlyAmount(invoice: InvoiceSummary, installments: AllocatedInstallment[]): Decimal {
-  return (installments.at(-2) ?? installments.at(-1))?.amount ?? invoice.totalAmount;
+/** The last row takes the remainder, and a paid row may belong to a schedule since replaced. */
+function getMonthlyAmount(row: Row<"invoices">, installments: AllocatedInstallment[]): Decimal {
+  const regularRow = installments.at(-2);
+  const isReplaced = row.schedule_version > 0 && regularRow?.status === "paid";
+  return (regularRow && !isReplaced ? regularRow : installments.at(-1))?.amount ?? ZERO;
 }
 
 export async function getInvoice(ledger: Ledger, id: string): Promise<InvoiceDetail | null> {
@@ -116,7 +119,7 @@ export async function getInvoice(ledger: Ledger, id: string): Promise<InvoiceDet
     financedAmount,
     interestPercent: new Decimal(row.interest_percent),
     interestAmount: totalAmount.minus(financedAmount),
-    monthlyAmount: getMonthlyAmount(summary, installments),
+    monthlyAmount: getMonthlyAmount(row, installments),
     isExistingContract: row.is_existing_contract === 1,
     contractNumber: row.contract_number ?? undefined,
     notes: row.notes ?? undefined,

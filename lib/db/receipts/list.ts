@@ -12,6 +12,7 @@ import {
 
 import type { Ledger } from "../ledger";
 import { listPendingRecordIds } from "../pending";
+import { listRepresentatives } from "../representatives";
 import { buildSearchCondition, NO_LIMIT } from "../select";
 
 export interface ReceiptScope {
@@ -87,7 +88,6 @@ export async function listReceipts(
   options: ReceiptScope & { limit?: number } = {},
 ): Promise<ReceiptSummary[]> {
   const lines = selectPayments(ledger, options);
-  const receiptLines = sql`FROM payments AS line WHERE line.receipt_id = payments.receipt_id`;
   const rows = await (options.targetId ? lines : lines.where("line_index", "=", 0))
     .select([
       "receipt_id",
@@ -104,17 +104,14 @@ export async function listReceipts(
       "note",
       "voided_at",
       "void_reason",
-      (options.targetId
-        ? sql<number>`amount`
-        : sql<number>`(SELECT sum(amount) ${receiptLines})`
-      ).as("total"),
-      sql<number>`(SELECT count(*) ${receiptLines})`.as("line_count"),
+      "amount",
+      sql<string | null>`(SELECT group_concat(amount) FROM payments AS line
+        WHERE line.receipt_id = payments.receipt_id AND line.line_index != payments.line_index)`.as(
+        "other_amounts",
+      ),
       sql<string>`coalesce(
         (SELECT name FROM customers WHERE id = payments.customer_id),
         (SELECT party_name FROM debts WHERE id = payments.target_id), '')`.as("payer_name"),
-      sql<string | null>`(SELECT name FROM representatives WHERE id = payments.rep_id)`.as(
-        "rep_name",
-      ),
       sql<string | null>`coalesce(
         (SELECT item FROM invoices WHERE id = payments.target_id),
         (SELECT note FROM debts WHERE id = payments.target_id))`.as("target_label"),
@@ -123,30 +120,37 @@ export async function listReceipts(
     .limit(options.limit ?? NO_LIMIT)
     .execute();
   const pendingIds = await listPendingRecordIds(ledger.db, "receipt.create");
+  const representatives = await listRepresentatives(ledger, { includeRemoved: true });
 
-  return rows.map((row) => ({
-    id: row.receipt_id,
-    number: row.number,
-    kind: row.kind,
-    currency: row.currency,
-    amount: convertFromMinorUnits(row.total, row.currency),
-    method: row.method,
-    date: row.date,
-    createdAt: row.created_at,
-    customerId: row.customer_id ?? undefined,
-    payerName: row.payer_name,
-    repId: row.rep_id ?? undefined,
-    repName: row.rep_name ?? undefined,
-    targetType: row.target_type,
-    targetId: row.target_id,
-    targetLabel: row.target_label ?? undefined,
-    lineCount: row.line_count,
-    note: row.note ?? undefined,
-    isVoid: row.voided_at !== null,
-    voidedAt: row.voided_at ?? undefined,
-    voidReason: row.void_reason ?? undefined,
-    isPending: pendingIds.has(row.receipt_id),
-  }));
+  return rows.map((row) => {
+    const otherAmounts = row.other_amounts?.split(",").map(Number) ?? [];
+    const minorUnits = options.targetId
+      ? row.amount
+      : otherAmounts.reduce((sum, amount) => sum + amount, row.amount);
+    return {
+      id: row.receipt_id,
+      number: row.number,
+      kind: row.kind,
+      currency: row.currency,
+      amount: convertFromMinorUnits(minorUnits, row.currency),
+      method: row.method,
+      date: row.date,
+      createdAt: row.created_at,
+      customerId: row.customer_id ?? undefined,
+      payerName: row.payer_name,
+      repId: row.rep_id ?? undefined,
+      repName: representatives.find(({ id }) => id === row.rep_id)?.name,
+      targetType: row.target_type,
+      targetId: row.target_id,
+      targetLabel: row.target_label ?? undefined,
+      lineCount: otherAmounts.length + 1,
+      note: row.note ?? undefined,
+      isVoid: row.voided_at !== null,
+      voidedAt: row.voided_at ?? undefined,
+      voidReason: row.void_reason ?? undefined,
+      isPending: pendingIds.has(row.receipt_id),
+    };
+  });
 }
 
 /** Leaves void receipts out, and counts only money received unless `scope` names another kind. */

@@ -119,8 +119,8 @@ const SOURCES: readonly ActivitySource[] = [
   },
   {
     ...INVOICE,
-    table: sql`invoices CROSS JOIN json_each(schedule_history)`,
-    condition: sql`schedule_version > 0`,
+    table: sql`(SELECT invoices.rowid AS rowid, invoices.*, value
+      FROM invoices CROSS JOIN json_each(schedule_history) WHERE schedule_version > 0) AS invoices`,
     action: "rescheduled",
     occurredAt: sql`strftime('%Y-%m-%dT%H:%M:%fZ', value ->> 'replacedAt')`,
     actor: sql`NULL, value ->> 'deviceCode', value ->> 'reason'`,
@@ -134,14 +134,14 @@ const SOURCES: readonly ActivitySource[] = [
   },
 ];
 
-/** Finds the instant of the `limit`th newest row first, so that no older row is described. */
+/** Finds the newest rows first, so that no older one is described. */
 function selectNewest(source: ActivitySource, limit: number): Fragment {
   const { table, condition = sql`TRUE`, occurredAt } = source;
-  const rows = sql`FROM ${table} WHERE ${condition} AND ${occurredAt} IS NOT NULL`;
   return sql`
-    SELECT ${sql.lit(source.action)}, ${occurredAt}, ${source.columns}, ${source.actor} ${rows}
-    AND ${occurredAt} >= coalesce(
-      (SELECT ${occurredAt} ${rows} ORDER BY 1 DESC LIMIT 1 OFFSET ${limit - 1}), '')`;
+    SELECT ${sql.lit(source.action)}, ${occurredAt}, ${source.columns}, ${source.actor}
+    FROM ${table} WHERE rowid IN (
+      SELECT rowid FROM ${table} WHERE ${condition} AND ${occurredAt} IS NOT NULL
+      ORDER BY ${occurredAt} DESC LIMIT ${limit})`;
 }
 
 /** Who recorded, voided, deleted, cancelled or rescheduled what, newest first. */

@@ -1,6 +1,6 @@
 import type Decimal from "decimal.js";
 
-import { addDays, type Currency, getTotal, mapCurrencies } from "@/lib/ledger";
+import { addDays, compareText, type Currency, getTotal, mapCurrencies } from "@/lib/ledger";
 
 import type { Ledger } from "../ledger";
 import { listRepresentatives, type RepresentativeSummary } from "../representatives";
@@ -16,6 +16,7 @@ import {
   selectType,
   sumWeighted,
 } from "./figures";
+import { MONEY_SOURCES } from "./movement-sources";
 import {
   ALL_DATES,
   listTransactions,
@@ -46,6 +47,7 @@ export interface Drawer {
 export interface DailyFigures extends Figures {
   /** What is still owed on the day's sales. */
   uncollectedAmount: Decimal;
+  /** The merchant first. */
   collectors: CollectorFigures[];
   /** The three parts sum to `netCash`. */
   netCashParts: { drawer: Decimal; withRepresentatives: Decimal; transfers: Decimal };
@@ -61,6 +63,10 @@ export interface DailyReport {
   currencies: DailyFigures[];
   /** The closing balance of each drawer, also on a day with no activity. */
   drawerBalances: Record<Currency, Decimal>;
+}
+
+function sumMoneyUpTo(ledger: Ledger, endDate: string): Promise<MovementSum[]> {
+  return sumMovements(ledger.db, { ...ALL_DATES, endDate }, { sources: MONEY_SOURCES });
 }
 
 function sumDrawer(sums: readonly MovementSum[], currency: Currency): Decimal {
@@ -83,19 +89,18 @@ function listCollectors(
   representatives: RepresentativeSummary[],
 ): CollectorFigures[] {
   const payments = sums.filter((sum) => sum.currency === currency && sum.type === "payment");
-  return [...new Set(payments.map((sum) => sum.rep_id))].sort(compareMerchantFirst).map((repId) => {
-    const collected = payments.filter((sum) => sum.rep_id === repId);
-    return {
-      repId: repId ?? undefined,
-      repName: representatives.find(({ id }) => id === repId)?.name,
-      amount: sumWeighted(collected, currency, selectType("payment")),
-      count: countMovements(collected, "payment"),
-    };
-  });
-}
-
-function compareMerchantFirst(leftRepId: string | null, rightRepId: string | null): number {
-  return (leftRepId ?? "") < (rightRepId ?? "") ? -1 : 1;
+  const repIds = [...new Set(payments.map((sum) => sum.rep_id))];
+  return repIds
+    .sort((left, right) => compareText(left ?? "", right ?? ""))
+    .map((repId) => {
+      const collected = payments.filter((sum) => sum.rep_id === repId);
+      return {
+        repId: repId ?? undefined,
+        repName: representatives.find(({ id }) => id === repId)?.name,
+        amount: sumWeighted(collected, currency, selectType("payment")),
+        count: countMovements(collected, "payment"),
+      };
+    });
 }
 
 /** The cash that should be in the drawer at the end of `date`. */
@@ -103,13 +108,13 @@ export async function getDrawerBalances(
   ledger: Ledger,
   date: string = ALL_DATES.endDate,
 ): Promise<Record<Currency, Decimal>> {
-  const sums = await sumMovements(ledger.db, { ...ALL_DATES, endDate: date });
+  const sums = await sumMoneyUpTo(ledger, date);
   return mapCurrencies((currency) => sumDrawer(sums, currency));
 }
 
 export async function getDailyReport(ledger: Ledger, date: string): Promise<DailyReport> {
   const range = { startDate: date, endDate: date };
-  const earlier = await sumMovements(ledger.db, { ...ALL_DATES, endDate: addDays(date, -1) });
+  const earlier = await sumMoneyUpTo(ledger, addDays(date, -1));
   const sums = await sumMovements(ledger.db, range);
   const transactions = await listTransactions(ledger.db, range);
   const representatives = await listRepresentatives(ledger, { includeRemoved: true });

@@ -72,7 +72,8 @@ const TRUST_RECEIPT = {
 export const PAYMENT_SOURCE: MovementSource = {
   table: "payments",
   recordType: "receipt",
-  condition: sql`voided_at IS NULL AND kind IN ('payment', 'discount', 'write_off')`,
+  // Without the unary plus, SQLite drops the column from the grouping and sorts every row.
+  condition: sql`+voided_at IS NULL AND kind IN ('payment', 'discount', 'write_off')`,
   type: sql`kind`,
   date: sql`date`,
   amount: sql`amount`,
@@ -175,3 +176,9 @@ export const MOVEMENT_SOURCES: readonly MovementSource[] = [
     method: sql`return_method`,
   },
 ];
+
+/** Those that can move money. A cash balance sums the whole history, so it skips the rest. */
+export const MONEY_SOURCES = MOVEMENT_SOURCES.filter(({ method }) => method);
+
+/** Those in which a representative can take or give money. */
+export const REP_SOURCES = MOVEMENT_SOURCES.filter(({ repId }) => repId);

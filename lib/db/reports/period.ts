@@ -14,14 +14,7 @@ import {
 } from "@/lib/ledger";
 
 import type { Ledger } from "../ledger";
-import {
-  calculateFigures,
-  type Figures,
-  listActiveCurrencies,
-  selectType,
-  sumWeighted,
-} from "./figures";
-import { PAYMENT_SOURCE } from "./movement-sources";
+import { calculateFigures, type Figures, listActiveCurrencies } from "./figures";
 import { type MovementSum, sumMovements } from "./movements";
 
 export type PeriodBucket = DateRange &
@@ -106,12 +99,16 @@ export async function listDailyCollections(
   ledger: Ledger,
   range: DateRange,
 ): Promise<DayCollections[]> {
-  const sums = await sumMovements(ledger.db, range, { isByDate: true, sources: [PAYMENT_SOURCE] });
-  return splitDateRange(range, "day").map((dayRange) => {
-    const daySums = filterSums(sums, dayRange);
-    return {
-      date: dayRange.startDate,
-      amounts: mapCurrencies((currency) => sumWeighted(daySums, currency, selectType("payment"))),
-    };
+  const rows = await ledger.db
+    .selectFrom("payments")
+    .select(["date", "currency", sql<number>`sum(amount)`.as("amount")])
+    .where((eb) => eb.between("date", range.startDate, range.endDate))
+    .where("kind", "=", "payment")
+    .where("voided_at", "is", null)
+    .groupBy(["date", "currency"])
+    .execute();
+  return splitDateRange(range, "day").map(({ startDate: date }) => {
+    const totals = sumMinorUnitsByCurrency(rows.filter((row) => row.date === date));
+    return { date, amounts: mapCurrencies((currency) => getTotal(totals, currency)) };
   });
 }

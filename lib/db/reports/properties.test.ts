@@ -17,6 +17,7 @@ import {
   getDailyReport,
   getForecastReport,
   getPeriodReport,
+  listDailyCollections,
   listRepCollections,
 } from ".";
 
@@ -38,6 +39,8 @@ async function checkFlows(ledger, model, currency) {
     const figures = findCurrency(report, currency);
     expectAmounts(figures, model.sumFlows(currency, date, date));
     expectAmounts(report.drawerBalances, { [currency]: model.sumCash(currency, "drawer", date) });
+    const [day] = await listDailyCollections(ledger, { startDate: date, endDate: date });
+    expectAmounts(figures, { collections: day.amounts[currency] });
     if (!figures) continue;
     const { opening, cashIn, cashOut, adjustments } = figures.drawer;
     expectAmounts(figures, { netCash: sumAmounts(Object.values(figures.netCashParts)) });

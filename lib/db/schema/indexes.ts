@@ -7,7 +7,8 @@ import type { Database } from "./index";
  * them during it. A new name is built on the next launch, so it needs no migration.
  */
 const INDEXES: Record<string, string> = {
-  customers_by_name: "customers (sort_name)",
+  customers_by_name:
+    "customers (sort_name, search_text, id, name, phone, rep_id, is_blocked, balance_jod, balance_usd, next_due_date)",
   customers_by_phone: "customers (phone) WHERE phone IS NOT NULL",
   invoices_by_customer: "invoices (customer_id)",
   invoices_by_status:
@@ -19,7 +20,8 @@ const INDEXES: Record<string, string> = {
   debts_by_customer: "debts (customer_id)",
   payments_by_target: "payments (target_id, voided_at, kind, amount)",
   payments_by_date: "payments (date, currency, kind, voided_at, method, rep_id, amount)",
-  payments_by_customer: "payments (customer_id)",
+  payments_by_customer: "payments (customer_id, created_at)",
+  payments_by_void: "payments (voided_at) WHERE voided_at IS NOT NULL",
   payments_by_number: "payments (number)",
   dues_by_date: "dues (due_date, currency, unpaid_amount, target_type, customer_id)",
   clearances_by_invoice: "clearances (invoice_id)",
