@@ -1,6 +1,7 @@
 use std::collections::BTreeMap;
 
-use async_zip::base::read::mem::ZipFileReader;
+use async_zip::base::read1::seek::ZipArchiveReader;
+use futures_util::io::{AsyncReadExt, Cursor};
 use serde_json::{Value, json};
 
 use crate::attachments::create_shop_with_upload;
@@ -45,20 +46,14 @@ async fn export_json(user: &TestUser) -> Value {
 }
 
 async fn export_archive(user: &TestUser, query: &str) -> BTreeMap<String, String> {
-    let archive = ZipFileReader::new(user.get(&format!("/export?{query}")).await.bytes)
-        .await
-        .unwrap();
+    let bytes = user.get(&format!("/export?{query}")).await.bytes;
+    let mut archive = ZipArchiveReader::open(Cursor::new(bytes)).await.unwrap();
     let mut files = BTreeMap::new();
-    for (index, entry) in archive.file().entries().iter().enumerate() {
+    for index in 0..archive.cdrs().len() {
+        let name = archive.cdrs()[index].insecure_file_name.as_bytes().to_vec();
         let mut content = String::new();
-        archive
-            .reader_with_entry(index)
-            .await
-            .unwrap()
-            .read_to_string_checked(&mut content)
-            .await
-            .unwrap();
-        files.insert(entry.filename().as_str().unwrap().to_owned(), content);
+        archive.file(index).await.unwrap().read_to_string(&mut content).await.unwrap();
+        files.insert(String::from_utf8(name).unwrap(), content);
     }
     files
 }

@@ -65,7 +65,6 @@ impl Garage {
         );
         std::fs::write(directory.path().join("garage.toml"), configuration).unwrap();
         let process = spawn_process(&mut build_garage_command(directory.path(), "server"));
-        wait_until_listening(&rpc_address).await;
         wait_until_listening(&s3_address).await;
 
         let garage = Self {
