@@ -52,7 +52,13 @@ async fn export_archive(user: &TestUser, query: &str) -> BTreeMap<String, String
     for index in 0..archive.cdrs().len() {
         let name = archive.cdrs()[index].insecure_file_name.as_bytes().to_vec();
         let mut content = String::new();
-        archive.file(index).await.unwrap().read_to_string(&mut content).await.unwrap();
+        archive
+            .file(index)
+            .await
+            .unwrap()
+            .read_to_string(&mut content)
+            .await
+            .unwrap();
         files.insert(String::from_utf8(name).unwrap(), content);
     }
     files
