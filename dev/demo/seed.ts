@@ -6,7 +6,7 @@ import { listInvoices } from "@/lib/db/invoices";
 import { getUnsyncedCounts } from "@/lib/db/outbox/outbox-items";
 import { recordPayment } from "@/lib/db/receipts";
 import { getValueOrThrow } from "@/lib/ledger";
-import { openShop, signIn } from "@/testing/sign-in";
+import { openShop, signIn, verifyDestination } from "@/testing/sign-in";
 import { openSyncedDevice, type TestDevice } from "@/testing/test-device";
 
 import { REVIEW_SALE_ITEM } from "./customers";
@@ -45,9 +45,9 @@ async function causeRejectedPayment(serverUrl: string, merchant: TestDevice): Pr
 }
 
 async function hasShop(serverUrl: string, login: TestLogin): Promise<boolean> {
-  const session = await signIn(serverUrl, login.phone).catch(() => undefined);
-  if (session) await createAccountApi(serverUrl, session.token).signOut();
-  return session !== undefined;
+  const { token, accounts } = await verifyDestination(serverUrl, login.phone);
+  if (token) await createAccountApi(serverUrl, token).signOut();
+  return accounts.some(({ role }) => role === "merchant");
 }
 
 async function populateShop(
