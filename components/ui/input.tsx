@@ -57,7 +57,7 @@ export function Input({
         textAlignVertical={props.multiline ? "top" : "center"}
         aria-invalid={invalid}
         className={mergeClasses(
-          "min-w-0 flex-1 self-stretch px-0 py-2.5 text-foreground web:outline-none web:placeholder:text-muted",
+          "min-w-0 flex-1 self-stretch px-0 py-2.5 text-foreground web:outline-none",
           props.multiline && "min-h-24",
         )}
         style={[
