@@ -51,6 +51,8 @@ test("a promise to pay today brings the customer to the top", async ({ page, sho
   await page.getByRole("button", { name: "Note: Hala Saleh" }).click();
   await page.getByLabel("What was said").fill("Coming after work");
   await page.getByLabel("Promised to pay on").fill(shop.ledger.getToday());
+  await page.getByLabel("What was said").click();
+  await expect(page.getByRole("dialog").getByText("Today", { exact: true })).toBeVisible();
   await page.getByRole("button", { name: "Save" }).click();
   await expect(page.getByText("Promised for today")).toBeVisible();
 

@@ -70,38 +70,41 @@ function RowContent(props: ListRowProps): ReactElement {
     <>
       <View className="flex-row items-center gap-3">
         {leading ?? (icon && <IconTile icon={icon} tone={props.iconTone} />)}
-        <View className="min-w-0 flex-1 gap-0.5">
-          <Text
-            variant="strong"
-            tone={voided ? "muted" : props.titleTone}
-            numberOfLines={2}
-            className={voided ? "line-through" : undefined}
-          >
-            {title}
-          </Text>
-          {typeof subtitle === "string" ? (
-            subtitle !== "" && (
-              <Text variant="caption" tone={props.subtitleTone ?? tone ?? "muted"}>
-                {subtitle}
-              </Text>
-            )
-          ) : subtitle ? (
-            <View className="flex-row flex-wrap items-center gap-1">{subtitle}</View>
+        {/* A value that would squeeze the title wraps onto a line of its own. */}
+        <View className="min-w-0 flex-1 flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1">
+          <View className="min-w-0 shrink grow basis-24 gap-0.5">
+            <Text
+              variant="strong"
+              tone={voided ? "muted" : props.titleTone}
+              numberOfLines={2}
+              className={voided ? "line-through" : undefined}
+            >
+              {title}
+            </Text>
+            {typeof subtitle === "string" ? (
+              subtitle !== "" && (
+                <Text variant="caption" tone={props.subtitleTone ?? tone ?? "muted"}>
+                  {subtitle}
+                </Text>
+              )
+            ) : subtitle ? (
+              <View className="flex-row flex-wrap items-center gap-1">{subtitle}</View>
+            ) : null}
+          </View>
+          {typeof value === "string" ? (
+            <Text
+              variant="caption"
+              tone="muted"
+              align="end"
+              numberOfLines={2}
+              className="max-w-[45%]"
+            >
+              {value}
+            </Text>
+          ) : value ? (
+            <View className="max-w-full items-end gap-0.5">{value}</View>
           ) : null}
         </View>
-        {typeof value === "string" ? (
-          <Text
-            variant="caption"
-            tone="muted"
-            align="end"
-            numberOfLines={2}
-            className="max-w-[45%]"
-          >
-            {value}
-          </Text>
-        ) : value ? (
-          <View className="max-w-[55%] items-end gap-0.5">{value}</View>
-        ) : null}
         {props.chevron && <Icon name="chevron-right" />}
       </View>
       {props.children}

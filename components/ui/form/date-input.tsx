@@ -11,6 +11,7 @@ import { Button } from "../button";
 import { Chip } from "../chip";
 import { Sheet } from "../sheet";
 import { PickerButton } from "./picker-button";
+import { useDateText } from "./use-date-text";
 
 export interface DateInputProps {
   label: string;
@@ -35,10 +36,8 @@ function convertToLocalNoon(date: string): Date {
 
 export function DateInput(props: DateInputProps): ReactElement {
   const { label, value, today, variant, invalid } = props;
-  const { t } = useTranslation();
-  const { formatDate } = useFormat();
   const [isOpen, setIsOpen] = useState(false);
-  const text = value === "" ? t("fields.choose") : value === today ? t("today") : formatDate(value);
+  const text = useDateText(value, today);
   const openPicker = (): void => setIsOpen(true);
   return (
     <>
