@@ -1,5 +1,5 @@
-import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { NavigationContainerRefContext, useNavigation } from "@react-navigation/native";
+import { useContext, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, ConfirmDialog } from "@/components/ui";
 import { useServices } from "@/hooks/use-services";
@@ -25,7 +25,10 @@ export function PrinterProblemDialog({
   const navigation = useNavigation();
   const { links } = useServices();
   const outputPdf = usePdfOutput();
-  const { icon, remedies } = PROBLEM_DETAILS[problem];
+  const isInSetup =
+    useContext(NavigationContainerRefContext)?.getCurrentRoute()?.name === "Printer";
+  const { icon, remedies: allRemedies } = PROBLEM_DETAILS[problem];
+  const remedies = allRemedies.filter((remedy) => !isInSetup || remedy !== "changePrinter");
 
   function applyRemedy(remedy: Remedy): unknown {
     if (remedy === "retry" || remedy === "printAgain") return onRetry?.();

@@ -7,7 +7,7 @@ import { build } from "esbuild";
 const PAGE_HTML = '<!doctype html><script src="/page.js"></script>';
 
 /**
- * Serves the browser's storage services without the app, so that a test can interrupt a
+ * Serves the browser's services without the app, so that a test can interrupt a
  * transaction or a start-up at an exact point.
  */
 export async function startPageServer(): Promise<{ url: string; stop(): void }> {

@@ -1,4 +1,6 @@
 import { createWebDatabaseStore } from "@/lib/services/web/database/database-store";
+import { webFilePicker } from "@/lib/services/web/file-picker";
+import { webFileSharing } from "@/lib/services/web/file-sharing";
 import { createInstanceLock } from "@/lib/services/web/instance-lock";
 import { createWebSecretStore } from "@/lib/services/web/secret-store";
 import type { SqlConnection } from "@/lib/db/sql-connection";
@@ -8,9 +10,11 @@ const instanceLock = createInstanceLock();
 instanceLock.subscribeToLoss(databases.release);
 const connections = new Map<string, Promise<SqlConnection>>();
 
-const storage = {
+const services = {
   databases,
   instanceLock,
+  filePicker: webFilePicker,
+  fileSharing: webFileSharing,
   secrets: createWebSecretStore(),
   /** Runs `statements` on one connection per name, and returns the last one's rows. */
   async runSql(name: string, ...statements: string[]): Promise<unknown[]> {
@@ -24,8 +28,8 @@ const storage = {
 
 declare global {
   interface Window {
-    storage: typeof storage;
+    services: typeof services;
   }
 }
 
-window.storage = storage;
+window.services = services;

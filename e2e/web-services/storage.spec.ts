@@ -27,7 +27,7 @@ async function openPage(): Promise<Page> {
 }
 
 function runSql(page: Page, name: string, ...statements: string[]): Promise<unknown[]> {
-  return page.evaluate((input) => window.storage.runSql(input.name, ...input.statements), {
+  return page.evaluate((input) => window.services.runSql(input.name, ...input.statements), {
     name,
     statements,
   });
@@ -49,7 +49,7 @@ async function expectCustomer(page: Page, name = "shop"): Promise<void> {
 test("keeps rows and secrets across a browser restart, with no plaintext on disk", async () => {
   const page = await openPage();
   await saveCustomer(page);
-  await page.evaluate(() => window.storage.secrets.set("token", "bearer-value"));
+  await page.evaluate(() => window.services.secrets.set("token", "bearer-value"));
   await context.close();
 
   const files = readdirSync(test.info().outputPath("profile"), {
@@ -65,7 +65,7 @@ test("keeps rows and secrets across a browser restart, with no plaintext on disk
   context = await launchContext();
   const restartedPage = await openPage();
   await expectCustomer(restartedPage);
-  expect(await restartedPage.evaluate(() => window.storage.secrets.get("token"))).toBe(
+  expect(await restartedPage.evaluate(() => window.services.secrets.get("token"))).toBe(
     "bearer-value",
   );
 });
@@ -75,7 +75,7 @@ test("rejects a wrong key and leaves the database readable", async () => {
   await saveCustomer(page);
   await page.reload();
   await expect(
-    page.evaluate(() => window.storage.databases.open("shop", "cd".repeat(32))),
+    page.evaluate(() => window.services.databases.open("shop", "cd".repeat(32))),
   ).rejects.toThrow("SQLITE_NOTADB");
   await expectCustomer(page);
 });
@@ -126,21 +126,21 @@ test("keeps every database when the file pool fails to start", async () => {
 test("erases one of four databases and keeps the others", async () => {
   const page = await openPage();
   for (const name of ["a", "b", "c", "d"]) await saveCustomer(page, name);
-  await page.evaluate(() => window.storage.databases.erase("a"));
+  await page.evaluate(() => window.services.databases.erase("a"));
   await page.reload();
-  expect(await page.evaluate(() => window.storage.databases.exists("a"))).toBe(false);
+  expect(await page.evaluate(() => window.services.databases.exists("a"))).toBe(false);
   expect(await runSql(page, "a", "SELECT name FROM sqlite_schema")).toEqual([]);
   await expectCustomer(page, "d");
 });
 
 test("refuses a second tab until it takes over", async () => {
   const firstTab = await openPage();
-  expect(await firstTab.evaluate(() => window.storage.instanceLock.acquire())).toBe(true);
+  expect(await firstTab.evaluate(() => window.services.instanceLock.acquire())).toBe(true);
   await saveCustomer(firstTab);
   const secondTab = await openPage();
-  expect(await secondTab.evaluate(() => window.storage.instanceLock.acquire())).toBe(false);
+  expect(await secondTab.evaluate(() => window.services.instanceLock.acquire())).toBe(false);
 
-  await secondTab.evaluate(() => window.storage.instanceLock.takeOver());
+  await secondTab.evaluate(() => window.services.instanceLock.takeOver());
 
   await expectCustomer(secondTab);
   await expect(runSql(firstTab, "shop", "SELECT 1")).rejects.toThrow("was terminated");
