@@ -49,7 +49,10 @@ function createPhoneProject(displayName, { watchPlugins: _watchPlugins, ...prese
       ...preset.moduleNameMapper,
     },
     resolver: "<rootDir>/testing/jest/resolver.js",
-    setupFilesAfterEnv: ["<rootDir>/testing/jest/native-modules.js"],
+    setupFilesAfterEnv: [
+      "<rootDir>/testing/jest/native-modules.js",
+      "<rootDir>/testing/jest/testing-library.js",
+    ],
     transformIgnorePatterns: [
       packagePattern.replace("(?!(", `(?!(${UNTRANSPILED_PACKAGES.join("|")}|`),
       ...otherPatterns,

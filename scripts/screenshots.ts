@@ -15,6 +15,7 @@ import { type Browser, chromium, type Page } from "@playwright/test";
 import { seedDemoShops } from "@/dev/demo/seed";
 import { TEST_LOGINS } from "@/dev/demo/test-logins";
 import { createSessionLink } from "@/dev/session-link";
+import { createAccountApi } from "@/lib/api/account-api";
 import * as ar from "@/locales/ar";
 import * as en from "@/locales/en";
 import { findChromium, PHONE_VIEWPORT } from "@/testing/chromium";
@@ -62,14 +63,29 @@ async function runStep(page: Page, step: string, locale: string | undefined): Pr
     .reduce((union, alternative) => union.or(alternative));
   const element = locator.filter({ visible: true }).last();
   await (text === undefined ? element.click() : element.fill(text));
-  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  await waitUntilSettled(page);
 }
 
 async function openUrl(page: Page, url: string): Promise<void> {
   await page.goto(url, { timeout: LOAD_TIMEOUT_MS });
   await page.getByRole("heading").first().waitFor({ timeout: LOAD_TIMEOUT_MS });
   await page.getByTestId("initial-sync").waitFor({ state: "detached", timeout: LOAD_TIMEOUT_MS });
+}
+
+/** Follows a link inside the running app, which is much faster than loading it again. */
+async function navigateToPath(page: Page, targetPath: string): Promise<void> {
+  await page.evaluate((url) => {
+    window.history.pushState(null, "", url);
+    window.dispatchEvent(new PopStateEvent("popstate"));
+  }, targetPath);
+}
+
+async function waitUntilSettled(page: Page): Promise<void> {
   await page.waitForTimeout(ANIMATION_DURATION_MS);
+  const skeletons = page
+    .getByLabel(en.common.states.loading)
+    .or(page.getByLabel(ar.common.states.loading));
+  await skeletons.filter({ visible: true }).first().waitFor({ state: "hidden" });
 }
 
 async function captureVariant(
@@ -93,12 +109,13 @@ async function captureVariant(
   const session = phone === "none" ? undefined : await signIn(app.serverUrl, phone);
   for (const [index, target] of targets.entries()) {
     const [targetPath = "/", ...steps] = target.split(">");
-    await openUrl(
-      page,
-      session && index === 0
-        ? createSessionLink(app.appUrl, targetPath, session)
-        : app.appUrl + targetPath,
-    );
+    // A step can leave a sheet open, which only a reload closes.
+    const canNavigate = index > 0 && !targets[index - 1]?.includes(">");
+    if (canNavigate) await navigateToPath(page, targetPath);
+    else if (session && index === 0)
+      await openUrl(page, createSessionLink(app.appUrl, targetPath, session));
+    else await openUrl(page, app.appUrl + targetPath);
+    await waitUntilSettled(page);
     for (const step of steps) await runStep(page, step, locale);
     const name = target.replace(/[^\p{L}\d]+/gu, "-").replace(/^-|-$/g, "") || "home";
     const filePath = path.join(
@@ -109,6 +126,7 @@ async function captureVariant(
     console.log(filePath);
   }
   await page.close();
+  if (session) await createAccountApi(app.serverUrl, session.token).signOut();
 }
 
 async function captureScreenshots(): Promise<void> {

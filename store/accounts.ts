@@ -1,6 +1,5 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { createAccountApi } from "@/lib/api/account-api";
 import type { AccountSummary } from "@/lib/api/generated";
 import type { AppServices } from "@/lib/services/app-services";
 
@@ -65,11 +64,6 @@ export function createAccountsStore(
     return result;
   }
 
-  /** Best effort: signing out has to work with no network. */
-  function endServerSession(token: string): void {
-    void createAccountApi(services.serverUrl, token).signOut();
-  }
-
   return createStore<AccountsState>((set, get) => {
     const findRuntime = (accountId: string | null) =>
       get().runtimes.find(({ account }) => account.id === accountId);
@@ -110,7 +104,8 @@ export function createAccountsStore(
       );
       await closeAccountRuntime(runtime);
       await eraseAccount(services, accountId);
-      endServerSession(runtime.api.getToken());
+      // Not awaited: signing out has to work with no network.
+      void runtime.api.signOut();
       options.onAccountErased?.(runtime.account, reason);
     }
 
@@ -121,9 +116,9 @@ export function createAccountsStore(
       }
       await saveSession(services, session);
       if (runtime) {
-        const previousToken = runtime.api.getToken();
+        // Otherwise the replaced session would stay in the shop's list of devices.
+        void runtime.api.signOut();
         runtime.engine.setToken(session.token);
-        if (previousToken !== session.token) endServerSession(previousToken);
       } else {
         await startRuntime(session);
       }

@@ -4,7 +4,7 @@ import {
   type NavigationContainerRefWithCurrent,
 } from "@react-navigation/native";
 import { notifyManager } from "@tanstack/react-query";
-import { act, configure, render } from "@testing-library/react-native";
+import { act, render } from "@testing-library/react-native";
 import type { ReactElement } from "react";
 
 import { AccountProvider } from "@/components/accounts/account-provider";
@@ -47,7 +47,6 @@ export interface RenderedApp extends AccountRuntime {
   navigation: NavigationContainerRefWithCurrent<RouteParamList>;
 }
 
-configure({ asyncUtilTimeout: 20_000 });
 // Queries finish on their own schedule, outside any event that a test fires.
 notifyManager.setNotifyFunction((notify) => act(notify));
 

@@ -7,6 +7,8 @@ import type { Mutation } from "@/lib/api/generated";
 import type { OutboxItem } from "@/lib/db/outbox/outbox-items";
 import type { MutationKey } from "@/locales/en/sync";
 
+import { useFormatRecentTime } from "./use-last-sync-text";
+
 const MAX_LABEL_LENGTH = 120;
 
 function getTitleKey({
@@ -25,14 +27,15 @@ export function OutboxRow({
   ...row
 }: { item: OutboxItem } & Pick<ListRowProps, "icon" | "iconTone">): ReactElement {
   const { t } = useTranslation("sync");
-  const { joinParts, formatDateTime } = useFormat();
+  const { joinParts } = useFormat();
+  const formatRecentTime = useFormatRecentTime();
   const { customerName, label, number, amount, currency } = item.subject;
   const description = joinParts(customerName, label?.slice(0, MAX_LABEL_LENGTH), number);
   return (
     <ListRow
       {...row}
       title={t(getTitleKey(item.mutation))}
-      subtitle={[description, formatDateTime(item.timestamp)].filter(Boolean).join("\n")}
+      subtitle={[description, formatRecentTime(item.timestamp)].filter(Boolean).join("\n")}
       value={amount && currency && <Money amount={amount} currency={currency} />}
     />
   );

@@ -10,6 +10,7 @@ import { planResolution, type PaymentReview } from "@/lib/db/review";
 import { RetryActions } from "./failed-item-card";
 import { ResolutionSheet, type ResolutionMode } from "./resolution-sheet";
 import { ReviewCard } from "./review-card";
+import { useFormatRecentTime } from "./use-last-sync-text";
 import { useRejectionMessage } from "./use-rejection-message";
 
 interface RejectedPaymentCardProps {
@@ -35,7 +36,8 @@ export function RejectedPaymentCard({
   failedItem,
 }: RejectedPaymentCardProps): ReactElement {
   const { t } = useTranslation("sync");
-  const { formatAmount, formatMoney, formatDateTime, joinParts } = useFormat();
+  const { formatAmount, formatMoney, joinParts } = useFormat();
+  const formatRecentTime = useFormatRecentTime();
   const getRejectionMessage = useRejectionMessage();
   const isMerchant = useAccount().account.role === "merchant";
   const [openMode, setOpenMode] = useState<ResolutionMode>();
@@ -74,7 +76,7 @@ export function RejectedPaymentCard({
           icon="report"
           iconTone="danger"
           title={t(`payment.${payment.source}`)}
-          subtitle={joinParts(payment.number, formatDateTime(payment.createdAt))}
+          subtitle={joinParts(payment.number, formatRecentTime(payment.createdAt))}
           value={<Money amount={amount} currency={currency} alwaysVisible />}
         />
       }

@@ -32,6 +32,6 @@ export function useConfirmDiscardChange(): () => Promise<boolean> {
       icon: "delete",
       title: t("failed.discardTitle"),
       message: t("failed.discardMessage"),
-      confirmLabel: t("failed.discard"),
+      confirmLabel: t("failed.discardConfirm"),
     });
 }

@@ -4,6 +4,7 @@ import type { Translation } from "../translation";
 export const sync: Translation<typeof source> = {
   title: "المزامنة",
   lastSynced: "آخر مزامنة {{time}}",
+  todayAt: "اليوم {{time}}",
   neverSynced: "لم تتم المزامنة بعد",
   syncNow: "زامن الآن",
   onlineSwitch: "العمل مع اتصال",
@@ -61,6 +62,7 @@ export const sync: Translation<typeof source> = {
     discard: "حذف",
     discardTitle: "حذف هذا التغيير؟",
     discardMessage: "يُحذف نهائياً. أي مبلغ قُبض معه يبقى قيد المراجعة.",
+    discardConfirm: "احذفه",
     discarded: "تم الحذف",
   },
   payment: {

@@ -1,5 +1,5 @@
 export const accounts = {
-  roles: { merchant: "Shop owner", rep: "Representative", customer: "Customer" },
+  roles: { merchant: "Owner", rep: "Representative", customer: "Customer" },
   signIn: {
     first: {
       title: "Welcome to Wafi",

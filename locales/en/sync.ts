@@ -12,6 +12,7 @@ export type ServerRejectionCode = Exclude<RejectionCode, LedgerErrorCode>;
 export const sync = {
   title: "Sync",
   lastSynced: "Last synced {{time}}",
+  todayAt: "today {{time}}",
   neverSynced: "Not synced yet",
   syncNow: "Sync now",
   onlineSwitch: "Work online",
@@ -66,6 +67,7 @@ export const sync = {
     discardTitle: "Discard this change?",
     discardMessage:
       "It is removed for good. Any money that was collected with it stays under review.",
+    discardConfirm: "Discard it",
     discarded: "Discarded",
   },
   payment: {
