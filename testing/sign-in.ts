@@ -3,9 +3,9 @@ import { randomInt } from "node:crypto";
 
 import { v7 as createUuidV7 } from "uuid";
 
+import { verifyWithDevCode } from "@/dev/dev-sign-in";
 import { createAuthApi } from "@/lib/api/auth-api";
 import type { OpenShopRequest, Session, VerifyResponse } from "@/lib/api/generated";
-import { createRequestSender } from "@/lib/api/http-client";
 import { getValueOrThrow } from "@/lib/ledger/result";
 
 const DEVICE_NAME = "Test phone";
@@ -21,11 +21,7 @@ export async function verifyDestination(
   serverUrl: string,
   destination: string,
 ): Promise<VerifyResponse> {
-  const api = createAuthApi(serverUrl);
-  getValueOrThrow(await api.requestCode({ destination, language: "en" }));
-  const url = `/dev/codes/${encodeURIComponent(destination)}`;
-  const { code } = getValueOrThrow(await createRequestSender(serverUrl)<{ code: string }>({ url }));
-  return getValueOrThrow(await api.verifyCode({ destination, code, deviceName: DEVICE_NAME }));
+  return getValueOrThrow(await verifyWithDevCode(serverUrl, destination, DEVICE_NAME));
 }
 
 export async function openShop(
