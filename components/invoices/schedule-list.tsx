@@ -5,15 +5,18 @@ import { View } from "react-native";
 import { Icon, ListGroup, ListRow, Money, Text, type IconName } from "@/components/ui";
 import type { Tone } from "@/constants/theme";
 import { useFormat } from "@/hooks/use-format";
-import type { AllocatedInstallment, Currency, Installment, InstallmentStatus } from "@/lib/ledger";
+import type { DisplayedInstallment } from "@/lib/db/invoices/displayed-schedule";
+import type { Currency, Installment } from "@/lib/ledger";
 
-type ScheduleEntry = Installment | AllocatedInstallment;
+type ScheduleEntry = Installment | DisplayedInstallment;
 
-const STATUS_STYLES: Record<InstallmentStatus, { icon?: IconName; tone?: Tone }> = {
+const STATUS_STYLES: Record<DisplayedInstallment["status"], { icon?: IconName; tone?: Tone }> = {
   paid: { icon: "check-circle", tone: "success" },
   overdue: { icon: "error", tone: "danger" },
   partial: { icon: "timelapse", tone: "warning" },
   pending: {},
+  written_off: { icon: "money-off" },
+  cancelled: { icon: "block" },
 };
 
 interface ScheduleListProps {
@@ -51,18 +54,20 @@ function ScheduleRow({ installment, number, currency, isPreview }: ScheduleRowPr
   const allocated = "status" in installment ? installment : undefined;
   const { icon, tone } = STATUS_STYLES[allocated?.status ?? "pending"];
 
-  function describeStatus(share: AllocatedInstallment): string {
+  function describeStatus(share: DisplayedInstallment): string {
     const { status, paidAmount, remainingAmount } = share;
     if (status === "pending") return "";
     if (status === "paid") return t("schedule.paid");
+    const isOwed = status === "partial" || status === "overdue";
+    const figures = {
+      paid: formatAmount(paidAmount, currency),
+      remaining: formatAmount(remainingAmount, currency),
+    };
     return format.joinParts(
       t(`schedule.${status}`),
       paidAmount.isZero()
-        ? t("common:dayCount", { count: share.daysOverdue })
-        : t("schedule.progress", {
-            paid: formatAmount(paidAmount, currency),
-            remaining: formatAmount(remainingAmount, currency),
-          }),
+        ? isOwed && t("common:dayCount", { count: share.daysOverdue })
+        : t(isOwed ? "schedule.progress" : "schedule.paidPart", figures),
     );
   }
 

@@ -53,6 +53,9 @@ export const invoices: Translation<typeof source> = {
     paid: "مدفوع",
     partial: "مدفوع جزئياً",
     overdue: "متأخر",
+    written_off: "مشطوب",
+    cancelled: "ملغى",
+    paidPart: "دُفع {{paid}}",
     progress: "دُفع {{paid}} وبقي {{remaining}}",
   },
   payments: {

@@ -38,6 +38,9 @@ export const invoices = {
     paid: "Paid",
     partial: "Partly paid",
     overdue: "Overdue",
+    written_off: "Written off",
+    cancelled: "Cancelled",
+    paidPart: "{{paid}} paid",
     progress: "{{paid}} paid, {{remaining}} left",
   },
   payments: {

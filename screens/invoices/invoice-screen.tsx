@@ -15,6 +15,7 @@ import { ActionGrid, Banner, Button, Screen, SegmentedControl } from "@/componen
 import { useFormat } from "@/hooks/use-format";
 import { usePermission } from "@/hooks/use-permission";
 import type { InvoiceDetail } from "@/lib/db/invoices";
+import { listDisplayedInstallments } from "@/lib/db/invoices/displayed-schedule";
 import { usePaymentsUnderReview } from "@/lib/queries/payments-under-review";
 import type { ScreenProps } from "@/navigation/route";
 
@@ -112,11 +113,6 @@ function InvoiceTabs({ invoice }: { invoice: InvoiceDetail }): ReactElement {
   const [tab, setTab] = useState<InvoiceTab>("schedule");
   const paymentsUnderReview = usePaymentsUnderReview(invoice.id).data ?? [];
   const paymentCount = invoice.payments.filter(({ isVoid }) => !isVoid).length;
-  // A write-off fills the installments without paying them, so they must not turn green.
-  const installments =
-    invoice.status === "written_off"
-      ? invoice.installments.map(({ amount, dueDate }) => ({ amount, dueDate }))
-      : invoice.installments;
   return (
     <>
       {paymentsUnderReview.length > 0 && (
@@ -136,7 +132,10 @@ function InvoiceTabs({ invoice }: { invoice: InvoiceDetail }): ReactElement {
         ]}
       />
       {tab === "schedule" && (
-        <ScheduleList installments={installments} currency={invoice.currency} />
+        <ScheduleList
+          installments={listDisplayedInstallments(invoice)}
+          currency={invoice.currency}
+        />
       )}
       {tab === "payments" && (
         <InvoicePayments invoice={invoice} paymentsUnderReview={paymentsUnderReview} />

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { DocumentScreen, type DocumentStatus } from "@/components/payments/document-screen";
+import { useSavedCaption } from "@/components/payments/use-saved-caption";
 import { VoidReceiptPrompt } from "@/components/payments/void-receipt-prompt";
 import { ActionMenuButton, QueryState, Screen } from "@/components/ui";
 import { useFormat } from "@/hooks/use-format";
@@ -12,6 +13,7 @@ import type { ScreenProps } from "@/navigation/route";
 
 function useReceiptStatus(receipt: ReceiptDetail): DocumentStatus {
   const { t } = useTranslation("payments");
+  const caption = useSavedCaption(receipt.isPending);
   if (receipt.isVoid) {
     return { icon: "block", tone: "neutral", title: t("void.done"), caption: receipt.voidReason };
   }
@@ -20,7 +22,7 @@ function useReceiptStatus(receipt: ReceiptDetail): DocumentStatus {
     icon: isCredit ? "check" : "money-off",
     tone: isCredit ? "success" : "neutral",
     title: t(`receipt.title.${receipt.kind}`),
-    caption: t(receipt.isPending ? "receipt.pending" : "receipt.accepted"),
+    caption,
   };
 }
 

@@ -1,0 +1,65 @@
+/** Steps and ledgers that the component tests of sales, invoices and payments share. */
+import { fireEvent, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
+
+import type { AccountSummary, MerchantRecord } from "@/lib/api/generated";
+import type { SaleInput } from "@/lib/db/invoices";
+import type { Ledger } from "@/lib/db/ledger";
+import { readRecords } from "@/lib/db/records/read-records";
+
+import { addCustomer, addSale } from "./ledger-scenario";
+import { createTestLedger } from "./test-ledger";
+
+export interface SaleScenario {
+  ledger: Ledger;
+  customerId: string;
+  invoiceId: string;
+}
+
+/** Sami K. with ten installments of 110 USD, of which February's and March's are overdue. */
+export async function createSaleScenario(
+  fields: Partial<Omit<SaleInput, "monthlyAmount">> = {},
+): Promise<SaleScenario> {
+  const ledger = await createTestLedger({ shop: { defaultCurrency: "USD" } });
+  const customerId = await addCustomer(ledger, { phone: "0790000117" });
+  return { ledger, customerId, invoiceId: await addSale(ledger, customerId, fields) };
+}
+
+/** Another account's ledger with the same records, as if they had synced with nothing withheld. */
+export async function copyLedger(
+  { db }: Ledger,
+  account: Partial<AccountSummary>,
+): Promise<Ledger> {
+  const idQueries = {
+    representative: db.selectFrom("representatives").select("id"),
+    customer: db.selectFrom("customers").select("id"),
+    invoice: db.selectFrom("invoices").select("id"),
+    receipt: db.selectFrom("payments").select("receipt_id as id").distinct(),
+  };
+  const records = [];
+  for (const type of ["representative", "customer", "invoice", "receipt"] as const) {
+    const ids = (await idQueries[type].execute()).map(({ id }) => id);
+    for (const data of await readRecords(db, type, ids)) records.push({ type, data });
+  }
+  return createTestLedger({ account, records: records as MerchantRecord[] });
+}
+
+export async function pressButton(name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole("button", { name }));
+}
+
+export async function chooseOption(name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole("radio", { name }));
+}
+
+export async function fillFields(textsByLabel: Record<string, string>): Promise<void> {
+  for (const [label, text] of Object.entries(textsByLabel)) {
+    fireEvent.changeText(await screen.findByLabelText(label), text);
+  }
+}
+
+export async function chooseDate(label: string, date: string): Promise<void> {
+  await pressButton(new RegExp(`^${label}:`));
+  fireEvent(screen.getByTestId("date-picker"), "valueChange", {}, new Date(`${date}T12:00:00`));
+  if (Platform.OS === "ios") await pressButton("Done");
+}
