@@ -9,6 +9,7 @@ import { readRecords } from "@/lib/db/records/read-records";
 
 import { addCustomer, addSale } from "./ledger-scenario";
 import { createTestLedger } from "./test-ledger";
+import { pressControl, typeText } from "./user-actions";
 
 export interface SaleScenario {
   ledger: Ledger;
@@ -44,22 +45,18 @@ export async function copyLedger(
   return createTestLedger({ account, records: records as MerchantRecord[] });
 }
 
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole("button", { name }));
-}
-
 export async function chooseOption(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole("radio", { name }));
+  await pressControl(name, "radio");
 }
 
 export async function fillFields(textsByLabel: Record<string, string>): Promise<void> {
   for (const [label, text] of Object.entries(textsByLabel)) {
-    fireEvent.changeText(await screen.findByLabelText(label), text);
+    await typeText(label, text);
   }
 }
 
 export async function chooseDate(label: string, date: string): Promise<void> {
-  await pressButton(new RegExp(`^${label}:`));
+  await pressControl(new RegExp(`^${label}:`));
   fireEvent(screen.getByTestId("date-picker"), "valueChange", {}, new Date(`${date}T12:00:00`));
-  if (Platform.OS === "ios") await pressButton("Done");
+  if (Platform.OS === "ios") await pressControl("Done");
 }

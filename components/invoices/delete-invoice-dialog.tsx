@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -9,10 +8,13 @@ import { useDeleteInvoice } from "@/lib/queries/invoices";
 
 import type { InvoiceSheetProps } from "./edit-invoice-sheet";
 
-export function DeleteInvoiceDialog({ invoice, onClose }: InvoiceSheetProps): ReactElement {
+export function DeleteInvoiceDialog({
+  invoice,
+  onClose,
+  onDeleted,
+}: InvoiceSheetProps & { onDeleted: () => void }): ReactElement {
   const { t } = useTranslation("invoices");
   const { formatMoney } = useFormat();
-  const navigation = useNavigation();
   const reportWrite = useWriteFeedback();
   const deleteInvoice = useDeleteInvoice();
   const { downPayment, currency, number } = invoice;
@@ -21,7 +23,7 @@ export function DeleteInvoiceDialog({ invoice, onClose }: InvoiceSheetProps): Re
     const write = deleteInvoice.mutateAsync(invoice.id);
     const isDeleted = await reportWrite(write, t("delete.done", { number }));
     onClose();
-    if (isDeleted) navigation.goBack();
+    if (isDeleted) onDeleted();
   }
 
   return (

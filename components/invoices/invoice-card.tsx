@@ -15,10 +15,19 @@ interface InvoiceCardProps {
   showsCustomer?: boolean;
   /** A control at the end, such as a clearance button. */
   action?: ReactNode;
+  highlighted?: boolean;
+  /** Replaces opening the invoice's screen. */
+  onPress?: () => void;
 }
 
 /** An invoice in a list. It opens the invoice. */
-export function InvoiceCard({ invoice, showsCustomer, action }: InvoiceCardProps): ReactElement {
+export function InvoiceCard({
+  invoice,
+  showsCustomer,
+  action,
+  highlighted,
+  onPress,
+}: InvoiceCardProps): ReactElement {
   const { t } = useTranslation("invoices");
   const { formatDate, joinParts } = useFormat();
   const navigation = useNavigation();
@@ -57,7 +66,8 @@ export function InvoiceCard({ invoice, showsCustomer, action }: InvoiceCardProps
         )
       }
       action={action}
-      onPress={() => navigation.navigate("Invoice", { invoiceId: invoice.id })}
+      highlighted={highlighted}
+      onPress={onPress ?? (() => navigation.navigate("Invoice", { invoiceId: invoice.id }))}
     >
       {isOpen && <ProgressBar progress={invoice.paidRatio} label={caption} />}
     </CardRow>

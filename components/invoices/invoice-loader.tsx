@@ -7,16 +7,18 @@ import { useInvoice } from "@/lib/queries/invoices";
 
 interface InvoiceLoaderProps {
   invoiceId: string;
+  leading?: "back" | "close";
+  onBack?: () => void;
   children: (invoice: InvoiceDetail) => ReactNode;
 }
 
 /** Renders `children` with the invoice, or a screen for its loading, error or missing state. */
-export function InvoiceLoader({ invoiceId, children }: InvoiceLoaderProps): ReactNode {
+export function InvoiceLoader({ invoiceId, children, ...header }: InvoiceLoaderProps): ReactNode {
   const { t } = useTranslation("invoices");
   const query = useInvoice(invoiceId);
   if (query.data) return children(query.data);
   return (
-    <Screen title={t("invoice")}>
+    <Screen {...header} title={t("invoice")}>
       <QueryState
         query={query}
         empty={{

@@ -34,8 +34,13 @@ function listChanges(invoice: InvoiceDetail): ChangeName[] {
   return changes;
 }
 
+interface InvoiceMenuProps {
+  invoice: InvoiceDetail;
+  onDeleted: () => void;
+}
+
 /** The header's menu, with the sheet of the change that was chosen in it. */
-export function InvoiceMenu({ invoice }: { invoice: InvoiceDetail }): ReactElement | null {
+export function InvoiceMenu({ invoice, onDeleted }: InvoiceMenuProps): ReactElement | null {
   const { t } = useTranslation("invoices");
   const navigation = useNavigation();
   const canViewCustomers = usePermission("viewCustomers");
@@ -66,7 +71,9 @@ export function InvoiceMenu({ invoice }: { invoice: InvoiceDetail }): ReactEleme
       {change === "settle" && <SettlementSheet target={target} onClose={onClose} />}
       {change === "writeOff" && <WriteOffSheet target={target} onClose={onClose} />}
       {change === "cancel" && <CancelInvoiceSheet invoice={invoice} onClose={onClose} />}
-      {change === "delete" && <DeleteInvoiceDialog invoice={invoice} onClose={onClose} />}
+      {change === "delete" && (
+        <DeleteInvoiceDialog invoice={invoice} onDeleted={onDeleted} onClose={onClose} />
+      )}
     </>
   );
 }

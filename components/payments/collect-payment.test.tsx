@@ -4,7 +4,8 @@ import { listInvoices } from "@/lib/db/invoices";
 import { listReceipts } from "@/lib/db/receipts";
 import { addSale, toPlain } from "@/testing/ledger-scenario";
 import { renderComponent } from "@/testing/render-screen";
-import { createSaleScenario, fillFields, pressButton } from "@/testing/sale-steps";
+import { createSaleScenario, fillFields } from "@/testing/sale-steps";
+import { pressControl } from "@/testing/user-actions";
 
 import { CollectPayment } from "./collect-payment";
 
@@ -12,7 +13,7 @@ it("goes from the customer straight to their only invoice", async () => {
   const { ledger } = await createSaleScenario();
   const onClose = jest.fn();
   await renderComponent(<CollectPayment onClose={onClose} />, { ledger });
-  await pressButton(/Sami K\./);
+  await pressControl(/Sami K\./);
 
   expect(await screen.findByText("Sami K. · Samsung fridge")).toBeOnTheScreen();
   expect(onClose).not.toHaveBeenCalled();
@@ -21,7 +22,7 @@ it("goes from the customer straight to their only invoice", async () => {
 it("ends when the picker is closed with no choice", async () => {
   const onClose = jest.fn();
   await renderComponent(<CollectPayment onClose={onClose} />);
-  await pressButton("Close");
+  await pressControl("Close");
 
   await waitFor(() => expect(onClose).toHaveBeenCalled());
 });
@@ -30,12 +31,12 @@ it("spreads one amount over the customer's invoices on one receipt", async () =>
   const { ledger, customerId } = await createSaleScenario();
   await addSale(ledger, customerId, { item: "Washer", firstDueDate: "2026-02-20" });
   await renderComponent(<CollectPayment customerId={customerId} onClose={() => {}} />, { ledger });
-  await pressButton(/Everything owed/);
+  await pressControl(/Everything owed/);
   await fillFields({ Amount: "150" });
   expect(screen.getByTestId("allocation-preview")).toHaveTextContent(
     /Samsung fridge · A-0001110\.00Washer · A-000240\.00/,
   );
-  await pressButton("Save 150.00 USD");
+  await pressControl("Save 150.00 USD");
 
   await screen.findByText("Payment recorded", { includeHiddenElements: true });
   expect(await listReceipts(ledger)).toMatchObject([{ lineCount: 2 }]);

@@ -13,8 +13,8 @@ import {
   copyLedger,
   createSaleScenario,
   fillFields,
-  pressButton,
 } from "@/testing/sale-steps";
+import { pressControl } from "@/testing/user-actions";
 
 import { PaymentSheet } from "./payment-sheet";
 
@@ -76,7 +76,7 @@ it("rejects an overpayment with the amount that is left", async () => {
   await addPayment(ledger, invoiceId, 1050);
   await openSheet(ledger, { type: "invoice", id: invoiceId });
   await fillFields({ Amount: "60" });
-  await pressButton("Save");
+  await pressControl("Save");
   await screen.findByRole("button", { name: "Save", busy: false });
 
   expect(screen.getByText("Only 50.00 USD is left on this invoice.")).toBeOnTheScreen();
@@ -95,7 +95,7 @@ it("pays a debt with the prefilled amount", async () => {
   const { ledger, customerId } = await createSaleScenario();
   const debtId = await addDebt(ledger, { customerId });
   await openSheet(ledger, { type: "debt", id: debtId }, new Decimal(20));
-  await pressButton("Save 20.00 USD");
+  await pressControl("Save 20.00 USD");
 
   expect(await findSavedReceipts(ledger)).toMatchObject([{ targetId: debtId, amount: "20" }]);
 });
@@ -104,13 +104,13 @@ it("re-enters a paper receipt with its number, date, method and collector", asyn
   const { ledger, invoiceId } = await createSaleScenario();
   await addRepresentative(ledger);
   await openSheet(ledger, { type: "invoice", id: invoiceId });
-  await pressButton("Paper receipt");
+  await pressControl("Paper receipt");
   await fillFields({ "Number on the paper receipt": "b-0077" });
   await chooseOption("Transfer");
   await chooseDate("Date", "2026-03-02");
-  await pressButton("Collector: Collected by me");
+  await pressControl("Collector: Collected by me");
   await chooseOption(/Collected by Ahmad/);
-  await pressButton("Save 220.00 USD");
+  await pressControl("Save 220.00 USD");
 
   expect(await findSavedReceipts(ledger)).toMatchObject([
     { number: "B-0077", date: "2026-03-02", method: "transfer", repName: "Ahmad" },
@@ -123,10 +123,10 @@ it("lets a representative collect up to and including a chosen installment", asy
   await updateCustomer(shopLedger, { id: customerId, repId });
   const ledger = await copyLedger(shopLedger, { role: "rep", repId });
   await openSheet(ledger, { type: "invoice", id: invoiceId });
-  await pressButton("Collect up to: Installment 2 · 10 Mar 2026");
+  await pressControl("Collect up to: Installment 2 · 10 Mar 2026");
   await chooseOption(/Installment 4/);
   expect(screen.queryByText("Paper receipt")).not.toBeOnTheScreen();
-  await pressButton("Save 440.00 USD");
+  await pressControl("Save 440.00 USD");
 
   await findSavedReceipts(ledger);
   const [receipt] = await listReceipts(ledger);

@@ -6,6 +6,7 @@ import { useShop } from "@/lib/queries/shop";
 
 import { readSaleParams, type SaleParams } from "./sale-params";
 import type { SaleValues } from "./sale-schema";
+import { usePlanMode } from "./use-plan-mode";
 
 interface SaleDefaultsLoaderProps {
   title: string;
@@ -17,9 +18,10 @@ interface SaleDefaultsLoaderProps {
 export function SaleDefaultsLoader(props: SaleDefaultsLoaderProps): ReactNode {
   const { title, params = {}, children } = props;
   const today = useToday();
+  const [mode] = usePlanMode();
   const query = useShop();
   if (query.data) {
-    return children(readSaleParams(params, { currency: query.data.defaultCurrency, today }));
+    return children(readSaleParams(params, { currency: query.data.defaultCurrency, mode, today }));
   }
   return (
     <Screen title={title}>

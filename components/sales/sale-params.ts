@@ -1,6 +1,11 @@
 import { CURRENCIES, serializeDecimal, type Currency } from "@/lib/ledger";
 
-import { getDefaultSaleValues, type SaleDraft, type SaleValues } from "./sale-schema";
+import {
+  getDefaultSaleValues,
+  type PlanMode,
+  type SaleDraft,
+  type SaleValues,
+} from "./sale-schema";
 
 /** What a link to a new sale can prefill. */
 export interface SaleParams {
@@ -31,7 +36,7 @@ export function buildSaleParams({ sale }: SaleDraft): SaleParams {
 /** `params` can come from a typed URL, so each value is only field text that the form validates. */
 export function readSaleParams(
   params: SaleParams,
-  defaults: { currency: Currency; today: string },
+  defaults: { currency: Currency; mode: PlanMode; today: string },
 ): SaleValues {
   const currency = CURRENCIES.find((code) => code === params.currency) ?? defaults.currency;
   return {
@@ -40,7 +45,7 @@ export function readSaleParams(
     price: params.price ?? "",
     downPayment: params.downPayment ?? "",
     interestPercent: params.interestPercent ?? "",
-    mode: params.monthlyAmount ? "monthly" : "months",
+    mode: params.monthCount ? "months" : params.monthlyAmount ? "monthly" : defaults.mode,
     monthCount: params.monthCount ?? "",
     monthlyAmount: params.monthlyAmount ?? "",
     cost: params.cost ?? "",

@@ -3,9 +3,9 @@ import { z } from "zod";
 
 import { METHOD_RULE } from "@/components/payments/payment-schema";
 import type { FieldRule, FieldRules } from "@/components/ui";
+import { MAX_MONTH_COUNT } from "@/constants/limits";
 import type { PaymentMethod } from "@/lib/api/generated";
 import { previewSale, type SaleInput, type SalePreview } from "@/lib/db/invoices";
-import { MAX_MONTH_COUNT } from "@/constants/limits";
 import {
   buildSchedule,
   CURRENCIES,
@@ -20,6 +20,8 @@ import {
 export const PLAN_MODES = ["months", "monthly"] as const;
 export const PAID_MODES = ["count", "amount"] as const;
 
+export type PlanMode = (typeof PLAN_MODES)[number];
+
 export interface SaleValues {
   customerId: string;
   item: string;
@@ -28,7 +30,7 @@ export interface SaleValues {
   downPayment: string;
   downPaymentMethod: PaymentMethod;
   interestPercent: string;
-  mode: (typeof PLAN_MODES)[number];
+  mode: PlanMode;
   monthCount: string;
   monthlyAmount: string;
   firstDueDate: string;

@@ -29,6 +29,8 @@ export const invoices: Translation<typeof source> = {
     filter: "الحالة",
     remaining: "المتبقي للتحصيل",
     remainingOverdue: "المتبقي على الفواتير المتأخرة",
+    selectTitle: "اختر فاتورة",
+    selectMessage: "تظهر هنا أقساطها ودفعاتها.",
     emptyTitle: "لا فواتير بعد",
     emptyMessage: "سجّل بيعاً جديداً أو أدخل عقداً قائماً.",
   },

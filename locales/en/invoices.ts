@@ -18,6 +18,8 @@ export const invoices = {
     filter: "Status",
     remaining: "Remaining to collect",
     remainingOverdue: "Remaining on overdue invoices",
+    selectTitle: "Choose an invoice",
+    selectMessage: "Its schedule and payments appear here.",
     emptyTitle: "No invoices yet",
     emptyMessage: "Make a sale, or enter a contract that is already running.",
   },

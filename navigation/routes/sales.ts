@@ -14,7 +14,7 @@ declare module "../route" {
   interface RouteParams {
     NewSale: SaleParams | undefined;
     Calculator: undefined;
-    Invoices: { filter?: string } | undefined;
+    Invoices: { filter?: string; selectedId?: string } | undefined;
     Invoice: { invoiceId: string };
     DownPayment: { invoiceId: string };
     Clearance: { invoiceId: string };

@@ -23,7 +23,11 @@ function Clearance({ invoice }: { invoice: InvoiceDetail }): ReactElement {
     return <DocumentScreen status={status} source={{ type: "clearance", id: invoice.id }} />;
   }
   return (
-    <Screen leading="close" title={t("clearance.label")} subtitle={invoice.item}>
+    <Screen
+      leading="close"
+      title={invoice.item}
+      subtitle={t("numbered", { number: invoice.number })}
+    >
       <EmptyState {...status} message={status.caption} />
     </Screen>
   );

@@ -3,24 +3,25 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { getInvoice, updateInvoice } from "@/lib/db/invoices";
 import { addPayment, toPlain } from "@/testing/ledger-scenario";
 import { HOST_ROUTE_NAME, renderScreen } from "@/testing/render-screen";
-import { chooseOption, createSaleScenario, fillFields, pressButton } from "@/testing/sale-steps";
+import { chooseOption, createSaleScenario, fillFields } from "@/testing/sale-steps";
+import { pressControl } from "@/testing/user-actions";
 
 /** Opens the menu of an invoice of 1,100 USD with a down payment of 200. */
 async function openMenu({ paidAmount = 150 } = {}) {
   const { ledger, invoiceId } = await createSaleScenario();
   if (paidAmount > 0) await addPayment(ledger, invoiceId, paidAmount);
   const { navigation } = await renderScreen("Invoice", { ledger, params: { invoiceId } });
-  await pressButton("More actions");
+  await pressControl("More actions");
   const readInvoice = async () => toPlain(await getInvoice(ledger, invoiceId));
   return { ledger, invoiceId, navigation, readInvoice };
 }
 
 it("edits the item and the cost, and keeps notes that changed meanwhile", async () => {
   const { ledger, invoiceId, readInvoice } = await openMenu();
-  await pressButton(/Edit item/);
+  await pressControl(/Edit item/);
   await fillFields({ Item: "LG fridge", Cost: "950" });
   await act(() => updateInvoice(ledger, { id: invoiceId, notes: "Deliver on Friday" }));
-  await pressButton("Save");
+  await pressControl("Save");
 
   await screen.findByRole("heading", { name: "LG fridge" });
   expect(await readInvoice()).toMatchObject({ cost: "950", notes: "Deliver on Friday" });
@@ -28,11 +29,11 @@ it("edits the item and the cost, and keeps notes that changed meanwhile", async 
 
 it("postpones the unpaid installments and keeps the reason in the history", async () => {
   const { readInvoice } = await openMenu();
-  await pressButton(/Postpone or reschedule/);
+  await pressControl(/Postpone or reschedule/);
   await fillFields({ "Months to postpone": "2" });
   expect(screen.getByTestId("preview-3")).toHaveTextContent(/10 May 2026.*70\.00/);
   await fillFields({ Reason: "Travelling" });
-  await pressButton("Save new schedule");
+  await pressControl("Save new schedule");
   await chooseOption("Terms");
 
   expect(await screen.findByRole("button", { name: /Rescheduled/ })).toHaveTextContent(
@@ -43,7 +44,7 @@ it("postpones the unpaid installments and keeps the reason in the history", asyn
 
 it("previews the remainder split over new months", async () => {
   await openMenu();
-  await pressButton(/Postpone or reschedule/);
+  await pressControl(/Postpone or reschedule/);
   await chooseOption("By months");
   await fillFields({ Months: "2" });
 
@@ -53,10 +54,10 @@ it("previews the remainder split over new months", async () => {
 
 it("settles early with a discount", async () => {
   const { readInvoice } = await openMenu();
-  await pressButton(/Settle early/);
+  await pressControl(/Settle early/);
   await fillFields({ Discount: "50" });
   expect(screen.getByTestId("settlement-amount")).toHaveTextContent(/900\.00 USD/);
-  await pressButton("Record and settle");
+  await pressControl("Record and settle");
 
   await screen.findByText("Payment recorded");
   expect(await readInvoice()).toMatchObject({
@@ -67,9 +68,9 @@ it("settles early with a discount", async () => {
 
 it("writes off the remainder without showing it as paid", async () => {
   await openMenu();
-  await pressButton(/Write off/);
+  await pressControl(/Write off/);
   await fillFields({ Reason: "Left the country" });
-  await pressButton("Write off 950.00 USD");
+  await pressControl("Write off 950.00 USD");
 
   expect(await screen.findByText("A written-off invoice gets no clearance.")).toBeOnTheScreen();
   expect(screen.getByTestId("installment-1")).toHaveTextContent(/Paid/);
@@ -79,19 +80,19 @@ it("writes off the remainder without showing it as paid", async () => {
 
 it("rejects a refund above what the customer has paid", async () => {
   await openMenu();
-  await pressButton(/Cancel invoice/);
+  await pressControl(/Cancel invoice/);
   await fillFields({ Reason: "Returned", Refund: "351" });
-  await pressButton("Cancel invoice");
+  await pressControl("Cancel invoice");
 
   expect(await screen.findByText("The refund can be at most 350.00 USD.")).toBeOnTheScreen();
 });
 
 it("cancels with a refund and then takes no payment", async () => {
   await openMenu();
-  await pressButton(/Cancel invoice/);
+  await pressControl(/Cancel invoice/);
   await fillFields({ Reason: "Returned" });
   await chooseOption("All 350.00");
-  await pressButton("Cancel invoice");
+  await pressControl("Cancel invoice");
 
   expect(await screen.findByText("Returned · 350.00 USD refunded · Cash")).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Record payment" })).not.toBeOnTheScreen();
@@ -106,9 +107,9 @@ it("offers no deletion once there is a payment", async () => {
 
 it("names the down payment before it deletes an invoice", async () => {
   const { navigation, readInvoice } = await openMenu({ paidAmount: 0 });
-  await pressButton(/Delete invoice/);
+  await pressControl(/Delete invoice/);
   expect(await screen.findByText(/down payment of 200\.00 USD leaves/)).toBeOnTheScreen();
-  await pressButton("Delete invoice");
+  await pressControl("Delete invoice");
 
   await waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe(HOST_ROUTE_NAME));
   expect(await readInvoice()).toBeNull();

@@ -10,10 +10,10 @@ import {
   copyLedger,
   createSaleScenario,
   fillFields,
-  pressButton,
   type SaleScenario,
 } from "@/testing/sale-steps";
 import { receiveRecords, TEST_NOW } from "@/testing/test-ledger";
+import { pressControl } from "@/testing/user-actions";
 
 async function openInvoice({ ledger, invoiceId }: SaleScenario) {
   const app = await renderScreen("Invoice", { ledger, params: { invoiceId } });
@@ -23,11 +23,11 @@ async function openInvoice({ ledger, invoiceId }: SaleScenario) {
 
 it("shows one paid and one partly paid installment after a payment of 150", async () => {
   await openInvoice(await createSaleScenario({ firstDueDate: "2026-04-10" }));
-  await pressButton("Record payment");
+  await pressControl("Record payment");
   await fillFields({ Amount: "150" });
-  await pressButton("Save 150.00 USD");
+  await pressControl("Save 150.00 USD");
   await screen.findByText("Payment recorded");
-  await pressButton("Close");
+  await pressControl("Close");
 
   await waitFor(() =>
     expect(screen.getByTestId("invoice-remaining")).toHaveTextContent("950.00 USD"),
@@ -40,11 +40,11 @@ it("shows one paid and one partly paid installment after a payment of 150", asyn
 
 it("prefills a second payment from the new balance", async () => {
   await openInvoice(await createSaleScenario());
-  await pressButton("Record payment");
-  await pressButton("Save 220.00 USD");
+  await pressControl("Record payment");
+  await pressControl("Save 220.00 USD");
   await screen.findByText("Payment recorded");
-  await pressButton("Close");
-  await pressButton("Record payment");
+  await pressControl("Close");
+  await pressControl("Record payment");
 
   expect(await screen.findByLabelText("Amount")).toHaveDisplayValue("110.00");
 });
@@ -108,7 +108,7 @@ describe("the clearance", () => {
     const scenario = await createSaleScenario();
     const receiptId = await addPayment(scenario.ledger, scenario.invoiceId, 1100);
     await openInvoice(scenario);
-    await pressButton("Issue clearance");
+    await pressControl("Issue clearance");
     await screen.findByRole("heading", { name: "Clearance" });
     return { ...scenario, receiptId };
   }
@@ -154,7 +154,7 @@ describe("another role", () => {
   it("rep can collect and change nothing else", async () => {
     await openAs("rep");
     expect(screen.getByRole("button", { name: "Record payment" })).toBeOnTheScreen();
-    await pressButton("More actions");
+    await pressControl("More actions");
 
     expect(await screen.findByText("Open customer")).toBeOnTheScreen();
     expect(screen.queryByText(/Edit|Postpone|Settle|Write off|Cancel|Delete/)).toBeNull();

@@ -2,7 +2,8 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { addCustomer, addPayment, addSale } from "@/testing/ledger-scenario";
 import { renderScreen } from "@/testing/render-screen";
-import { chooseOption, createSaleScenario, fillFields, pressButton } from "@/testing/sale-steps";
+import { chooseOption, createSaleScenario, fillFields } from "@/testing/sale-steps";
+import { pressControl } from "@/testing/user-actions";
 
 /** An overdue fridge, and a washer that the paper receipt B-0077 settled. */
 async function openList() {
@@ -46,7 +47,7 @@ it("finds an invoice by a receipt number", async () => {
 
 it("opens an invoice", async () => {
   await openList();
-  await pressButton(/Samsung fridge/);
+  await pressControl(/Samsung fridge/);
 
   expect(await screen.findByText("Invoice A-0001 · Sami K.")).toBeOnTheScreen();
 });

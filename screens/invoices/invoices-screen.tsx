@@ -2,10 +2,20 @@ import { useDeferredValue, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { InvoiceCard } from "@/components/invoices/invoice-card";
-import { Card, ChipGroup, IconButton, ListScreen, MoneyTotals, Text } from "@/components/ui";
+import { InvoiceView } from "@/components/invoices/invoice-view";
+import {
+  Card,
+  ChipGroup,
+  IconButton,
+  ListScreen,
+  MoneyTotals,
+  SplitView,
+  Text,
+} from "@/components/ui";
 import { useFormat } from "@/hooks/use-format";
 import { usePageLimit } from "@/hooks/use-page-limit";
 import { useSyncNow } from "@/hooks/use-sync-status";
+import { useIsWideLayout } from "@/hooks/use-theme";
 import type { InvoiceFilter } from "@/lib/db/invoices";
 import { listTotals } from "@/lib/ledger";
 import { useInvoices, useInvoiceTotals } from "@/lib/queries/invoices";
@@ -18,6 +28,9 @@ export function InvoicesScreen({ route, navigation }: ScreenProps<"Invoices">): 
   const { t } = useTranslation(["invoices", "sales", "common"]);
   const { joinParts } = useFormat();
   const syncNow = useSyncNow();
+  const isWideLayout = useIsWideLayout();
+  const selectedId = route.params?.selectedId;
+  const selectInvoice = (id?: string): void => navigation.setParams({ selectedId: id });
   const [search, setSearch] = useState("");
   const filter = FILTERS.find((name) => name === route.params?.filter) ?? "all";
   const scope = { search: useDeferredValue(search), filter };
@@ -37,7 +50,7 @@ export function InvoicesScreen({ route, navigation }: ScreenProps<"Invoices">): 
         : joinParts(t(`status.${value}`), totals?.counts[value] || undefined),
   }));
 
-  return (
+  const list = (
     <ListScreen
       leading="none"
       title={t("title")}
@@ -52,7 +65,14 @@ export function InvoicesScreen({ route, navigation }: ScreenProps<"Invoices">): 
       fab={newSale}
       query={invoices}
       getKey={({ id }) => id}
-      renderItem={(invoice) => <InvoiceCard showsCustomer invoice={invoice} />}
+      renderItem={(invoice) => (
+        <InvoiceCard
+          showsCustomer
+          invoice={invoice}
+          highlighted={isWideLayout && invoice.id === selectedId}
+          onPress={isWideLayout ? () => selectInvoice(invoice.id) : undefined}
+        />
+      )}
       search={{
         value: search,
         placeholder: t("list.search"),
@@ -85,6 +105,23 @@ export function InvoicesScreen({ route, navigation }: ScreenProps<"Invoices">): 
       }
       onRefresh={syncNow}
       onEndReached={() => loadMore(invoices.data?.length)}
+    />
+  );
+  if (!isWideLayout) return list;
+  return (
+    <SplitView
+      list={list}
+      detail={
+        selectedId && (
+          <InvoiceView invoiceId={selectedId} leading="close" onClose={() => selectInvoice()} />
+        )
+      }
+      placeholder={{
+        icon: "receipt-long",
+        tone: "neutral",
+        title: t("list.selectTitle"),
+        message: t("list.selectMessage"),
+      }}
     />
   );
 }

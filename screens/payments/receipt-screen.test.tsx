@@ -3,7 +3,8 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { getInvoice } from "@/lib/db/invoices";
 import { addPayment, toPlain } from "@/testing/ledger-scenario";
 import { renderScreen } from "@/testing/render-screen";
-import { copyLedger, createSaleScenario, fillFields, pressButton } from "@/testing/sale-steps";
+import { copyLedger, createSaleScenario, fillFields } from "@/testing/sale-steps";
+import { pressControl } from "@/testing/user-actions";
 
 async function createPayment() {
   const scenario = await createSaleScenario();
@@ -27,7 +28,7 @@ it("says that an accepted payment is in the account", async () => {
 it("sends the receipt to the customer's chat", async () => {
   const { ledger, receiptId } = await createPayment();
   const { services } = await renderScreen("Receipt", { ledger, params: { receiptId } });
-  await pressButton("WhatsApp");
+  await pressControl("WhatsApp");
 
   await waitFor(() =>
     expect(services.log.whatsAppMessages).toEqual([
@@ -39,12 +40,12 @@ it("sends the receipt to the customer's chat", async () => {
 it("voids the payment only with a reason", async () => {
   const { ledger, invoiceId, receiptId } = await createPayment();
   await renderScreen("Receipt", { ledger, params: { receiptId } });
-  await pressButton("More actions");
-  await pressButton(/Delete payment/);
-  await pressButton("Delete payment");
+  await pressControl("More actions");
+  await pressControl(/Delete payment/);
+  await pressControl("Delete payment");
   await screen.findByText("Fill this in.");
   await fillFields({ Reason: "Wrong customer" });
-  await pressButton("Delete payment");
+  await pressControl("Delete payment");
 
   expect(await screen.findByRole("heading", { name: "Payment deleted" })).toBeOnTheScreen();
   expect(toPlain(await getInvoice(ledger, invoiceId))).toMatchObject({ remainingAmount: "1100" });
@@ -56,7 +57,7 @@ it.each(["rep", "customer"] as const)("offers a %s no void", async (role) => {
     ledger: await copyLedger(ledger, { role }),
     params: { receiptId },
   });
-  await pressButton("More actions");
+  await pressControl("More actions");
 
   expect(await screen.findByText("Open invoice A-0001")).toBeOnTheScreen();
   expect(screen.queryByText("Delete payment")).not.toBeOnTheScreen();

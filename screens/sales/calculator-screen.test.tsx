@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { renderScreen } from "@/testing/render-screen";
-import { chooseOption, fillFields, pressButton } from "@/testing/sale-steps";
+import { chooseOption, fillFields } from "@/testing/sale-steps";
+import { pressControl } from "@/testing/user-actions";
 
 async function enterTerms() {
   await renderScreen("Calculator");
@@ -34,7 +35,7 @@ it("names an invalid term as it is typed", async () => {
 
 it("opens a sale with the same terms", async () => {
   await enterTerms();
-  await pressButton("Open as new sale");
+  await pressControl("Open as new sale");
 
   await screen.findByText("Step 1 of 2 · terms");
   expect(screen.getByTestId("plan-summary")).toHaveTextContent(/110\.00 USD.*1,100\.00/);

@@ -7,14 +7,9 @@ import type { Ledger } from "@/lib/db/ledger";
 import { updateShop } from "@/lib/db/shop";
 import { addCustomer, addEntry, addPayment, toPlain } from "@/testing/ledger-scenario";
 import { renderScreen } from "@/testing/render-screen";
-import {
-  chooseDate,
-  chooseOption,
-  createSaleScenario,
-  fillFields,
-  pressButton,
-} from "@/testing/sale-steps";
+import { chooseDate, chooseOption, createSaleScenario, fillFields } from "@/testing/sale-steps";
 import { createTestLedger, enqueueMutations } from "@/testing/test-ledger";
+import { pressControl } from "@/testing/user-actions";
 
 const TERMS = {
   Item: "Samsung fridge",
@@ -38,8 +33,8 @@ async function openSale(ledger: Ledger) {
 }
 
 async function saveSale() {
-  await pressButton("Preview schedule");
-  await pressButton("Save sale");
+  await pressControl("Preview schedule");
+  await pressControl("Save sale");
 }
 
 async function findSavedInvoice(ledger: Ledger) {
@@ -51,10 +46,10 @@ async function findSavedInvoice(ledger: Ledger) {
 it("sells to a new customer in ten installments of 110 and shows the down payment's receipt", async () => {
   const ledger = await createShop();
   await renderScreen("NewSale", { ledger });
-  await pressButton(/Choose customer/);
-  await pressButton("New customer");
+  await pressControl(/Choose customer/);
+  await pressControl("New customer");
   await fillFields({ Name: "Sami K." });
-  await pressButton("Save customer");
+  await pressControl("Save customer");
   await screen.findByText("Owes nothing");
   await fillFields(TERMS);
   expect(screen.getByTestId("plan-summary")).toHaveTextContent(/110\.00 USD.*Total 1,100\.00/);
@@ -74,7 +69,7 @@ it("gives the last JOD installment the rounding remainder", async () => {
   await openSale(await createShop());
   await chooseOption("JOD");
   await fillFields({ Item: "Heater", "Selling price": "100", Months: "3" });
-  await pressButton("Preview schedule");
+  await pressControl("Preview schedule");
 
   expect(await screen.findByTestId("preview-1")).toHaveTextContent(/15 Apr 2026.*33\.333/);
   expect(screen.getByTestId("preview-2")).toHaveTextContent(/33\.333/);
@@ -93,7 +88,7 @@ it("derives the months from a monthly payment and ignores the hidden month count
 it("names an invalid term beside its field and keeps the typed text", async () => {
   await openSale(await createShop());
   await fillFields({ ...TERMS, "Down payment": "1200" });
-  await pressButton("Preview schedule");
+  await pressControl("Preview schedule");
 
   expect(
     await screen.findByText("The down payment must be less than the price, 1,200.00 USD."),
@@ -104,7 +99,7 @@ it("names an invalid term beside its field and keeps the typed text", async () =
 it("asks for the customer", async () => {
   await renderScreen("NewSale");
   await fillFields(TERMS);
-  await pressButton("Preview schedule");
+  await pressControl("Preview schedule");
 
   expect(await screen.findByText("Choose who is buying.")).toBeOnTheScreen();
 });
@@ -129,7 +124,7 @@ it("shows the customer's debt, on-time count and worst delay", async () => {
 
 it("names each exceeded limit and saves only on confirmation", async () => {
   const ledger = await createShop({ capital: "600" });
-  await updateShop(ledger, { invoiceLimits: { USD: new Decimal(500) } });
+  await updateShop(ledger, { invoiceLimitUsd: new Decimal(500) });
   await openSale(ledger);
   await fillFields({ ...TERMS, "Selling price": "1000" });
   await saveSale();
@@ -138,11 +133,11 @@ it("names each exceeded limit and saves only on confirmation", async () => {
     await screen.findByText("Your limit is 500.00 USD. This sale is 300.00 USD over it."),
   ).toBeOnTheScreen();
   expect(screen.getByText(/remaining capital is 600\.00 USD.*200\.00 USD over/)).toBeOnTheScreen();
-  await pressButton("Go back");
+  await pressControl("Go back");
   expect(await listInvoices(ledger)).toEqual([]);
 
-  await pressButton("Save sale");
-  await pressButton("Save anyway");
+  await pressControl("Save sale");
+  await pressControl("Save anyway");
   expect(await findSavedInvoice(ledger)).toMatchObject({ financedAmount: "800" });
 });
 
@@ -150,7 +145,7 @@ it("saves once on a double tap", async () => {
   const ledger = await createShop();
   await openSale(ledger);
   await fillFields(TERMS);
-  await pressButton("Preview schedule");
+  await pressControl("Preview schedule");
   const saveButton = await screen.findByRole("button", { name: "Save sale" });
   fireEvent.press(saveButton);
   fireEvent.press(saveButton);
@@ -162,7 +157,7 @@ it("saves once on a double tap", async () => {
 it("returns from the schedule to the filled terms on the system's back action", async () => {
   const { navigation } = await openSale(await createShop());
   await fillFields(TERMS);
-  await pressButton("Preview schedule");
+  await pressControl("Preview schedule");
   await screen.findByText("Step 2 of 2 · schedule");
   act(() => navigation.goBack());
 
@@ -172,7 +167,7 @@ it("returns from the schedule to the filled terms on the system's back action", 
 it("asks before a changed form is left", async () => {
   await openSale(await createShop());
   await fillFields({ Item: "Heater" });
-  await pressButton("Close");
+  await pressControl("Close");
 
   expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
 });
@@ -181,7 +176,7 @@ it("enters an existing contract with its paid installments and no capital alert"
   const ledger = await createShop({ capital: "0" });
   await openSale(ledger);
   await fillFields(TERMS);
-  fireEvent(screen.getByRole("switch", { name: /Existing contract/ }), "valueChange", true);
+  fireEvent(screen.getByLabelText("Existing contract"), "valueChange", true);
   await chooseDate("Sale date", "2025-11-20");
   await fillFields({ "Contract number": "88/2025", "Installments paid": "3" });
   await saveSale();
@@ -211,8 +206,8 @@ describe("a cost from a supplier purchase", () => {
     });
     await openSale(ledger);
     await fillFields(TERMS);
-    await pressButton("Add cost, purchase or notes");
-    await pressButton("Supplier purchase: None");
+    await pressControl("Add cost, purchase or notes");
+    await pressControl("Supplier purchase: None");
     await chooseOption(/Petra Trading/);
     return { ledger, purchaseId };
   }
@@ -231,7 +226,7 @@ describe("a cost from a supplier purchase", () => {
   it("cannot exceed the purchase", async () => {
     await linkPurchase();
     await fillFields({ Cost: "950" });
-    await pressButton("Preview schedule");
+    await pressControl("Preview schedule");
 
     expect(await screen.findByText(/Only 900\.00 USD of that purchase/)).toBeOnTheScreen();
   });

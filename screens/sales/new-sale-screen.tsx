@@ -9,6 +9,7 @@ import { SaleDefaultsLoader } from "@/components/sales/sale-defaults-loader";
 import { SaleFields } from "@/components/sales/sale-fields";
 import { SaleReview } from "@/components/sales/sale-review";
 import type { SaleValues, ValidSale } from "@/components/sales/sale-schema";
+import { usePlanMode } from "@/components/sales/use-plan-mode";
 import { useSaleForm } from "@/components/sales/use-sale-form";
 import { Button, FormError, Screen, showToast, useDiscardGuard } from "@/components/ui";
 import { getCapitalAlerts } from "@/lib/db/capital";
@@ -38,6 +39,7 @@ function NewSale({ defaultValues, navigation }: NewSaleProps): ReactElement {
   const { t } = useTranslation("sales");
   const ledger = useLedger();
   const createInvoice = useCreateInvoice();
+  const [, rememberMode] = usePlanMode();
   /** Present in step 2. */
   const [review, setReview] = useState<ValidSale>();
   /** Not empty while the capital alert is open, where submitting means confirming. */
@@ -82,6 +84,7 @@ function NewSale({ defaultValues, navigation }: NewSaleProps): ReactElement {
       return result;
     }
     isSaved.current = true;
+    rememberMode(form.getValues("mode"));
     const invoiceId = result.value.id;
     showToast(t("saved", { number: result.value.number }));
     navigation.replace("Invoice", { invoiceId });
