@@ -14,6 +14,8 @@ export const PERMISSIONS = {
   manageInvoices: ["merchant"],
   issueClearance: ["merchant"],
   viewProfit: ["merchant"],
+  /** Others read "Closed", since a write-off does not tell the customer that the debt is forgiven. */
+  viewWriteOffs: ["merchant", "rep"],
   /** Name another collector, or re-enter a paper receipt under its number. */
   recordForOthers: ["merchant"],
   chooseInstallment: ["rep"],

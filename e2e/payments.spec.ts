@@ -1,8 +1,9 @@
+import type { Page } from "@playwright/test";
+
 import { getInvoice, listInvoices } from "@/lib/db/invoices";
 import { listReceipts } from "@/lib/db/receipts";
 import { addMonths } from "@/lib/ledger";
 import { addSale, toPlain } from "@/testing/ledger-scenario";
-import type { Page } from "@playwright/test";
 
 import { expect, type Shop, test } from "./support/fixtures";
 import { closeAcceptedReceipt, fillFields, getButton, seedInvoice } from "./support/sales";

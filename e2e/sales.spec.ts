@@ -128,13 +128,14 @@ test("takes a sale and a payment from the keyboard alone", async ({ page, shop, 
     Months: "3",
   })) {
     await tabTo(page, page.getByRole("textbox", { name, exact: true }));
-    await page.keyboard.type(text);
+    await page.keyboard.insertText(text);
   }
   await page.keyboard.press("Enter");
   await activateButton("Save sale");
   await activateButton("Record payment");
   await expect(page.getByRole("textbox", { name: "Amount" })).toBeFocused();
-  await page.keyboard.type("150");
+  await page.keyboard.press("ControlOrMeta+A");
+  await page.keyboard.insertText("150");
   await page.keyboard.press("Enter");
 
   await expect(page.getByText("Saved to your account")).toBeVisible();

@@ -10,13 +10,18 @@ import { useWriteFeedback } from "@/hooks/use-write-feedback";
 import type { InvoiceDetail } from "@/lib/db/invoices";
 import { useIssueClearance } from "@/lib/queries/invoices";
 
+import { useStatusName } from "./invoice-status";
+
 /** The invoice's latest clearance in words or, when it has none, the reason. */
 export function useClearanceStatus({ clearance, status }: InvoiceDetail): DocumentStatus {
   const { t } = useTranslation("invoices");
   const { formatDate } = useFormat();
+  const getStatusName = useStatusName();
   const icon = "workspace-premium";
   if (!clearance) {
-    const caption = t(`clearance.reason.${status === "overdue" ? "active" : status}`);
+    const caption = t(
+      `clearance.reason.${status === "overdue" ? "active" : getStatusName(status)}`,
+    );
     return { icon, tone: "neutral", title: t("clearance.none"), caption };
   }
   const { number, date, isRevoked } = clearance;

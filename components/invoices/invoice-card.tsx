@@ -6,7 +6,7 @@ import { Badge, CardRow, Money, ProgressBar, Text } from "@/components/ui";
 import { useFormat } from "@/hooks/use-format";
 import type { InvoiceSummary } from "@/lib/db/invoices";
 
-import { INVOICE_STATUS_STYLES, isInvoiceOpen } from "./invoice-status";
+import { INVOICE_STATUS_STYLES, isInvoiceOpen, useStatusName } from "./invoice-status";
 import { useInvoiceCaption } from "./use-invoice-caption";
 
 interface InvoiceCardProps {
@@ -34,6 +34,7 @@ export function InvoiceCard({
   const getCaption = useInvoiceCaption();
   const { status, currency } = invoice;
   const { icon, tone } = INVOICE_STATUS_STYLES[status];
+  const getStatusName = useStatusName();
   const isOpen = isInvoiceOpen(invoice);
   const caption = isOpen ? getCaption(invoice) : formatDate(invoice.saleDate);
   return (
@@ -62,7 +63,7 @@ export function InvoiceCard({
         isOpen ? (
           <Money amount={invoice.remainingAmount} currency={currency} />
         ) : (
-          !action && <Badge icon={icon} tone={tone} label={t(`status.${status}`)} />
+          !action && <Badge icon={icon} tone={tone} label={t(`status.${getStatusName(status)}`)} />
         )
       }
       action={action}

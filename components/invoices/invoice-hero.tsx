@@ -5,12 +5,13 @@ import { Banner, HeroCard, Money } from "@/components/ui";
 import { useFormat } from "@/hooks/use-format";
 import type { InvoiceDetail } from "@/lib/db/invoices";
 
-import { INVOICE_STATUS_STYLES, isInvoiceOpen } from "./invoice-status";
+import { INVOICE_STATUS_STYLES, isInvoiceOpen, useStatusName } from "./invoice-status";
 
 export function InvoiceHero({ invoice }: { invoice: InvoiceDetail }): ReactElement {
   const { t } = useTranslation(["invoices", "common"]);
   const { formatDate, formatPrivateAmount, formatPrivateMoney, joinParts } = useFormat();
   const { currency, status, cancellation, scheduleHistory, installmentCount } = invoice;
+  const getStatusName = useStatusName();
   const isOpen = isInvoiceOpen(invoice);
   const total = formatPrivateAmount(invoice.totalAmount, currency);
   const plan =
@@ -23,7 +24,11 @@ export function InvoiceHero({ invoice }: { invoice: InvoiceDetail }): ReactEleme
   return (
     <>
       <HeroCard
-        label={isOpen ? t("hero.remaining") : joinParts(t(`status.${status}`), t("hero.remaining"))}
+        label={
+          isOpen
+            ? t("hero.remaining")
+            : joinParts(t(`status.${getStatusName(status)}`), t("hero.remaining"))
+        }
         tone={isOpen ? "primary" : INVOICE_STATUS_STYLES[status].tone}
         progress={isOpen || status === "settled" ? invoice.paidRatio : undefined}
         caption={

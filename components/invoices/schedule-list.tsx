@@ -8,6 +8,8 @@ import { useFormat } from "@/hooks/use-format";
 import type { DisplayedInstallment } from "@/lib/db/invoices/displayed-schedule";
 import type { Currency, Installment } from "@/lib/ledger";
 
+import { useStatusName } from "./invoice-status";
+
 type ScheduleEntry = Installment | DisplayedInstallment;
 
 const STATUS_STYLES: Record<DisplayedInstallment["status"], { icon?: IconName; tone?: Tone }> = {
@@ -51,6 +53,7 @@ function ScheduleRow({ installment, number, currency, isPreview }: ScheduleRowPr
   const { t } = useTranslation(["invoices", "common"]);
   const format = useFormat();
   const formatAmount = isPreview ? format.formatAmount : format.formatPrivateAmount;
+  const getStatusName = useStatusName();
   const allocated = "status" in installment ? installment : undefined;
   const { icon, tone } = STATUS_STYLES[allocated?.status ?? "pending"];
 
@@ -64,7 +67,7 @@ function ScheduleRow({ installment, number, currency, isPreview }: ScheduleRowPr
       remaining: formatAmount(remainingAmount, currency),
     };
     return format.joinParts(
-      t(`schedule.${status}`),
+      t(`schedule.${getStatusName(status)}`),
       paidAmount.isZero()
         ? isOwed && t("common:dayCount", { count: share.daysOverdue })
         : t(isOwed ? "schedule.progress" : "schedule.paidPart", figures),

@@ -75,12 +75,15 @@ function RecordSummary({ record }: { record: PaymentRecord }): ReactElement {
   return (
     <>
       <Text variant="caption" tone="muted" className="w-full">
-        {joinParts(
-          debts.length > 0 ? t("record.owes", { amount: joinParts(...debts) }) : t("record.noDebt"),
-          installmentCount > 0 &&
-            t("record.onTime", { onTime: onTimeCount, total: installmentCount }),
-        )}
+        {debts.length > 0 ? t("record.owes", { amount: joinParts(...debts) }) : t("record.noDebt")}
       </Text>
+      {installmentCount > 0 && (
+        <Badge
+          tone={worstDelayDays === 0 ? "success" : "neutral"}
+          icon="check"
+          label={t("record.onTime", { onTime: onTimeCount, total: installmentCount })}
+        />
+      )}
       {worstDelayDays > 0 && (
         <Badge
           tone="warning"

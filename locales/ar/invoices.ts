@@ -22,6 +22,7 @@ export const invoices: Translation<typeof source> = {
     overdue: "متأخرة",
     settled: "مسددة",
     written_off: "مشطوبة",
+    closed: "مغلقة",
     cancelled: "ملغاة",
   },
   list: {
@@ -56,6 +57,7 @@ export const invoices: Translation<typeof source> = {
     partial: "مدفوع جزئياً",
     overdue: "متأخر",
     written_off: "مشطوب",
+    closed: "مغلق",
     cancelled: "ملغى",
     paidPart: "دُفع {{paid}}",
     progress: "دُفع {{paid}} وبقي {{remaining}}",
@@ -151,6 +153,7 @@ export const invoices: Translation<typeof source> = {
       active: "تصدر براءة الذمة بعد سداد الفاتورة بالكامل.",
       settled: "لم يُصدر المحل براءة الذمة بعد.",
       written_off: "لا تصدر براءة ذمة لفاتورة مشطوبة.",
+      closed: "أُغلقت الفاتورة قبل سدادها بالكامل، فلا تصدر لها براءة ذمة.",
       cancelled: "لا تصدر براءة ذمة لفاتورة ملغاة.",
     },
   },

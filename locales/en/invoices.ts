@@ -11,6 +11,7 @@ export const invoices = {
     overdue: "Overdue",
     settled: "Settled",
     written_off: "Written off",
+    closed: "Closed",
     cancelled: "Cancelled",
   },
   list: {
@@ -41,6 +42,7 @@ export const invoices = {
     partial: "Partly paid",
     overdue: "Overdue",
     written_off: "Written off",
+    closed: "Closed",
     cancelled: "Cancelled",
     paidPart: "{{paid}} paid",
     progress: "{{paid}} paid, {{remaining}} left",
@@ -137,6 +139,7 @@ export const invoices = {
       active: "A clearance needs the invoice to be fully paid.",
       settled: "The shop has not issued the clearance yet.",
       written_off: "A written-off invoice gets no clearance.",
+      closed: "This invoice was closed before it was fully paid, so it gets no clearance.",
       cancelled: "A cancelled invoice gets no clearance.",
     },
   },

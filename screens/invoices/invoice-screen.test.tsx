@@ -160,6 +160,18 @@ describe("another role", () => {
     expect(screen.queryByText(/Edit|Postpone|Settle|Write off|Cancel|Delete/)).toBeNull();
   });
 
+  it("customer reads a write-off as closed", async () => {
+    const scenario = await createSaleScenario();
+    await addPayment(scenario.ledger, scenario.invoiceId, 1100, { kind: "write_off" });
+    await openInvoice({
+      ...scenario,
+      ledger: await copyLedger(scenario.ledger, { role: "customer" }),
+    });
+
+    expect(screen.getByTestId("installment-1")).toHaveTextContent(/Closed/);
+    expect(screen.queryByText(/written.off/i)).not.toBeOnTheScreen();
+  });
+
   it("customer can only save a PDF", async () => {
     await openAs("customer");
 

@@ -118,7 +118,8 @@ it("shows the customer's debt, on-time count and worst delay", async () => {
   await addPayment(ledger, invoiceId, 110, { date: "2026-02-10" });
   await renderScreen("NewSale", { ledger, params: { customerId } });
 
-  expect(await screen.findByText("Owes 990.00 USD · 1 of 2 on time")).toBeOnTheScreen();
+  expect(await screen.findByText("Owes 990.00 USD")).toBeOnTheScreen();
+  expect(screen.getByText("1 of 2 on time")).toBeOnTheScreen();
   expect(screen.getByText("Worst delay: 5 days")).toBeOnTheScreen();
 });
 

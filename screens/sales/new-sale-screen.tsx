@@ -42,9 +42,9 @@ function NewSale({ defaultValues, navigation }: NewSaleProps): ReactElement {
   const [, rememberMode] = usePlanMode();
   /** Present in step 2. */
   const [review, setReview] = useState<ValidSale>();
-  /** Not empty while the capital alert is open, where submitting means confirming. */
   const [alerts, setAlerts] = useState<CapitalAlert[]>([]);
   const [isCapitalOpen, setIsCapitalOpen] = useState(false);
+  const isAlertConfirmed = useRef(false);
   const isSaved = useRef(false);
 
   const form = useSaleForm(defaultValues, (validSale) =>
@@ -73,7 +73,7 @@ function NewSale({ defaultValues, navigation }: NewSaleProps): ReactElement {
   }
 
   async function saveUnlessAlerted({ sale, schedule }: ValidSale): SubmitResult {
-    const needsCheck = alerts.length === 0 && !sale.isExistingContract;
+    const needsCheck = !isAlertConfirmed.current && !sale.isExistingContract;
     const newAlerts = needsCheck ? await getCapitalAlerts(ledger, { ...sale, ...schedule }) : [];
     setAlerts(newAlerts);
     if (newAlerts.length > 0) return undefined;
@@ -94,6 +94,12 @@ function NewSale({ defaultValues, navigation }: NewSaleProps): ReactElement {
     return result;
   }
 
+  async function confirmAlert(): Promise<void> {
+    isAlertConfirmed.current = true;
+    await form.submit();
+    isAlertConfirmed.current = false;
+  }
+
   const step = review ? "schedule" : "terms";
   return (
     <Screen
@@ -109,7 +115,7 @@ function NewSale({ defaultValues, navigation }: NewSaleProps): ReactElement {
           <Button
             size="lg"
             label={t(`submit.${step}`)}
-            disabled={isRefused}
+            disabled={isRefused && !review}
             onPress={form.submit}
           />
         </>
@@ -127,7 +133,7 @@ function NewSale({ defaultValues, navigation }: NewSaleProps): ReactElement {
         <CapitalAlertDialog
           alerts={alerts}
           currency={review.sale.currency}
-          onConfirm={form.submit}
+          onConfirm={confirmAlert}
           onCancel={() => setAlerts([])}
           onSetCapital={() => {
             setAlerts([]);
