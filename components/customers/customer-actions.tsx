@@ -4,13 +4,14 @@ import { useTranslation } from "react-i18next";
 
 import { useContactActions } from "@/components/collections/use-contact-actions";
 import { ContactNoteSheet } from "@/components/collections/contact-note-sheet";
+import { DocumentRow } from "@/components/documents";
 import { ActionGrid } from "@/components/ui";
 import { usePermission } from "@/hooks/use-permission";
 import type { CustomerDetail } from "@/lib/db/customers";
 import { useAmountsDue } from "@/lib/queries/amounts-due";
 
 export function CustomerActions({ customer }: { customer: CustomerDetail }): ReactElement {
-  const { t } = useTranslation(["customers", "toCollect", "common"]);
+  const { t } = useTranslation(["customers", "toCollect", "documents", "common"]);
   const navigation = useNavigation();
   const { callPhone, sendReminder } = useContactActions();
   const canCreateSale = usePermission("createSale");
@@ -47,6 +48,10 @@ export function CustomerActions({ customer }: { customer: CustomerDetail }): Rea
             onPress: () => navigation.navigate("NewSale", { customerId: id }),
           },
         ]}
+      />
+      <DocumentRow
+        title={t("documents:titles.customerStatement")}
+        source={{ type: "customerStatement", id }}
       />
       {isAddingNote && (
         <ContactNoteSheet

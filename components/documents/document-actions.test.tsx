@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { createFailure } from "@/lib/ledger";
 import { setDefaultPrinter } from "@/store/printer";
 import { addCustomer, addPayment, addSale } from "@/testing/ledger-scenario";
-import { renderComponent } from "@/testing/render-screen";
+import { renderComponent, renderScreen } from "@/testing/render-screen";
 import { createTestLedger } from "@/testing/test-ledger";
 import { createTestServices } from "@/testing/test-services";
 import { createTestThermalPrinting, layOutSlip, pressButton } from "@/testing/thermal-printing";
@@ -138,4 +138,19 @@ test("asks a computer for the paper and prints through the browser", async () =>
   await pressButton("Print receipt");
   await pressButton(/58 mm receipt roll/);
   await waitFor(() => expect(computer.log.printedDocuments[0].html).toContain("size: 58mm"));
+});
+
+test("prints a customer's statement on A4 even with a thermal printer paired", async () => {
+  await setDefaultPrinter(PRINTER);
+  const ledger = await createTestLedger();
+  const customerId = await addCustomer(ledger);
+  await addSale(ledger, customerId);
+  const { services } = await renderScreen("Customer", {
+    ledger,
+    params: { customerId },
+    services: { thermalPrinting: createTestThermalPrinting() },
+  });
+  await pressButton(/Customer statement/);
+  await pressButton(/Print$/);
+  await waitFor(() => expect(services.log.printedDocuments[0].html).toContain("1,100.00 USD"));
 });

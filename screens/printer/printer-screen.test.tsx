@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { createFailure, createSuccess } from "@/lib/ledger";
 import { setDefaultPrinter, usePrinterSettings } from "@/store/printer";
 import { renderScreen } from "@/testing/render-screen";
+import { createTestLedger } from "@/testing/test-ledger";
 import { createTestServices } from "@/testing/test-services";
 import { createTestThermalPrinting, layOutSlip, pressButton } from "@/testing/thermal-printing";
 
@@ -55,4 +56,12 @@ test("forgets the default printer", async () => {
   await pressButton("Forget this printer");
   await waitFor(() => expect(screen.queryByText("MTP-II")).toBeNull());
   expect(screen.getByText("No printer yet")).toBeOnTheScreen();
+});
+
+test("is reached from a representative's settings", async () => {
+  const ledger = await createTestLedger({ account: { role: "rep" } });
+  const services = { thermalPrinting: createTestThermalPrinting() };
+  const { navigation } = await renderScreen("Settings", { ledger, services });
+  await pressButton(/Printer/);
+  expect(navigation.getCurrentRoute().name).toBe("Printer");
 });

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { AccountGroup } from "@/components/settings/account-group";
 import { AppearanceGroup } from "@/components/settings/appearance-group";
+import { PrinterGroup } from "@/components/settings/printer-group";
 import { ProfileGroup } from "@/components/settings/profile-group";
 import { SignOutGroup } from "@/components/settings/sign-out-group";
 import { Screen } from "@/components/ui";
@@ -17,6 +18,7 @@ export function SettingsScreen(): ReactElement {
     <Screen title={t("title")} leading={isTab ? "none" : "back"}>
       <ProfileGroup />
       <AppearanceGroup />
+      <PrinterGroup />
       <AccountGroup />
       <SignOutGroup />
     </Screen>
