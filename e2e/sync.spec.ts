@@ -26,6 +26,7 @@ async function goOffline(page: Page, path: string) {
 }
 
 async function returnHome(page: Page) {
+  await page.getByRole("heading", { name: "Payment recorded" }).waitFor();
   await getButton(page, "Close").click();
   await getButton(page, "Back").click();
 }
