@@ -37,7 +37,7 @@ async function returnHome(page: Page) {
  */
 async function suspendCommitAfter(page: Page, statement: string) {
   await page.addInitScript((fragment) => {
-    if (sessionStorage.getItem("isSuspended")) return;
+    if (location.protocol === "about:" || sessionStorage.getItem("isSuspended")) return;
     const { postMessage } = Worker.prototype;
     let isArmed = false;
     Worker.prototype.postMessage = function (message: unknown, ...rest: unknown[]) {
@@ -138,7 +138,7 @@ test("a reload during a write leaves none of it, not even its number", async ({
   shop,
   openApp,
 }) => {
-  await suspendCommitAfter(page, "insert into outbox");
+  await suspendCommitAfter(page, "into outbox");
   await openApp(shop.phone, (await seedInvoice(shop)).path);
   await recordNextInstallment(page);
 
@@ -153,7 +153,7 @@ test("a reload during a write leaves none of it, not even its number", async ({
 
 for (const [phase, statement] of [
   ["the creation of the schema", "create table"],
-  ["the first download", "insert into invoices"],
+  ["the first download", "into invoices"],
 ] as const) {
   test(`a reload during ${phase} starts up with the whole ledger`, async ({
     page,

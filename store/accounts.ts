@@ -81,7 +81,9 @@ export function createAccountsStore(
       const runtime = await openAccountRuntime(services, session, {
         isOnline,
         onAccountEnded: (reason) =>
-          void enqueueOperation(() => removeAccount(session.account.id, reason)),
+          void enqueueOperation(() => removeAccount(session.account.id, reason)).catch(
+            console.error,
+          ),
       });
       set(({ runtimes }) => ({ runtimes: [...runtimes, runtime] }));
       runtime.engine.setOnline(isOnline);

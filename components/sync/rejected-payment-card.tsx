@@ -82,6 +82,11 @@ export function RejectedPaymentCard({
       }
       message={`${origin} ${describeCause()}`}
     >
+      {payment.source === "down_payment" && (
+        <Text variant="caption" tone="muted">
+          {t("payment.saleHint")}
+        </Text>
+      )}
       {isMerchant ? (
         listModes(review).map((mode, index) => (
           <Button

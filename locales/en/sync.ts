@@ -79,6 +79,7 @@ export const sync = {
     excess: "Only {{balance}} is left to pay, so {{excess}} is extra.",
     nothingLeft: "Nothing is left to pay on it, so all of it is extra.",
     underReview: "The shop owner will review it. Until then it counts in your cash.",
+    saleHint: "If its sale is sent again or added to your books, this settles itself.",
     recordAll: "Record it as a payment",
     recordPart: "Record {{amount}} and return the rest",
     move: "Move to another invoice",
