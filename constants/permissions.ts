@@ -22,6 +22,10 @@ export const PERMISSIONS = {
   voidPayment: ["merchant"],
   /** Print, or send to the customer's chat. Every role can save a PDF. */
   sendDocuments: ["merchant", "rep"],
+  /** Capital, debts, suppliers, shareholders, trust receipts and the cash book. */
+  manageBooks: ["merchant"],
+  addAttachment: ["merchant", "rep"],
+  deleteAttachment: ["merchant"],
   viewSync: ["merchant", "rep"],
 } as const satisfies Record<string, readonly Role[]>;
 

@@ -2,6 +2,7 @@ import { type AccountApi, createAccountApi } from "@/lib/api/account-api";
 import type { AccountSummary } from "@/lib/api/generated";
 import { type Ledger, openLedger } from "@/lib/db/ledger";
 import type { AppServices } from "@/lib/services/app-services";
+import { uploadAttachments } from "@/lib/sync/attachment-transfer";
 import { createSyncEngine, type SyncEngine } from "@/lib/sync/sync-engine";
 
 import { openAccountDatabase, saveToken, type StoredSession } from "./account-storage";
@@ -41,6 +42,7 @@ export async function openAccountRuntime(
     ledger,
     api,
     ...options,
+    uploadAttachments: (signal) => uploadAttachments(ledger, api, signal),
     saveToken: (renewedToken) => saveToken(services, account.id, renewedToken),
   });
   return { account, ledger, api, engine };

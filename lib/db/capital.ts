@@ -7,13 +7,15 @@ import {
   type Currency,
   type CurrencyTotals,
   getTotal,
+  listBookKinds,
   listCapitalAlerts,
   mapCurrencies,
   sumMinorUnitsByCurrency,
+  ZERO,
 } from "@/lib/ledger";
 
+import { getEntryTotals } from "./entries/list";
 import type { Ledger } from "./ledger";
-import type { Database, Row } from "./schema";
 import { getShop } from "./shop";
 
 export interface CapitalFigures {
@@ -30,47 +32,38 @@ export interface CapitalFigures {
   invoiceLimit?: Decimal;
 }
 
-type EntryKind = Row<"ledger_entries">["kind"];
-
-async function sumEntries(
-  db: Database,
-  creditKinds: EntryKind[],
-  debitKind: EntryKind,
-): Promise<CurrencyTotals> {
-  const rows = await db
-    .selectFrom("ledger_entries")
-    .select(["currency", sql<number>`sum(iif(kind = ${debitKind}, -amount, amount))`.as("amount")])
-    .where("kind", "in", [...creditKinds, debitKind])
-    .where("voided_at", "is", null)
-    .groupBy("currency")
-    .execute();
-  return sumMinorUnitsByCurrency(rows);
+export interface CapitalUse {
+  /** The invested amount in invoices with no overdue installment, and in the others. */
+  onTimeAmount: Decimal;
+  overdueAmount: Decimal;
+  /** The remaining capital, or zero when more is invested than the capital. */
+  availableAmount: Decimal;
 }
 
 /** "Capital used": the financed amount of the active invoices that has not been paid back. */
-export async function getInvestedAmounts(ledger: Ledger): Promise<CurrencyTotals> {
+export async function getInvestedAmounts(
+  ledger: Ledger,
+  { isOverdueOnly = false } = {},
+): Promise<CurrencyTotals> {
   const rows = await ledger.db
     .selectFrom("invoices")
     .select(["currency", sql<number>`sum(max(price - down_payment - paid_total, 0))`.as("amount")])
     .where("status", "=", "active")
+    .$if(isOverdueOnly, (query) => query.where("next_due_date", "<", ledger.getToday()))
     .groupBy("currency")
     .execute();
   return sumMinorUnitsByCurrency(rows);
 }
 
 export async function getCapital(ledger: Ledger): Promise<Record<Currency, CapitalFigures>> {
-  const merchantTotals = await sumEntries(ledger.db, ["capital_deposit"], "capital_withdrawal");
-  const shareholderTotals = await sumEntries(
-    ledger.db,
-    ["shareholder_contribution", "profit_distribution"],
-    "shareholder_withdrawal",
-  );
+  const merchantTotals = await getEntryTotals(ledger, { kinds: listBookKinds("capital") });
+  const shareholderTotals = await getEntryTotals(ledger, { kinds: listBookKinds("shareholder") });
   const investedTotals = await getInvestedAmounts(ledger);
   const shop = await getShop(ledger);
 
   return mapCurrencies((currency) => {
-    const merchantCapital = getTotal(merchantTotals, currency);
-    const shareholderCapital = getTotal(shareholderTotals, currency);
+    const merchantCapital = getTotal(merchantTotals.balances, currency);
+    const shareholderCapital = getTotal(shareholderTotals.balances, currency);
     const capital = merchantCapital.plus(shareholderCapital);
     const investedAmount = getTotal(investedTotals, currency);
     return {
@@ -82,6 +75,23 @@ export async function getCapital(ledger: Ledger): Promise<Record<Currency, Capit
       remainingCapital: capital.minus(investedAmount),
       investedRatio: calculateRatio(investedAmount, capital),
       invoiceLimit: shop?.invoiceLimits[currency],
+    };
+  });
+}
+
+export async function getCapitalUse(
+  ledger: Ledger,
+): Promise<Record<Currency, CapitalFigures & CapitalUse>> {
+  const capital = await getCapital(ledger);
+  const overdueTotals = await getInvestedAmounts(ledger, { isOverdueOnly: true });
+  return mapCurrencies((currency) => {
+    const figures = capital[currency];
+    const overdueAmount = getTotal(overdueTotals, currency);
+    return {
+      ...figures,
+      overdueAmount,
+      onTimeAmount: figures.investedAmount.minus(overdueAmount),
+      availableAmount: figures.remainingCapital.gt(0) ? figures.remainingCapital : ZERO,
     };
   });
 }

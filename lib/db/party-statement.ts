@@ -1,19 +1,14 @@
 import Decimal from "decimal.js";
 import type { LedgerEntryKind, PartyKind } from "@/lib/api/generated";
-import { convertFromMinorUnits, sumAmounts, ZERO, type Currency } from "@/lib/ledger";
+import { convertFromMinorUnits, ENTRY_RULES, sumAmounts, ZERO, type Currency } from "@/lib/ledger";
 import type { Ledger } from "./ledger";
 import { listActiveCurrencies } from "./reports/figures";
 import type { Row } from "./schema";
 
-const ENTRY_SIGNS = {
-  supplier_purchase: 1,
-  supplier_payment: -1,
-  shareholder_contribution: 1,
-  profit_distribution: 1,
-  shareholder_withdrawal: -1,
-} as const satisfies Partial<Record<LedgerEntryKind, 1 | -1>>;
-
-export type PartyEntryKind = keyof typeof ENTRY_SIGNS;
+export type PartyEntryKind = Extract<
+  LedgerEntryKind,
+  `${PartyKind}_${string}` | "profit_distribution"
+>;
 
 export interface PartyStatementLine {
   id: string;
@@ -51,7 +46,7 @@ export interface PartyStatement {
 type PartyEntry = Row<"ledger_entries"> & { kind: PartyEntryKind };
 
 function isPartyEntry(entry: Row<"ledger_entries">): entry is PartyEntry {
-  return entry.kind in ENTRY_SIGNS;
+  return entry.party_id !== null;
 }
 
 function calculateAccount(entries: readonly PartyEntry[], currency: Currency): PartyAccount {
@@ -61,7 +56,7 @@ function calculateAccount(entries: readonly PartyEntry[], currency: Currency): P
     .map((entry): PartyStatementLine => {
       const amount = convertFromMinorUnits(entry.amount, currency);
       const isVoid = entry.voided_at !== null;
-      const sign = isVoid ? 0 : ENTRY_SIGNS[entry.kind];
+      const sign = isVoid ? 0 : ENTRY_RULES[entry.kind].sign;
       balance = balance.plus(amount.times(sign));
       return {
         id: entry.id,

@@ -2,6 +2,7 @@ export * from "./allocation";
 export * from "./capital";
 export * from "./currency";
 export * from "./dates";
+export * from "./entries";
 export * from "./errors";
 export * from "./money";
 export * from "./movements";

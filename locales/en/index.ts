@@ -1,7 +1,9 @@
 export { accounts } from "./accounts";
+export { attachments } from "./attachments";
 export { common } from "./common";
 export { customers } from "./customers";
 export { documents } from "./documents";
+export { entries } from "./entries";
 export { errors } from "./errors";
 export { home } from "./home";
 export { invoices } from "./invoices";

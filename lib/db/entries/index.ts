@@ -1,0 +1,3 @@
+export * from "./balances";
+export * from "./list";
+export * from "./writes";

@@ -1,0 +1,81 @@
+export const entries = {
+  kinds: {
+    capital_deposit: { name: "Capital added", action: "Add capital", example: "From savings" },
+    capital_withdrawal: {
+      name: "Capital withdrawn",
+      action: "Withdraw capital",
+      example: "Household costs",
+    },
+    supplier_purchase: { name: "Purchase", action: "Record purchase", example: "4 fridges" },
+    supplier_payment: { name: "Payment", action: "Pay supplier", example: "Cheque 1042" },
+    shareholder_contribution: {
+      name: "Contribution",
+      action: "Add contribution",
+      example: "For new stock",
+    },
+    shareholder_withdrawal: {
+      name: "Withdrawal",
+      action: "Record withdrawal",
+      example: "Last year's profit",
+    },
+    profit_distribution: { name: "Profit share", action: "Distribute profit", example: "" },
+    expense: { name: "Expense", action: "Add expense", example: "Rent, electricity, fuel" },
+    income: { name: "Income", action: "Add income", example: "Cash sale, repair" },
+    cash_adjustment_in: {
+      name: "Cash put in",
+      action: "Adjust the drawer",
+      example: "Opening cash",
+    },
+    cash_adjustment_out: {
+      name: "Cash taken out",
+      action: "Adjust the drawer",
+      example: "Bank deposit",
+    },
+    handover: { name: "Handover", action: "Receive cash", example: "This week's collections" },
+  },
+  kind: "Type",
+  description: "What for",
+  quantity: "Quantity",
+  unitPrice: "Price of one",
+  period: "Period",
+  dateRange: "{{start}} to {{end}}",
+  history: "History",
+  saveAmount: "Save {{amount}}",
+  openingBalance: "Opening balance",
+  openingHint: "From before you used Wafi. The drawer does not change.",
+  openingSupplierHint: "What you owed before you used Wafi. It is not counted as a purchase.",
+  balance: {
+    capital: "Your capital",
+    supplier: "You owe",
+    shareholder: "Balance",
+    cash: "In the drawer",
+    handover: "Cash on hand",
+  },
+  balanceAfter: "After saving",
+  runningBalance: "Balance {{amount}}",
+  overdraft: {
+    confirm: "Save anyway",
+    capital: {
+      title: "More than your capital",
+      message: "Your own capital will be {{excess}} below zero.",
+    },
+    supplier: {
+      title: "More than you owe",
+      message: "You will have a credit of {{excess}} with this supplier.",
+    },
+    shareholder: {
+      title: "More than the balance",
+      message: "This shareholder's balance will be {{excess}} below zero.",
+    },
+    handover: {
+      title: "More than the cash on hand",
+      message: "This is {{excess}} more than the representative holds.",
+    },
+  },
+  void: {
+    action: "Delete entry",
+    badge: "Deleted",
+    message: "It stays in the history, struck through, and leaves every total.",
+    inUse: "A sale takes its cost from this purchase ({{numbers}}), so it cannot be deleted.",
+  },
+};
