@@ -119,6 +119,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // These run in Node, where Metro does not inline `process.env`.
+    files: ["bench/**", "e2e/**", "integration/**", "scripts/**", "testing/**"],
+    rules: { "expo/no-dynamic-env-var": "off", "expo/no-env-var-destructuring": "off" },
+  },
+  {
     // Playwright fixtures call a parameter named `use`, which is not React's hook.
     files: ["e2e/**"],
     rules: { "react-hooks/rules-of-hooks": "off" },

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon, Text } from "@/components/ui";
-import { useDirection, useIsWideLayout } from "@/hooks/use-theme";
+import { useDirection, useIsWideLayout, useThemeColors } from "@/hooks/use-theme";
 
 import type { RoleRoutes } from "./role-routes";
 import type { AnyRoute } from "./route";
@@ -24,6 +24,7 @@ function getComponent(route: AnyRoute): ComponentType<object> {
 
 function TabNavigator({ tabs }: Pick<RoleRoutes, "tabs">): ReactElement {
   const { t } = useTranslation("shell");
+  const colors = useThemeColors();
   const isSidebar = useIsWideLayout();
   const startEdge = useDirection() === "rtl" ? "right" : "left";
   const bottomInset = useSafeAreaInsets().bottom;
@@ -37,7 +38,7 @@ function TabNavigator({ tabs }: Pick<RoleRoutes, "tabs">): ReactElement {
         tabBarStyle: isSidebar
           ? { minWidth: SIDEBAR_WIDTH }
           : { height: TAB_BAR_HEIGHT + bottomInset },
-        tabBarActiveBackgroundColor: isSidebar ? undefined : "transparent",
+        tabBarActiveBackgroundColor: isSidebar ? colors["primary-soft"] : undefined,
       }}
     >
       {tabs.map(({ tab, route }) => (
