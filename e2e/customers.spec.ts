@@ -54,7 +54,7 @@ test("a promise to pay today brings the customer to the top", async ({ page, sho
   await page.getByLabel("What was said").click();
   await expect(page.getByRole("dialog").getByText("Today", { exact: true })).toBeVisible();
   await page.getByRole("button", { name: "Save" }).click();
-  await expect(page.getByText("Promised for today")).toBeVisible();
+  await expect(page.getByRole("button", { name: /Hala Saleh.*Promised for today/ })).toBeVisible();
 
   // The list recycles its rows, so their order in the document is not their order on screen.
   const getTop = async (name: string) =>
