@@ -46,7 +46,7 @@ pub enum ApiError {
     #[error("database is unavailable")]
     ServiceUnavailable(#[source] anyhow::Error),
     #[error("internal error")]
-    Internal(#[from] anyhow::Error),
+    Internal(#[source] anyhow::Error),
 }
 
 impl ApiError {
@@ -125,19 +125,27 @@ impl ResponseError for ApiError {
     }
 }
 
-impl From<sqlx::Error> for ApiError {
-    fn from(error: sqlx::Error) -> Self {
-        let is_connection_failure = match &error {
-            sqlx::Error::Io(_) | sqlx::Error::PoolTimedOut | sqlx::Error::PoolClosed => true,
+impl From<anyhow::Error> for ApiError {
+    fn from(error: anyhow::Error) -> Self {
+        let is_connection_failure = match error.downcast_ref() {
+            Some(sqlx::Error::Io(_) | sqlx::Error::PoolTimedOut | sqlx::Error::PoolClosed) => true,
             // SQLSTATE class 57 is a shutdown or a cancelled query.
-            sqlx::Error::Database(cause) => cause.code().is_some_and(|code| code.starts_with("57")),
+            Some(sqlx::Error::Database(cause)) => {
+                cause.code().is_some_and(|code| code.starts_with("57"))
+            }
             _ => false,
         };
         if is_connection_failure {
-            Self::ServiceUnavailable(error.into())
+            Self::ServiceUnavailable(error)
         } else {
-            Self::Internal(error.into())
+            Self::Internal(error)
         }
+    }
+}
+
+impl From<sqlx::Error> for ApiError {
+    fn from(error: sqlx::Error) -> Self {
+        anyhow::Error::from(error).into()
     }
 }
 

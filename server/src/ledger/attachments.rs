@@ -204,7 +204,8 @@ async fn require_owner_audience(
         .await?
         .ok_or_else(|| Rejection::not_found("ownerId"))?;
     require(
-        is_in_scope(&mut transaction.reader(), context.scope, audience).await?,
+        context.skips_assignment_check
+            || is_in_scope(&mut transaction.reader(), context.scope, audience).await?,
         RejectionCode::NotFound,
         "ownerId",
     )?;

@@ -58,6 +58,16 @@ pub struct MutationContext {
     /// The device's timestamp, capped at the time of arrival.
     pub timestamp: DateTime<Utc>,
     pub is_resend: bool,
+    /// Set for a representative's resend after a restore, since a later reassignment of the
+    /// customer may have come back first. `is_resend` alone is only the device's claim.
+    pub skips_assignment_check: bool,
+}
+
+impl MutationContext {
+    /// Whether the author may write for a customer who is assigned to `rep_id`.
+    pub fn may_write_for(&self, rep_id: Option<Uuid>) -> bool {
+        self.skips_assignment_check || self.scope.includes_rep(rep_id)
+    }
 }
 
 /// One mutation in a run of consecutive mutations of one type, which share their statements.

@@ -48,18 +48,24 @@ pub async fn find_rep_ids(reader: &mut ShopReader<'_>, ids: &[Uuid]) -> Result<H
     ))
 }
 
-/// Those of `ids` to whom a customer can be assigned.
-pub async fn find_active_rep_ids(
-    reader: &mut ShopReader<'_>,
-    ids: &[Uuid],
-) -> Result<HashSet<Uuid>> {
-    let sql =
-        "SELECT id FROM representatives WHERE shop_id = $1 AND id = ANY($2) AND removed_at IS NULL";
-    Ok(HashSet::from_iter(
-        reader
-            .fetch_by_ids(sql, ids, |row| row.get::<Uuid>("id"))
-            .await?,
-    ))
+/// The representative that a customer gets when the merchant asks for `rep_id`. A resend may find
+/// its representative removed since, which would have unassigned the customer.
+pub fn resolve_assignment(
+    representatives: &[Representative],
+    rep_id: Option<Uuid>,
+    context: &MutationContext,
+) -> Result<Option<Uuid>, Rejection> {
+    let Some(rep_id) = rep_id else {
+        return Ok(None);
+    };
+    match representatives
+        .iter()
+        .find(|representative| representative.id == rep_id)
+    {
+        Some(representative) if representative.removed_at.is_none() => Ok(Some(rep_id)),
+        Some(_) if context.is_resend => Ok(None),
+        _ => Err(Rejection::not_found("repId")),
+    }
 }
 
 pub async fn create_representative(

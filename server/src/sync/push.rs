@@ -132,6 +132,9 @@ fn prepare_mutation<'a>(
                 device.advance_clock(timestamp)
             },
             is_resend,
+            skips_assignment_check: is_resend
+                && transaction.is_recently_restored
+                && scope.rep_id().is_some(),
         },
     }
 }

@@ -10,7 +10,8 @@ const SKIPPED_CLEARANCE_NUMBER_COUNT: i32 = 1_000;
 /// codes and clearance numbers that may be on paper already. Returns the number of shops.
 pub async fn mark_restored(pool: &PgPool) -> sqlx::Result<u64> {
     let result = sqlx::query(
-        "UPDATE shops SET epoch = gen_random_uuid(), device_count = device_count + $1,
+        "UPDATE shops SET epoch = gen_random_uuid(), restored_at = now(),
+             device_count = device_count + $1,
              last_clearance_number = last_clearance_number + $2",
     )
     .bind(SKIPPED_DEVICE_CODE_COUNT)

@@ -17,7 +17,7 @@ use self::store::{find_held_phones, load_phone_sharers, save_customers};
 use super::checks::{require, require_valid};
 use super::context::{MutationContext, MutationError, MutationOutcome, Submission, Verdict};
 use super::field_writes::keep_winning_fields;
-use super::representatives::{find_active_rep_ids, reset_scopes};
+use super::representatives::{load_representatives, reset_scopes, resolve_assignment};
 use super::rows::collect_column;
 use super::transaction::{Audience, ShopTransaction};
 use super::{attachments, contact_notes, deletions};
@@ -33,7 +33,7 @@ pub async fn require_customer(
         .await?
         .pop();
     customer
-        .filter(|customer| context.scope.includes_rep(customer.rep_id))
+        .filter(|customer| context.may_write_for(customer.rep_id))
         .ok_or_else(|| Rejection::not_found(field).into())
 }
 
@@ -55,29 +55,31 @@ pub async fn create_customers(
         .iter()
         .map(|customer| customer.id)
         .collect();
-    let active_rep_ids = find_active_rep_ids(&mut transaction.reader(), &rep_ids).await?;
+    let representatives = load_representatives(&mut transaction.reader(), &rep_ids).await?;
     let mut held_phones = find_held_phones(&mut transaction.reader(), &phones).await?;
 
     let mut customers = Vec::new();
-    let mut verdicts = Vec::new();
-    for Submission { payload, context } in submissions {
-        if payload
-            .rep_id
-            .is_some_and(|rep_id| !active_rep_ids.contains(&rep_id))
-            && !used_ids.contains(&payload.id)
-        {
-            verdicts.push(Err(Rejection::not_found("repId")));
-            continue;
+    let add_customer = |&Submission { payload, context }: &Submission<'_, NewCustomer>| {
+        if used_ids.contains(&payload.id) {
+            return Ok(());
         }
-        if used_ids.insert(payload.id) {
-            let is_phone_holder = payload
-                .phone
-                .as_ref()
-                .is_some_and(|phone| held_phones.insert(phone.0.clone()));
-            customers.push(build_customer(payload, context, is_phone_holder));
-        }
-        verdicts.push(Ok(()));
-    }
+        let rep_id = resolve_assignment(&representatives, payload.rep_id, context)?;
+        let is_phone_holder = payload
+            .phone
+            .as_ref()
+            .is_some_and(|phone| held_phones.insert(phone.0.clone()));
+        used_ids.insert(payload.id);
+        customers.push(build_customer(
+            NewCustomer {
+                rep_id,
+                ..payload.clone()
+            },
+            context,
+            is_phone_holder,
+        ));
+        Ok(())
+    };
+    let verdicts = submissions.iter().map(add_customer).collect();
     save_customers(transaction, &customers).await?;
     Ok(verdicts)
 }
@@ -92,13 +94,9 @@ pub async fn update_customer(
     let mut customer = merge_update(previous.clone(), update);
 
     if customer.rep_id != previous.rep_id {
-        let rep_ids = Vec::from_iter(customer.rep_id);
-        let active_rep_ids = find_active_rep_ids(&mut transaction.reader(), &rep_ids).await?;
-        require(
-            active_rep_ids.len() == rep_ids.len(),
-            RejectionCode::NotFound,
-            "repId",
-        )?;
+        let representatives =
+            load_representatives(&mut transaction.reader(), customer.rep_id.as_slice()).await?;
+        customer.rep_id = resolve_assignment(&representatives, customer.rep_id, context)?;
         reset_scopes(transaction, &[previous.rep_id, customer.rep_id]).await?;
     }
     let is_phone_changed = customer.phone != previous.phone;
@@ -191,11 +189,10 @@ async fn transfer_held_phone(
 }
 
 fn build_customer(
-    input: &NewCustomer,
+    input: NewCustomer,
     context: &MutationContext,
     is_phone_holder: bool,
 ) -> Customer {
-    let input = input.clone();
     Customer {
         id: input.id,
         name: input.name,

@@ -5,7 +5,7 @@ use std::collections::{HashMap, HashSet};
 use anyhow::Result;
 use chrono::NaiveDate;
 use uuid::Uuid;
-use wafi_protocol::errors::RejectionCode;
+use wafi_protocol::errors::{Rejection, RejectionCode};
 use wafi_protocol::mutations::NewReceipt;
 use wafi_protocol::records::{Receipt, RejectedPayment, Void};
 
@@ -123,10 +123,17 @@ impl ReceiptRun {
                 "repId",
             )?;
         }
-        let lines = match_targets(&receipt, &self.targets, context.scope)?;
+        let lines = match_targets(&receipt, &self.targets, context)?;
         if receipt.void.is_none() {
             for (payment, target) in lines {
-                check_balance(receipt.kind, payment, target)?;
+                check_balance(receipt.kind, payment, target).map_err(|rejection| {
+                    let is_readable = context.scope.includes_rep(target.rep_id);
+                    if is_readable {
+                        rejection
+                    } else {
+                        Rejection::new(rejection.code)
+                    }
+                })?;
                 if replaced.is_none() {
                     check_duplicate(&receipt, payment, target, &context.device_code)?;
                 }

@@ -75,17 +75,17 @@ pub fn check_shape(input: &NewReceipt, context: &MutationContext) -> Verdict {
     )
 }
 
-/// Pairs each line with its target. A target outside `scope` is rejected like one that does not
+/// Pairs each line with its target. A target outside the author's scope is rejected like one that does not
 /// exist, so that no rejection carries its figures.
 pub fn match_targets<'a>(
     receipt: &'a Receipt,
     targets: &'a PaymentTargets,
-    scope: Scope,
+    context: &MutationContext,
 ) -> Result<Vec<(&'a Payment, &'a PaymentTarget)>, Rejection> {
     let match_target = |payment: &'a Payment| {
         let target = targets
             .get(&(payment.target_type, payment.target_id))
-            .filter(|target| scope.includes_rep(target.rep_id))
+            .filter(|target| context.may_write_for(target.rep_id))
             .ok_or_else(|| Rejection::not_found("payments").with_target(payment.target_id))?;
         require_valid(
             target.customer_id == receipt.customer_id,

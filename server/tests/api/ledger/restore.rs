@@ -168,3 +168,44 @@ async fn brings_back_rejected_payment_and_resolution_in_both_orders() {
         json!(["50", "50"])
     );
 }
+
+#[actix_web::test]
+async fn brings_back_collection_after_its_customer_was_reassigned() {
+    let shop = TestShop::open().await;
+    let rep = shop.add_rep(REP_PHONE).await;
+    shop.update_customer(json!({ "repId": null })).await;
+    let [receipt, overpayment] =
+        ["110", "5000"].map(|amount| rep.build_receipt(&shop.sale, amount).to_resend());
+    assert_eq!(rep.push([&receipt]).await, ["deferred"]);
+
+    mark_restored(&shop.app.state.pool).await.unwrap();
+
+    rep.accept(&receipt).await;
+    assert_eq!(
+        rep.send(&overpayment).await["rejection"],
+        json!({ "code": "overpayment" })
+    );
+}
+
+#[actix_web::test]
+async fn brings_back_customer_after_their_representative_was_removed() {
+    let shop = TestShop::open().await;
+    let rep_id = shop.add_rep(REP_PHONE).await.user.account.rep_id;
+    shop.merchant
+        .accept(&create_mutation(
+            "representative.remove",
+            json!({ "id": rep_id }),
+        ))
+        .await;
+    let customer = create_record(
+        "customer.create",
+        json!({ "name": "Layla", "repId": rep_id }),
+    );
+
+    shop.merchant.accept(&customer.to_resend()).await;
+
+    assert_eq!(
+        shop.merchant.get("customer", &customer).await.get("repId"),
+        None
+    );
+}
