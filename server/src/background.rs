@@ -14,15 +14,16 @@ use crate::{accounts, rate_limit};
 
 const CLEANUP_INTERVAL: Duration = Duration::from_secs(60 * 60);
 
-/// Dropping the result aborts the tasks, so each must be safe to interrupt.
+/// Dropping the result aborts the tasks, so each must be safe to interrupt. None is `spawn_local`:
+/// a local task can be dropped outside the runtime, where returning a pooled connection panics.
 pub fn spawn_tasks(state: &Data<AppState>) -> JoinSet<()> {
     let mut tasks = JoinSet::new();
     tasks.spawn(run_cleanup(state.clone()));
-    tasks.spawn_local(run_worker::<FileDeletion>(state.clone()));
+    tasks.spawn(run_worker::<FileDeletion>(state.clone()));
     tasks.spawn(run_listener(state.clone()));
     tasks.spawn(run_reminder_scheduler(state.clone()));
-    tasks.spawn_local(run_worker::<PushDelivery>(state.clone()));
-    tasks.spawn_local(run_worker::<ReminderRun>(state.clone()));
+    tasks.spawn(run_worker::<PushDelivery>(state.clone()));
+    tasks.spawn(run_worker::<ReminderRun>(state.clone()));
     tasks
 }
 

@@ -5,9 +5,7 @@ use std::time::Duration;
 
 use actix_web::web::Data;
 use anyhow::Context;
-use apalis::prelude::{
-    BackendExt, BoxDynError, TaskBuilder, TaskId, WorkerBuilder, WorkerBuilderExt,
-};
+use apalis::prelude::{BackendExt, TaskBuilder, TaskId, WorkerBuilder, WorkerBuilderExt};
 use apalis_postgres::queries::push_tasks;
 use apalis_postgres::{Config, PostgresStorage};
 use serde::de::DeserializeOwned;
@@ -77,11 +75,7 @@ pub async fn run_worker<J: Job>(state: Data<AppState>) {
             .concurrency(CONCURRENT_JOB_COUNT)
             .build(move |envelope: Envelope<J>, task_id: TaskId| {
                 let state = job_state.clone();
-                async move {
-                    run_job(&state, envelope, task_id)
-                        .await
-                        .map_err(BoxDynError::from)
-                }
+                async move { run_job(&state, envelope, task_id).await }
             });
         if let Err(error) = worker.run().await {
             tracing::warn!(queue = J::QUEUE, %error, "worker stopped");

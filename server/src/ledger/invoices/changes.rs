@@ -14,7 +14,7 @@ use super::store::{delete_invoice_row, load_invoices, replace_installments, save
 use crate::ledger::checks::{check_amount, check_past_date, require};
 use crate::ledger::context::{MutationContext, MutationError, MutationOutcome, Verdict};
 use crate::ledger::field_writes::keep_winning_fields;
-use crate::ledger::payment_targets::require_payment_target;
+use crate::ledger::payment_targets::{PaymentTarget, require_payment_target};
 use crate::ledger::transaction::ShopTransaction;
 use crate::ledger::{clearances, deletions, receipts};
 
@@ -56,14 +56,7 @@ pub async fn reschedule_invoice(
     context: &MutationContext,
     input: &InvoiceReschedule,
 ) -> MutationOutcome {
-    let mut invoice = require_invoice(transaction, input.id).await?;
-    let target = require_payment_target(
-        &mut transaction.reader(),
-        PaymentTargetType::Invoice,
-        input.id,
-        "id",
-    )
-    .await?;
+    let (mut invoice, target) = require_invoice_with_payments(transaction, input.id).await?;
     // After a restore, later payments can come back before the reschedule does.
     let is_same_paid_total = target.paid_total() == input.paid_total.0 || context.is_resend;
     check_unchanged(&invoice, input.schedule_version, is_same_paid_total)?;
@@ -84,14 +77,7 @@ pub async fn cancel_invoice(
     context: &MutationContext,
     input: &InvoiceCancel,
 ) -> MutationOutcome {
-    let mut invoice = require_invoice(transaction, input.id).await?;
-    let target = require_payment_target(
-        &mut transaction.reader(),
-        PaymentTargetType::Invoice,
-        input.id,
-        "id",
-    )
-    .await?;
+    let (mut invoice, target) = require_invoice_with_payments(transaction, input.id).await?;
     check_unchanged(
         &invoice,
         input.schedule_version,
@@ -158,6 +144,21 @@ async fn require_invoice(
         .await?
         .pop();
     Ok(invoice.ok_or_else(|| Rejection::not_found("id"))?)
+}
+
+async fn require_invoice_with_payments(
+    transaction: &mut ShopTransaction<'_>,
+    invoice_id: Uuid,
+) -> Result<(Invoice, PaymentTarget), MutationError> {
+    let invoice = require_invoice(transaction, invoice_id).await?;
+    let target = require_payment_target(
+        &mut transaction.reader(),
+        PaymentTargetType::Invoice,
+        invoice_id,
+        "id",
+    )
+    .await?;
+    Ok((invoice, target))
 }
 
 fn check_unchanged(invoice: &Invoice, schedule_version: i32, is_same_paid_total: bool) -> Verdict {
