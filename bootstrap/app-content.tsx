@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { AccountProvider } from "@/components/accounts/account-provider";
 import { FullScreenNotice } from "@/components/full-screen-notice";
+import { TapNavigator, usePendingTap } from "@/components/notifications/notification-taps";
 import { useAccounts } from "@/hooks/use-accounts";
 import { AccountNavigation } from "@/navigation/account-navigation";
 import type { RouteParamList } from "@/navigation/route";
@@ -32,6 +33,7 @@ export function AppContent({
   const signInPurpose = useAccounts((state) => state.signInPurpose);
   const hasSwitchedAccount = useAccounts((state) => state.hasSwitchedAccount);
   const navigationRef = useNavigationContainerRef<RouteParamList>();
+  const pendingTap = usePendingTap();
 
   if (startup.phase === "open_elsewhere") {
     return (
@@ -61,7 +63,9 @@ export function AppContent({
         allRoutes={ROUTES}
         navigationRef={navigationRef}
         initialState={hasSwitchedAccount || hasCrashed ? HOME_STATE : undefined}
-      />
+      >
+        <TapNavigator {...pendingTap} />
+      </AccountNavigation>
     </AccountProvider>
   );
 }

@@ -2,6 +2,7 @@ import { hide as hideSplashScreen, preventAutoHideAsync } from "expo-splash-scre
 import { useEffect, type ComponentType, type ReactNode } from "react";
 import { useColorScheme } from "react-native";
 
+import { NotificationDelivery } from "@/components/notifications/notification-delivery";
 import { showToast, UiProvider } from "@/components/ui";
 import { AccountsStoreContext } from "@/hooks/use-accounts";
 import { useAppFonts } from "@/hooks/use-app-fonts";
@@ -51,7 +52,12 @@ export function createApp(services: AppServices): ComponentType<AppProps> {
             areAmountsHidden={areAmountsHidden}
           >
             <ErrorBoundary>
-              {(hasCrashed) => <AppContent {...{ startup, hasCrashed, signInAccessory }} />}
+              {(hasCrashed) => (
+                <>
+                  <AppContent {...{ startup, hasCrashed, signInAccessory }} />
+                  <NotificationDelivery />
+                </>
+              )}
             </ErrorBoundary>
           </UiProvider>
         </AccountsStoreContext>

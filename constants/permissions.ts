@@ -27,6 +27,10 @@ export const PERMISSIONS = {
   addAttachment: ["merchant", "rep"],
   deleteAttachment: ["merchant"],
   viewSync: ["merchant", "rep"],
+  publishNews: ["merchant"],
+  viewNews: ["merchant", "customer"],
+  /** The server addresses no notification to a representative. */
+  viewInbox: ["merchant", "customer"],
 } as const satisfies Record<string, readonly Role[]>;
 
 export type Permission = keyof typeof PERMISSIONS;

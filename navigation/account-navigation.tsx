@@ -4,7 +4,7 @@ import {
   type NavigationAction,
   type NavigationContainerRefWithCurrent,
 } from "@react-navigation/native";
-import { useMemo, type ReactElement } from "react";
+import { useMemo, type ReactElement, type ReactNode } from "react";
 
 import { PrintJobHost } from "@/components/documents/print-job-host";
 import { PrintJobProvider } from "@/components/documents/print-job-provider";
@@ -21,6 +21,8 @@ interface AccountNavigationProps {
   navigationRef: NavigationContainerRefWithCurrent<RouteParamList>;
   /** Takes precedence over the URL that the app was opened with. */
   initialState?: InitialState;
+  /** Mounted after the navigator, so that its effects can navigate. */
+  children?: ReactNode;
 }
 
 /** The screens of the active account's role. */
@@ -28,6 +30,7 @@ export function AccountNavigation({
   allRoutes,
   navigationRef,
   initialState,
+  children,
 }: AccountNavigationProps): ReactElement {
   const { role } = useAccount().account;
   const routes = useMemo(() => selectRoleRoutes(allRoutes, role), [allRoutes, role]);
@@ -55,6 +58,7 @@ export function AccountNavigation({
       >
         <InitialSyncGate>
           <RoleNavigator {...routes} />
+          {children}
         </InitialSyncGate>
         <PrintJobHost />
       </ThemedContainer>

@@ -1,5 +1,10 @@
 import type { ComponentType } from "react";
 
+import {
+  CustomerAccessSummary,
+  InboxSummary,
+  RepresentativesSummary,
+} from "@/components/more/people-summaries";
 import { PrinterSummary } from "@/components/more/section-summaries";
 import type { IconName } from "@/components/ui";
 import type { Tone } from "@/constants/theme";
@@ -39,12 +44,37 @@ export const SECTIONS: AppSection[] = [
     tone: "success",
   },
   {
+    name: "representatives",
+    route: "Representatives",
+    group: "people",
+    icon: "badge",
+    tone: "primary",
+    Summary: RepresentativesSummary,
+  },
+  { name: "news", route: "News", group: "people", icon: "campaign", tone: "warning" },
+  {
+    name: "customerApp",
+    route: "CustomerAccess",
+    group: "people",
+    icon: "phone-iphone",
+    tone: "accent",
+    Summary: CustomerAccessSummary,
+  },
+  {
     name: "calculator",
     route: "Calculator",
     group: "tools",
     icon: "calculate",
     tone: "warning",
     isQuickAction: true,
+  },
+  {
+    name: "notifications",
+    route: "Inbox",
+    group: "shop",
+    icon: "notifications",
+    tone: "neutral",
+    Summary: InboxSummary,
   },
   { name: "sync", route: "Sync", group: "shop", icon: "sync", tone: "neutral" },
   {

@@ -1,14 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Banner, ListGroup, ListRow, SwitchRow, useConfirm } from "@/components/ui";
+import { CustomerAccessGroup } from "@/components/customer-access/customer-access-group";
+import { ListGroup, ListRow, SwitchRow, useConfirm } from "@/components/ui";
 import { useWriteFeedback } from "@/hooks/use-write-feedback";
 import type { CustomerDetail } from "@/lib/db/customers";
-import {
-  useClaimCustomerPhone,
-  useDeleteCustomer,
-  useUpdateCustomer,
-} from "@/lib/queries/customers";
+import { useDeleteCustomer, useUpdateCustomer } from "@/lib/queries/customers";
 
 interface CustomerManagementProps {
   customer: CustomerDetail;
@@ -22,7 +19,6 @@ export function CustomerManagement({ customer, onDeleted }: CustomerManagementPr
   const reportWrite = useWriteFeedback();
   const updateCustomer = useUpdateCustomer();
   const deleteCustomer = useDeleteCustomer();
-  const claimPhone = useClaimCustomerPhone();
   const { id, name } = customer;
 
   function setBlocked(isBlocked: boolean): void {
@@ -46,16 +42,7 @@ export function CustomerManagement({ customer, onDeleted }: CustomerManagementPr
 
   return (
     <>
-      {customer.phone !== undefined && !customer.isPhoneHolder && (
-        <Banner
-          tone="warning"
-          message={t("detail.sharedPhone")}
-          action={{
-            label: t("detail.claimPhone"),
-            onPress: () => reportWrite(claimPhone.mutateAsync(id), t("detail.phoneClaimed")),
-          }}
-        />
-      )}
+      <CustomerAccessGroup customer={customer} />
       <ListGroup>
         <SwitchRow
           icon="block"

@@ -9,7 +9,7 @@ import {
 } from "@/lib/ledger";
 
 import type { Ledger } from "./ledger";
-import { writeAsMerchant } from "./write-rules";
+import { enqueueUnlessInvalid, pickChangedFields, writeAsMerchant } from "./write-rules";
 
 export interface RepresentativeSummary {
   id: string;
@@ -17,6 +17,17 @@ export interface RepresentativeSummary {
   phone: string;
   signedInAt?: string;
   isRemoved: boolean;
+}
+
+/** The phone is accepted as typed. */
+export interface RepresentativeInput {
+  name: string;
+  phone: string;
+}
+
+/** An absent field stays as it is. */
+export interface RepresentativeChanges extends Partial<RepresentativeInput> {
+  id: string;
 }
 
 /** By name. A removed representative is listed only on request, for past collections. */
@@ -47,20 +58,73 @@ export async function validateRepId(
   return representatives.some(({ id }) => id === repId) ? undefined : { code: "not_found" };
 }
 
+/** The number of assigned customers by representative id. A representative with none is absent. */
+export async function countAssignedCustomers(ledger: Ledger): Promise<Record<string, number>> {
+  const rows = await ledger.db
+    .selectFrom("customers")
+    .select((builder) => ["rep_id", builder.fn.countAll<number>().as("customer_count")])
+    .where("rep_id", "is not", null)
+    .groupBy("rep_id")
+    .execute();
+  return Object.fromEntries(rows.map((row) => [row.rep_id, row.customer_count]));
+}
+
+async function parseRepresentative(
+  ledger: Ledger,
+  { id, name, phone: typedPhone }: Required<RepresentativeChanges>,
+): Promise<LedgerResult<RepresentativeInput>> {
+  const nameError = findFieldError({ name: validateRequiredText(name) });
+  if (nameError) return createFailure(nameError);
+  const phone = parsePhone(typedPhone);
+  if (!phone.ok) return createFailure({ ...phone.error, field: "phone" });
+  const representatives = await listRepresentatives(ledger);
+  if (representatives.some((other) => other.id !== id && other.phone === phone.value)) {
+    return createFailure({ code: "duplicate_phone", field: "phone" });
+  }
+  return createSuccess({ name: name.trim(), phone: phone.value });
+}
+
 export function createRepresentative(
   ledger: Ledger,
-  input: { name: string; phone: string },
+  input: RepresentativeInput,
 ): Promise<LedgerResult<{ id: string }>> {
   return writeAsMerchant(ledger, async (writer) => {
-    const nameError = findFieldError({ name: validateRequiredText(input.name) });
-    if (nameError) return createFailure(nameError);
-    const phone = parsePhone(input.phone);
-    if (!phone.ok) return createFailure({ ...phone.error, field: "phone" });
-    if ((await listRepresentatives(writer)).some((other) => other.phone === phone.value)) {
-      return createFailure({ code: "duplicate_phone", field: "phone" });
-    }
-    const payload = { id: writer.createId(), name: input.name.trim(), phone: phone.value };
-    await writer.enqueue({ type: "representative.create", payload });
-    return createSuccess({ id: payload.id });
+    const id = writer.createId();
+    const fields = await parseRepresentative(writer, { ...input, id });
+    if (!fields.ok) return fields;
+    await writer.enqueue({ type: "representative.create", payload: { id, ...fields.value } });
+    return createSuccess({ id });
   });
+}
+
+/** Only the fields that differ are written. */
+export function updateRepresentative(
+  ledger: Ledger,
+  { id, name, phone }: RepresentativeChanges,
+): Promise<LedgerResult<{ id: string }>> {
+  return writeAsMerchant(ledger, async (writer) => {
+    const current = (await listRepresentatives(writer)).find((other) => other.id === id);
+    if (!current) return createFailure({ code: "not_found" });
+    const fields = await parseRepresentative(writer, {
+      id,
+      name: name ?? current.name,
+      phone: phone ?? current.phone,
+    });
+    if (!fields.ok) return fields;
+    const changes = pickChangedFields(fields.value, current);
+    if (Object.keys(changes).length > 0) {
+      await writer.enqueue({ type: "representative.update", payload: { id, ...changes } });
+    }
+    return createSuccess({ id });
+  });
+}
+
+/** Ends the representative's access and unassigns their customers. Their receipts and cash stay. */
+export function removeRepresentative(ledger: Ledger, id: string): Promise<LedgerResult<void>> {
+  return writeAsMerchant(ledger, async (writer) =>
+    enqueueUnlessInvalid(writer, await validateRepId(writer, id), {
+      type: "representative.remove",
+      payload: { id },
+    }),
+  );
 }

@@ -1,9 +1,15 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 
+import { assignCustomers, type AssignmentChanges } from "@/lib/db/customers/assignment";
 import {
+  countAssignedCustomers,
   createRepresentative,
   listRepresentatives,
+  removeRepresentative,
+  type RepresentativeChanges,
+  type RepresentativeInput,
   type RepresentativeSummary,
+  updateRepresentative,
 } from "@/lib/db/representatives";
 
 import { LIST_QUERY_OPTIONS, useLedgerQuery } from "./use-ledger-query";
@@ -19,9 +25,22 @@ export function useRepresentatives(
   );
 }
 
-export function useCreateRepresentative(): LedgerWrite<
-  { name: string; phone: string },
-  { id: string }
-> {
+export function useAssignedCustomerCounts(): UseQueryResult<Record<string, number>> {
+  return useLedgerQuery(["assignedCustomerCounts"], countAssignedCustomers);
+}
+
+export function useCreateRepresentative(): LedgerWrite<RepresentativeInput, { id: string }> {
   return useLedgerWrite(createRepresentative);
+}
+
+export function useUpdateRepresentative(): LedgerWrite<RepresentativeChanges, { id: string }> {
+  return useLedgerWrite(updateRepresentative);
+}
+
+export function useRemoveRepresentative(): LedgerWrite<string> {
+  return useLedgerWrite(removeRepresentative);
+}
+
+export function useAssignCustomers(): LedgerWrite<AssignmentChanges> {
+  return useLedgerWrite(assignCustomers);
 }

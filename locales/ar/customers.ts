@@ -58,9 +58,6 @@ export const customers: Translation<typeof source> = {
     callGuarantor: "الاتصال بالكفيل",
     missingTitle: "هذا العميل غير موجود",
     missingMessage: "حُذف العميل أو لم يعد مسنداً إليك.",
-    sharedPhone: "هذا الهاتف مسجل لعميل آخر، وتسجيل الدخول به يفتح حسابه.",
-    claimPhone: "استخدامه لهذا العميل",
-    phoneClaimed: "أصبح الهاتف يفتح حساب هذا العميل",
   },
   block: {
     title: "حظر البيع الجديد",

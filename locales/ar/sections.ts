@@ -20,6 +20,8 @@ export const sections: Translation<typeof source> = {
     toCollect: "للتحصيل",
     representatives: "المندوبون",
     news: "الأخبار",
+    customerApp: "تطبيق العملاء",
+    notifications: "الإشعارات",
     calculator: "الحاسبة",
     assistant: "المساعد",
     import: "الاستيراد",

@@ -51,9 +51,6 @@ export const customers = {
     callGuarantor: "Call the guarantor",
     missingTitle: "This customer is not here",
     missingMessage: "They were deleted, or are no longer assigned to you.",
-    sharedPhone: "Another customer has this phone, and signing in with it opens their account.",
-    claimPhone: "Use it for this customer",
-    phoneClaimed: "The phone now opens this customer's account",
   },
   block: {
     title: "Block new sales",

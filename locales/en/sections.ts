@@ -17,6 +17,8 @@ export const sections = {
     toCollect: "To collect",
     representatives: "Representatives",
     news: "News",
+    customerApp: "Customer app",
+    notifications: "Notifications",
     calculator: "Calculator",
     assistant: "Assistant",
     import: "Import",

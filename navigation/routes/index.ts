@@ -1,16 +1,20 @@
 import type { AnyRoute } from "../route";
+import { customerAppRoutes } from "./customer-app";
 import { customerRoutes } from "./customers";
 import { homeRoutes } from "./home";
 import { printerRoutes } from "./printer";
+import { representativeRoutes } from "./representatives";
 import { saleRoutes } from "./sales";
 import { settingsRoutes } from "./settings";
 import { toCollectRoutes } from "./to-collect";
 
 export const ROUTES: AnyRoute[] = [
   // One line per feature.
+  ...customerAppRoutes,
   ...customerRoutes,
   ...homeRoutes,
   ...printerRoutes,
+  ...representativeRoutes,
   ...saleRoutes,
   ...settingsRoutes,
   ...toCollectRoutes,

@@ -8,6 +8,7 @@ import { AccountButton, HideAmountsButton } from "@/components/home/header-butto
 import { HomeStats } from "@/components/home/home-stats";
 import { QuickActions } from "@/components/home/quick-actions";
 import { useGreeting } from "@/components/home/use-greeting";
+import { InboxButton } from "@/components/notifications/inbox-button";
 import { SyncNotices } from "@/components/sync/sync-notices";
 import { SyncPill } from "@/components/sync/sync-pill";
 import { ActionGrid, EmptyState, ListGroup, QueryState, Screen, Section } from "@/components/ui";
@@ -47,6 +48,7 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
       onRefresh={syncNow}
       actions={
         <>
+          <InboxButton hidesWhenRead />
           <HideAmountsButton />
           <AccountButton name={displayName} />
         </>

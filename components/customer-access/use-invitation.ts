@@ -1,0 +1,28 @@
+import { useTranslation } from "react-i18next";
+
+import { showToast } from "@/components/ui";
+import { useAccountNames } from "@/hooks/use-account-names";
+import { useFormat } from "@/hooks/use-format";
+import { useServices } from "@/hooks/use-services";
+
+const TEXT_KEYS = {
+  customer: "customerAccess:invitationText",
+  rep: "representatives:invitation.text",
+} as const;
+
+/** Returns a function that opens the person's WhatsApp chat with an invitation to sign in. */
+export function useInvitation(
+  role: keyof typeof TEXT_KEYS,
+): (person: { name: string; phone: string }) => void {
+  const { t } = useTranslation(["toCollect", "customerAccess", "representatives"]);
+  const { formatPhone } = useFormat();
+  const { links, serverUrl } = useServices();
+  const { shopName } = useAccountNames();
+  return ({ name, phone }) => {
+    const text = t(TEXT_KEYS[role], { name, shop: shopName, phone: formatPhone(phone) });
+    // Interpolation would add Unicode isolates, which WhatsApp takes for a part of the link.
+    void links
+      .openWhatsApp(phone, `${text}\n${serverUrl}`)
+      .catch(() => showToast(t("linkFailed"), { tone: "danger" }));
+  };
+}

@@ -1,0 +1,36 @@
+import { useNavigation } from "@react-navigation/native";
+import { useCallback } from "react";
+
+import type { Notification } from "@/lib/api/generated";
+import { useMarkNotificationsRead } from "@/lib/queries/notifications";
+
+/** Returns a function that marks a notification as read and opens what it is about. */
+export function useOpenNotification(): (notification: Notification) => void {
+  const navigation = useNavigation();
+  const markRead = useMarkNotificationsRead().mutate;
+  return useCallback(
+    ({ id, content: { type, parameters } }) => {
+      markRead([id]);
+      switch (type) {
+        case "payment_recorded":
+        case "discount_recorded":
+        case "payment_voided":
+          return navigation.navigate("Receipt", { receiptId: parameters.receiptId });
+        case "clearance_issued":
+          return navigation.navigate("Clearance", { invoiceId: parameters.invoiceId });
+        case "news_published":
+          return navigation.navigate("NewsItem", { newsId: parameters.newsId });
+        case "payment_rejected":
+          return navigation.navigate("Sync");
+        case "reminder": {
+          const [first, ...others] = parameters.items;
+          return first?.targetType === "invoice" &&
+            others.every(({ targetId }) => targetId === first.targetId)
+            ? navigation.navigate("Invoice", { invoiceId: first.targetId })
+            : navigation.navigate("CustomerHome");
+        }
+      }
+    },
+    [markRead, navigation],
+  );
+}

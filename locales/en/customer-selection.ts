@@ -1,0 +1,6 @@
+export const customerSelection = {
+  selectedCount_one: "{{count}} selected",
+  selectedCount_other: "{{count}} selected",
+  selectAll: "Select all {{total}}",
+  clearAll: "Clear selection",
+};

@@ -1,0 +1,31 @@
+export const news = {
+  title: "News",
+  subtitle: "What you sent to customers",
+  compose: "Write news",
+  waiting: "Waiting to send",
+  audience: {
+    label: "Send to",
+    all: "All customers",
+    selected: "Selected",
+  },
+  recipients: "Recipients",
+  recipientCount_one: "{{count}} customer",
+  recipientCount_other: "{{count}} customers",
+  nameSeparator: ", ",
+  form: {
+    title: "Title",
+    body: "Message",
+    chooseRecipients: "Choose customers",
+    noRecipients: "Choose at least one customer.",
+    hint: "News cannot be edited or taken back after it is sent.",
+    send: "Send",
+    saved: "News saved",
+    savedMessage: "Customers get it as soon as this device syncs.",
+  },
+  empty: {
+    title: "No news yet",
+    merchantMessage: "Tell customers about offers, opening hours or a change of address.",
+    customerMessage: "Offers and announcements from the shop appear here.",
+  },
+  missing: "This news item is not here",
+};

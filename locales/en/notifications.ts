@@ -1,0 +1,31 @@
+export const notifications = {
+  title: "Notifications",
+  channelName: "Payments, reminders and news",
+  unread: "New",
+  unreadCount_one: "{{count}} new",
+  unreadCount_other: "{{count}} new",
+  markAllRead: "Mark all as read",
+  empty: {
+    title: "No notifications",
+    customerMessage: "Payments, reminders and news from the shop appear here.",
+    merchantMessage: "You are told here when a payment needs your review.",
+  },
+  titles: {
+    payment_recorded: "Payment received",
+    discount_recorded: "Discount given",
+    payment_voided: "Payment voided",
+    clearance_issued: "Paid in full",
+    reminder: "Payment reminder",
+    news_published: "News from the shop",
+    payment_rejected: "Payment not accepted",
+  },
+  bodies: {
+    payment_recorded: "You paid {{amount}}. Remaining: {{remaining}}.",
+    discount_recorded: "{{amount}} was taken off. Remaining: {{remaining}}.",
+    payment_voided: "The shop voided {{amount}}. Remaining: {{remaining}}.",
+    clearance_issued: "Clearance no. {{number}} is ready.",
+    upcoming: "{{amount}} is due on {{date}}.",
+    overdue: "{{amount}} was due on {{date}}.",
+    payment_rejected: "A payment of {{amount}} was sent for your review.",
+  },
+};

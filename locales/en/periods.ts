@@ -1,0 +1,10 @@
+export const periods = {
+  label: "Period",
+  day: "Today",
+  week: "Week",
+  month: "Month",
+  all: "All",
+  custom: "Dates",
+  startDate: "From",
+  endDate: "To",
+};

@@ -1,0 +1,45 @@
+import { PERMISSIONS } from "@/constants/permissions";
+import { CollectionsScreen } from "@/screens/representative-app/collections-screen";
+import { RepresentativeHomeScreen } from "@/screens/representative-app/representative-home-screen";
+import { RepresentativeScreen } from "@/screens/representatives/representative-screen";
+import { RepresentativesScreen } from "@/screens/representatives/representatives-screen";
+
+import type { AnyRoute } from "../route";
+
+declare module "../route" {
+  interface RouteParams {
+    RepresentativeHome: undefined;
+    Collections: undefined;
+    Representatives: undefined;
+    Representative: { repId: string };
+  }
+}
+
+export const representativeRoutes: AnyRoute[] = [
+  {
+    name: "RepresentativeHome",
+    component: RepresentativeHomeScreen,
+    path: "",
+    roles: ["rep"],
+    tab: "home",
+  },
+  {
+    name: "Collections",
+    component: CollectionsScreen,
+    path: "collections",
+    roles: ["rep"],
+    tab: "collections",
+  },
+  {
+    name: "Representatives",
+    component: RepresentativesScreen,
+    path: "representatives",
+    roles: PERMISSIONS.viewRepresentatives,
+  },
+  {
+    name: "Representative",
+    component: RepresentativeScreen,
+    path: "representatives/:repId",
+    roles: PERMISSIONS.viewRepresentatives,
+  },
+];
