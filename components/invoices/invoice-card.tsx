@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { Badge, CardRow, Money, ProgressBar, Text } from "@/components/ui";
 import { useFormat } from "@/hooks/use-format";
@@ -29,7 +30,7 @@ export function InvoiceCard({
   onPress,
 }: InvoiceCardProps): ReactElement {
   const { t } = useTranslation("invoices");
-  const { formatDate, joinParts } = useFormat();
+  const { formatDate } = useFormat();
   const navigation = useNavigation();
   const getCaption = useInvoiceCaption();
   const { status, currency } = invoice;
@@ -37,28 +38,15 @@ export function InvoiceCard({
   const getStatusName = useStatusName();
   const isOpen = isInvoiceOpen(invoice);
   const caption = isOpen ? getCaption(invoice) : formatDate(invoice.saleDate);
+  const captionTone = status === "overdue" ? "danger" : "muted";
   return (
     <CardRow
       testID={`invoice-${invoice.number}`}
       icon={status === "overdue" ? icon : "receipt-long"}
       iconTone={tone}
       title={invoice.item}
-      subtitle={
-        <>
-          {showsCustomer && (
-            <Text variant="caption" numberOfLines={1} className="w-full">
-              {joinParts(invoice.customerName, invoice.number)}
-            </Text>
-          )}
-          <Text
-            variant="caption"
-            tone={status === "overdue" ? "danger" : "muted"}
-            className="shrink"
-          >
-            {caption}
-          </Text>
-        </>
-      }
+      subtitle={showsCustomer ? invoice.customerName : caption}
+      subtitleTone={showsCustomer ? "foreground" : captionTone}
       value={
         isOpen ? (
           <Money amount={invoice.remainingAmount} currency={currency} />
@@ -71,6 +59,16 @@ export function InvoiceCard({
       onPress={onPress ?? (() => navigation.navigate("Invoice", { invoiceId: invoice.id }))}
     >
       {isOpen && <ProgressBar progress={invoice.paidRatio} label={caption} />}
+      {showsCustomer && (
+        <View className="-mt-1 flex-row justify-between gap-3">
+          <Text variant="caption" tone={captionTone} className="shrink">
+            {caption}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {invoice.number}
+          </Text>
+        </View>
+      )}
     </CardRow>
   );
 }

@@ -37,7 +37,9 @@ export function InvoicesScreen({ route, navigation }: ScreenProps<"Invoices">): 
   const { limit, loadMore } = usePageLimit(`${filter}:${scope.search}`);
   const isByDueDate = filter === "active" || filter === "overdue";
   const invoices = useInvoices({ ...scope, sort: isByDueDate ? "due_date" : "newest", limit });
-  const totals = useInvoiceTotals(scope).data;
+  const { data: totals, isPending: areTotalsPending } = useInvoiceTotals(scope);
+  // The summary stands above the rows, which would move under a finger if they came first.
+  const rows = areTotalsPending ? undefined : invoices.data;
   const newSale = { label: t("sales:title"), onPress: () => navigation.navigate("NewSale") };
 
   const filterOptions = FILTERS.filter(
@@ -63,7 +65,7 @@ export function InvoicesScreen({ route, navigation }: ScreenProps<"Invoices">): 
         />
       }
       fab={newSale}
-      query={invoices}
+      query={{ data: rows, isError: invoices.isError, refetch: invoices.refetch }}
       getKey={({ id }) => id}
       renderItem={(invoice) => (
         <InvoiceCard
