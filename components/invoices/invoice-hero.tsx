@@ -27,7 +27,7 @@ export function InvoiceHero({ invoice }: { invoice: InvoiceDetail }): ReactEleme
         label={
           isOpen
             ? t("hero.remaining")
-            : joinParts(t(`status.${getStatusName(status)}`), t("hero.remaining"))
+            : joinParts(t(`status.${getStatusName(status)}`), t("hero.nothingLeft"))
         }
         tone={isOpen ? "primary" : INVOICE_STATUS_STYLES[status].tone}
         progress={isOpen || status === "settled" ? invoice.paidRatio : undefined}

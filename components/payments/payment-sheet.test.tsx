@@ -5,6 +5,7 @@ import { updateCustomer } from "@/lib/db/customers";
 import type { Ledger } from "@/lib/db/ledger";
 import { listReceipts, type PaymentTarget } from "@/lib/db/receipts";
 import { readRecord } from "@/lib/db/records/read-records";
+import { createSuccess } from "@/lib/ledger";
 import { addDebt, addPayment, addRepresentative, toPlain } from "@/testing/ledger-scenario";
 import { renderComponent } from "@/testing/render-screen";
 import {
@@ -89,6 +90,23 @@ it("says so when nothing is left to pay", async () => {
   await openSheet(ledger, { type: "invoice", id: invoiceId });
 
   expect(await screen.findByText("Nothing is left to pay")).toBeOnTheScreen();
+});
+
+it("attaches a chosen file to the saved receipt", async () => {
+  const { ledger, invoiceId } = await createSaleScenario();
+  const bytes = new TextEncoder().encode("%PDF-1.7 transfer");
+  const pickFile = async () =>
+    createSuccess({ name: "transfer.pdf", mimeType: "application/pdf", bytes });
+  await renderComponent(
+    <PaymentSheet target={{ type: "invoice", id: invoiceId }} onClose={() => {}} />,
+    { ledger, services: { filePicker: { pickPhoto: pickFile, pickDocument: pickFile } } },
+  );
+  await pressControl("Attach");
+  await pressControl(/Choose a file/);
+  await screen.findByText("transfer.pdf");
+  await pressControl("Save 220.00 USD");
+
+  expect(await screen.findByText(/Waiting to upload/)).toBeOnTheScreen();
 });
 
 it("pays a debt with the prefilled amount", async () => {

@@ -4,6 +4,7 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 
+import { useAttachmentDraft } from "@/components/attachments/use-attachment-draft";
 import { AmountField, FormSheet, MethodField, useZodForm } from "@/components/ui";
 import { useFormat } from "@/hooks/use-format";
 import { usePermission } from "@/hooks/use-permission";
@@ -49,6 +50,7 @@ function PaymentForm({
   const today = useToday();
   const recordPayment = useRecordPayment();
   const showReceipt = useShowReceipt();
+  const attachments = useAttachmentDraft();
   const { currency } = payable;
   const invoice = canChooseInstallment && target.type === "invoice" ? payable.items[0] : undefined;
   const [installmentIndex, setInstallmentIndex] = useState(
@@ -61,6 +63,7 @@ function PaymentForm({
     onSubmit: async (payment) => {
       const result = await recordPayment.mutateAsync({ ...payment, target, installmentIndex });
       if (result.ok) {
+        attachments.save({ type: "receipt", id: result.value.id });
         sheet.onClose();
         showReceipt(result.value.id);
       }
@@ -79,7 +82,7 @@ function PaymentForm({
   return (
     <FormSheet
       {...sheet}
-      form={form}
+      form={{ ...form, isDirty: form.isDirty || attachments.hasFiles }}
       submitLabel={
         amount && preview?.ok
           ? t("saveAmount", { amount: formatMoney(amount, currency) })
@@ -113,7 +116,8 @@ function PaymentForm({
       />
       {!invoice && <QuickAmounts payable={payable} amount={amount} onChange={setAmount} />}
       <MethodField hideLabel form={form} name="method" />
-      <PaymentOptions form={form} />
+      <PaymentOptions form={form}>{attachments.chip}</PaymentOptions>
+      {attachments.list}
       {preview?.ok && (
         <AllocationPreview
           preview={preview.value}

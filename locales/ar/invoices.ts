@@ -46,6 +46,7 @@ export const invoices: Translation<typeof source> = {
   },
   hero: {
     remaining: "المتبقي",
+    nothingLeft: "لم يبقَ شيء للدفع",
     paidOf: "المدفوع {{paid}} من {{total}}",
     total: "الإجمالي {{total}}",
     plan: "الأقساط {{installmentCount}} × {{amount}}",

@@ -31,6 +31,7 @@ export const invoices = {
   },
   hero: {
     remaining: "Remaining",
+    nothingLeft: "nothing left to pay",
     paidOf: "{{paid}} paid of {{total}}",
     total: "Total {{total}}",
     plan: "{{installmentCount}} × {{amount}}",

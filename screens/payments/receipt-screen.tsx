@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AttachmentSection } from "@/components/attachments/attachment-section";
 import { DocumentScreen, type DocumentStatus } from "@/components/payments/document-screen";
 import { useSavedCaption } from "@/components/payments/use-saved-caption";
 import { VoidReceiptPrompt } from "@/components/payments/void-receipt-prompt";
@@ -94,6 +95,7 @@ function Receipt({
         )
       }
     >
+      <AttachmentSection owner={{ type: "receipt", id: receipt.id }} />
       {isVoidOpen && <VoidReceiptPrompt receipt={receipt} onClose={() => setIsVoidOpen(false)} />}
     </DocumentScreen>
   );

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import Decimal from "decimal.js";
 
+import { getCapital } from "@/lib/db/capital";
 import { updateCustomer } from "@/lib/db/customers";
 import { getInvoice, listInvoices } from "@/lib/db/invoices";
 import type { Ledger } from "@/lib/db/ledger";
@@ -140,6 +141,21 @@ it("names each exceeded limit and saves only on confirmation", async () => {
   await pressControl("Save sale");
   await pressControl("Save anyway");
   expect(await findSavedInvoice(ledger)).toMatchObject({ financedAmount: "800" });
+});
+
+it("sets a capital of 0 from the alert and keeps the sale", async () => {
+  const ledger = await createShop({ capital: "0" });
+  await openSale(ledger);
+  await fillFields(TERMS);
+  await saveSale();
+  await pressControl("Set capital");
+  await fillFields({ Amount: "5000" });
+  await pressControl("Save 5,000.00 USD");
+  await waitFor(() => expect(screen.queryByLabelText("Amount")).not.toBeOnTheScreen());
+  await pressControl("Save sale");
+
+  expect(await findSavedInvoice(ledger)).toMatchObject({ totalAmount: "1100" });
+  expect(toPlain(await getCapital(ledger))).toMatchObject({ USD: { remainingCapital: "4000" } });
 });
 
 it("saves once on a double tap", async () => {

@@ -11,6 +11,7 @@ import { SaleReview } from "@/components/sales/sale-review";
 import type { SaleValues, ValidSale } from "@/components/sales/sale-schema";
 import { usePlanMode } from "@/components/sales/use-plan-mode";
 import { useSaleForm } from "@/components/sales/use-sale-form";
+import { CapitalEntrySheet } from "@/components/treasury/capital-entry-sheet";
 import { Button, FormError, Screen, showToast, useDiscardGuard } from "@/components/ui";
 import { getCapitalAlerts } from "@/lib/db/capital";
 import { validateSaleCost } from "@/lib/db/invoices";
@@ -139,6 +140,12 @@ function NewSale({ defaultValues, navigation }: NewSaleProps): ReactElement {
             setAlerts([]);
             setIsCapitalOpen(true);
           }}
+        />
+      )}
+      {review && isCapitalOpen && (
+        <CapitalEntrySheet
+          currency={review.sale.currency}
+          onClose={() => setIsCapitalOpen(false)}
         />
       )}
     </Screen>
