@@ -1,52 +1,36 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { PaymentSheet } from "@/components/payments/payment-sheet";
-import { Badge, ListGroup, ListRow, Money, Section } from "@/components/ui";
-import { useFormat } from "@/hooks/use-format";
-import type { CustomerDebt } from "@/lib/db/customers";
+import { DebtFormSheet } from "@/components/debts/debt-form-sheet";
+import { DebtRow } from "@/components/debts/debt-row";
+import { Section } from "@/components/ui";
+import { usePermission } from "@/hooks/use-permission";
+import type { DebtSummary } from "@/lib/db/debts";
+import { useDefaultCurrency } from "@/lib/queries/shop";
 
-export function CustomerDebts({ debts }: { debts: CustomerDebt[] }): ReactElement | null {
-  const { t } = useTranslation(["customers", "common"]);
-  const { formatDate } = useFormat();
-  const [paidDebtId, setPaidDebtId] = useState<string | null>(null);
-  if (debts.length === 0) return null;
+interface CustomerDebtsProps {
+  /** Whom a new debt is recorded for. */
+  customerId?: string;
+  debts: DebtSummary[];
+}
 
-  function renderStatus({
-    status,
-    daysOverdue,
-    dueDate,
-    date,
-  }: CustomerDebt): ReactElement | string {
-    if (status === "closed")
-      return <Badge icon="check" tone="success" label={t("detail.debtClosed")} />;
-    if (status === "overdue")
-      return (
-        <Badge icon="schedule" tone="danger" label={t("common:daysLate", { count: daysOverdue })} />
-      );
-    return dueDate ? t("detail.debtDue", { date: formatDate(dueDate) }) : formatDate(date);
-  }
-
+export function CustomerDebts({ customerId, debts }: CustomerDebtsProps): ReactElement | null {
+  const { t } = useTranslation("debts");
+  const canAdd = usePermission("manageBooks");
+  const defaultCurrency = useDefaultCurrency();
+  const [isAdding, setIsAdding] = useState(false);
+  if (debts.length === 0 && !canAdd) return null;
   return (
-    <Section title={t("detail.debts")} count={debts.length}>
-      <ListGroup>
-        {debts.map((debt) => (
-          <ListRow
-            key={debt.id}
-            icon="request-quote"
-            iconTone="warning"
-            title={debt.note ?? t("detail.debt")}
-            subtitle={renderStatus(debt)}
-            value={<Money amount={debt.remainingAmount} currency={debt.currency} />}
-            onPress={debt.status === "closed" ? undefined : () => setPaidDebtId(debt.id)}
-          />
-        ))}
-      </ListGroup>
-      {paidDebtId && (
-        <PaymentSheet
-          target={{ type: "debt", id: paidDebtId }}
-          onClose={() => setPaidDebtId(null)}
-        />
+    <Section
+      title={t("freeDebts")}
+      count={debts.length || undefined}
+      action={canAdd ? { label: t("add"), onPress: () => setIsAdding(true) } : undefined}
+    >
+      {debts.map((debt) => (
+        <DebtRow hidesName key={debt.id} debt={debt} />
+      ))}
+      {isAdding && (
+        <DebtFormSheet {...{ customerId, defaultCurrency }} onClose={() => setIsAdding(false)} />
       )}
     </Section>
   );

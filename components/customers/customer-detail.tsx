@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AttachmentSection } from "@/components/attachments/attachment-section";
 import { InvoiceCard } from "@/components/invoices/invoice-card";
 import { CollectPayment } from "@/components/payments/collect-payment";
 import {
@@ -99,9 +100,10 @@ export function CustomerDetail({
                 </ListGroup>
               )}
             </Section>
-            <CustomerDebts debts={customer.debts} />
+            <CustomerDebts customerId={customerId} debts={customer.debts} />
             <ContactNotes customerId={customerId} />
             <CustomerProfile customer={customer} />
+{canManage && <AttachmentSection owner={{ type: "customer", id: customerId }} />}
             {canManage && <CustomerManagement customer={customer} onDeleted={onClose} />}
             {openSheet === "form" && <CustomerFormSheet customer={customer} onClose={closeSheet} />}
             {openSheet === "payment" && (

@@ -10,7 +10,6 @@ import {
   FormSheet,
   MethodField,
   SegmentedField,
-  showToast,
   SwitchField,
   TextField,
   useConfirm,
@@ -37,6 +36,7 @@ import {
   type EntryValues,
 } from "./entry-schema";
 import { MoneyFields, PastDateChip } from "./money-fields";
+import { useFinishSave } from "./use-finish-save";
 
 export type FormKind = Exclude<EntryKind, "profit_distribution">;
 
@@ -64,6 +64,7 @@ export function EntrySheet(props: EntrySheetProps): ReactElement {
   const ledger = useLedger();
   const today = useToday();
   const createEntry = useCreateEntry();
+  const finishSave = useFinishSave(onClose);
   const { book } = ENTRY_RULES[defaultKind];
   const account = { book, partyId, repId };
   const balances = useBookBalances(account).data;
@@ -97,15 +98,10 @@ export function EntrySheet(props: EntrySheetProps): ReactElement {
       note: "",
     },
     schema: (rules, values) => createEntrySchema(rules, values, today),
-    onSubmit: async (entry) => {
-      if (!(await confirmOverdraft(entry))) return undefined;
-      const result = await createEntry.mutateAsync({ ...entry, partyId, repId });
-      if (result.ok) {
-        showToast(t("common:savedOnDevice"));
-        onClose();
-      }
-      return result;
-    },
+    onSubmit: async (entry) =>
+      (await confirmOverdraft(entry))
+        ? finishSave(createEntry.mutateAsync({ ...entry, partyId, repId }))
+        : undefined,
   });
   const values = { ...form.getValues(), ...useWatch({ control: form.control }) };
   const { kind, currency } = values;

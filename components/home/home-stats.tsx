@@ -55,7 +55,7 @@ export function HomeStats({
           tone="accent"
           totals={capitalUsed}
           currencies={currencies}
-          onPress={() => navigation.navigate("Invoices")}
+          onPress={() => navigation.navigate("Treasury", { currency })}
         />
       </Columns>
     </View>

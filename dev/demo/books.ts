@@ -1,96 +1,66 @@
+import { readFileSync } from "node:fs";
+import path from "node:path";
+
 import Decimal from "decimal.js";
 
-import type {
-  LedgerEntryKind,
-  Mutation,
-  NewDebt,
-  NewLedgerEntry,
-  NewParty,
-  NewTrustReceipt,
-} from "@/lib/api/generated";
+import { addAttachment } from "@/lib/db/attachments";
+import { createDebt, type DebtInput } from "@/lib/db/debts";
+import { createEntry, type EntryInput } from "@/lib/db/entries";
 import type { Ledger } from "@/lib/db/ledger";
+import { createParty, distributeProfit, listParties, type PartyInput } from "@/lib/db/parties";
 import { recordPayment } from "@/lib/db/receipts";
 import { listRepCollections } from "@/lib/db/reports";
-import { type LedgerWriter, writeLedger } from "@/lib/db/write-ledger";
-import { createSuccess, getValueOrThrow, listTotals } from "@/lib/ledger";
+import {
+  createTrustReceipt,
+  returnTrustReceipt,
+  type TrustReceiptInput,
+} from "@/lib/db/trust-receipts";
+import { writeLedger } from "@/lib/db/write-ledger";
+import { createSuccess, type EntryKind, getValueOrThrow, listTotals } from "@/lib/ledger";
 
 import type { Timeline } from "./timeline";
 
 type Amount = Decimal.Value;
-type EntryFields = Partial<Omit<NewLedgerEntry, "kind" | "amount">>;
 
-async function writeMutation(
-  ledger: Ledger,
-  build: (writer: LedgerWriter) => Promise<Mutation> | Mutation,
-): Promise<void> {
-  await writeLedger(ledger, async (writer) =>
-    createSuccess(await writer.enqueue(await build(writer))),
-  );
-}
-
-function buildMoneyFields(ledger: Ledger, amount: Amount) {
-  const date = ledger.getToday();
-  return { id: ledger.createId(), currency: "JOD", amount: amount.toString(), date } as const;
-}
+/** A party is named, since it has no id until the timeline has run. */
+type EntryFields = Partial<Omit<EntryInput, "kind" | "amount">> & { partyName?: string };
 
 export async function recordEntry(
   ledger: Ledger,
-  kind: LedgerEntryKind,
+  kind: EntryKind,
   amount: Amount,
-  fields: EntryFields = {},
+  { partyName, ...fields }: EntryFields = {},
 ): Promise<void> {
-  const entry: NewLedgerEntry = {
-    ...buildMoneyFields(ledger, amount),
-    kind,
-    method: "cash",
-    isOpeningBalance: false,
-    ...fields,
-  };
-  await writeMutation(ledger, () => ({
-    type: "ledger_entry.create",
-    payload: { entries: [entry] },
-  }));
+  const [party] = partyName ? await listParties(ledger, { search: partyName }) : [];
+  const entry = { kind, currency: "JOD", amount: new Decimal(amount), partyId: party?.id } as const;
+  getValueOrThrow(await createEntry(ledger, { ...entry, ...fields }));
 }
 
 export async function recordDebt(
   ledger: Ledger,
-  { amount, ...fields }: Partial<Omit<NewDebt, "amount">> & { amount: Amount },
+  { amount, ...fields }: Partial<Omit<DebtInput, "amount">> & { amount: Amount },
 ): Promise<string> {
-  const payload = { ...buildMoneyFields(ledger, amount), ...fields };
-  await writeMutation(ledger, () => ({ type: "debt.create", payload }));
-  return payload.id;
+  const debt = { currency: "JOD", amount: new Decimal(amount), ...fields } as const;
+  return getValueOrThrow(await createDebt(ledger, debt)).id;
 }
 
 async function recordTrustReceipt(
   ledger: Ledger,
   amount: Amount,
-  fields: Pick<NewTrustReceipt, "depositor" | "purpose"> & Partial<NewTrustReceipt>,
-): Promise<void> {
-  await writeMutation(ledger, async (writer) => ({
-    type: "trust_receipt.create",
-    payload: {
-      ...buildMoneyFields(ledger, amount),
-      number: await writer.takeNumber("trust_receipt"),
-      method: "cash",
-      isOpeningBalance: false,
-      ...fields,
-    },
-  }));
-}
-
-function scheduleParty(timeline: Timeline, date: string, fields: Omit<NewParty, "id">): string {
-  const payload = { ...fields, id: timeline.ledger.createId() };
-  timeline.schedule(date, () =>
-    writeMutation(timeline.ledger, () => ({ type: "party.create", payload })),
-  );
-  return payload.id;
+  fields: Pick<TrustReceiptInput, "depositor" | "purpose"> & Partial<TrustReceiptInput>,
+): Promise<string> {
+  const receipt = { currency: "JOD", amount: new Decimal(amount), ...fields } as const;
+  return getValueOrThrow(await createTrustReceipt(ledger, receipt)).id;
 }
 
 function scheduleEntries(timeline: Timeline, openingDaysAgo: number): void {
   const { ledger, getDate } = timeline;
-  const addParty = (fields: Omit<NewParty, "id">) => ({
-    partyId: scheduleParty(timeline, getDate(openingDaysAgo), fields),
-  });
+  const addParty = (party: PartyInput): EntryFields => {
+    timeline.schedule(getDate(openingDaysAgo), async () =>
+      getValueOrThrow(await createParty(ledger, party)),
+    );
+    return { partyName: party.name };
+  };
   const distributor = addParty({
     kind: "supplier",
     name: "Petra Electronics",
@@ -102,14 +72,27 @@ function scheduleEntries(timeline: Timeline, openingDaysAgo: number): void {
     phone: "+962780000302",
   });
   const importer = addParty({ kind: "supplier", name: "Gulf Mobile Trading" });
-  const brother = addParty({ kind: "shareholder", name: "Nabil Haddad", sharePercent: "20" });
-  const partner = addParty({ kind: "shareholder", name: "سعاد الحداد", sharePercent: "10" });
+  const brother = addParty({
+    kind: "shareholder",
+    name: "Nabil Haddad",
+    sharePercent: new Decimal(20),
+  });
+  const partner = addParty({
+    kind: "shareholder",
+    name: "سعاد الحداد",
+    sharePercent: new Decimal(10),
+  });
   const opening = { isOpeningBalance: true };
   const usd = { currency: "USD" } as const;
   const transfer = { method: "transfer" } as const;
-  const period = { periodStart: getDate(280), periodEnd: getDate(101) };
+  const period = { startDate: getDate(280), endDate: getDate(101) };
+  timeline.schedule(getDate(100), async () =>
+    getValueOrThrow(
+      await distributeProfit(ledger, { period, currency: "JOD", amount: new Decimal(1_600) }),
+    ),
+  );
 
-  const entries: [daysAgo: number, LedgerEntryKind, Amount, EntryFields][] = [
+  const entries: [daysAgo: number, EntryKind, Amount, EntryFields][] = [
     [openingDaysAgo, "capital_deposit", 12_000, opening],
     [openingDaysAgo, "capital_deposit", 5_000, { ...opening, ...usd }],
     [openingDaysAgo, "shareholder_contribution", 4_000, { ...opening, ...brother }],
@@ -121,8 +104,6 @@ function scheduleEntries(timeline: Timeline, openingDaysAgo: number): void {
     [160, "supplier_purchase", 3_400, { ...importer, ...usd, note: "Phones and laptops" }],
     [140, "supplier_payment", 1_800, wholesaler],
     [120, "supplier_payment", 2_600, { ...importer, ...usd, ...transfer }],
-    [100, "profit_distribution", 320, { ...brother, ...period }],
-    [100, "profit_distribution", 160, { ...partner, ...period }],
     [90, "shareholder_withdrawal", 320, brother],
     [75, "supplier_purchase", 2_350, { ...wholesaler, note: "مكيفات وشاشات" }],
     [60, "supplier_payment", 1_500, wholesaler],
@@ -153,19 +134,17 @@ async function recordHandovers(ledger: Ledger): Promise<void> {
 }
 
 function scheduleTrustReceipts({ ledger, getDate, schedule }: Timeline): void {
-  const id = ledger.createId();
-  schedule(getDate(70), () =>
-    recordTrustReceipt(ledger, 150, {
-      id,
+  let id = "";
+  schedule(getDate(70), async () => {
+    id = await recordTrustReceipt(ledger, 150, {
       depositor: "Huda Salem",
       purpose: "Deposit on a loaned fridge",
-    }),
-  );
-  schedule(getDate(40), () =>
-    writeMutation(ledger, () => ({
-      type: "trust_receipt.return",
-      payload: { id, date: ledger.getToday(), method: "cash" },
-    })),
+    });
+  });
+  schedule(getDate(40), async () =>
+    getValueOrThrow(
+      await returnTrustReceipt(ledger, { id, date: ledger.getToday(), method: "cash" }),
+    ),
   );
   schedule(getDate(33), () =>
     recordTrustReceipt(ledger, 500, {
@@ -182,6 +161,23 @@ function scheduleTrustReceipts({ ledger, getDate, schedule }: Timeline): void {
   );
 }
 
+function scheduleNeighborDebt({ ledger, getDate, schedule }: Timeline): void {
+  const name = "promissory-note.png";
+  const file = { name, bytes: readFileSync(path.join(__dirname, name)) };
+  const debt = { type: "debt" as const, id: "" };
+  schedule(getDate(50), async () => {
+    debt.id = await recordDebt(ledger, {
+      amount: 250,
+      partyName: "أبو يوسف (الجار)",
+      note: "سلفة",
+    });
+    getValueOrThrow(await addAttachment(ledger, { owner: debt, file }));
+  });
+  schedule(getDate(16), async () =>
+    getValueOrThrow(await recordPayment(ledger, { target: debt, amount: new Decimal(100) })),
+  );
+}
+
 function scheduleNews({ ledger, getDate, schedule }: Timeline): void {
   const news = [
     [
@@ -193,10 +189,14 @@ function scheduleNews({ ledger, getDate, schedule }: Timeline): void {
   ] as const;
   for (const [daysAgo, title, body] of news) {
     schedule(getDate(daysAgo), () =>
-      writeMutation(ledger, () => ({
-        type: "news.create",
-        payload: { id: ledger.createId(), title, body, audience: "all", customerIds: [] },
-      })),
+      writeLedger(ledger, async (writer) =>
+        createSuccess(
+          await writer.enqueue({
+            type: "news.create",
+            payload: { id: ledger.createId(), title, body, audience: "all", customerIds: [] },
+          }),
+        ),
+      ),
     );
   }
 }
@@ -206,18 +206,9 @@ export function scheduleBooks(timeline: Timeline, openingDaysAgo: number): void 
   const { ledger, getDate, schedule } = timeline;
   scheduleEntries(timeline, openingDaysAgo);
   scheduleTrustReceipts(timeline);
+  scheduleNeighborDebt(timeline);
   scheduleNews(timeline);
   for (let daysAgo = 6; daysAgo < openingDaysAgo; daysAgo += 21) {
     schedule(getDate(daysAgo), () => recordHandovers(ledger));
   }
-
-  const id = ledger.createId();
-  schedule(getDate(50), () =>
-    recordDebt(ledger, { id, amount: 250, partyName: "أبو يوسف (الجار)", note: "سلفة" }),
-  );
-  schedule(getDate(16), async () =>
-    getValueOrThrow(
-      await recordPayment(ledger, { target: { type: "debt", id }, amount: new Decimal(100) }),
-    ),
-  );
 }

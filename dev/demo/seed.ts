@@ -6,6 +6,7 @@ import { listInvoices } from "@/lib/db/invoices";
 import { getUnsyncedCounts } from "@/lib/db/outbox/outbox-items";
 import { recordPayment } from "@/lib/db/receipts";
 import { getValueOrThrow } from "@/lib/ledger";
+import { uploadAttachments } from "@/lib/sync/attachment-transfer";
 import { openShop, signIn, verifyDestination } from "@/testing/sign-in";
 import { openSyncedDevice, type TestDevice } from "@/testing/test-device";
 
@@ -21,6 +22,7 @@ const MERCHANT_AMOUNT = new Decimal(60);
 
 async function syncAll(device: TestDevice): Promise<void> {
   await device.sync();
+  getValueOrThrow(await uploadAttachments(device.ledger, device.api));
   const { waitingCount, failedCount } = await getUnsyncedCounts(device.ledger);
   if (waitingCount + failedCount > 0) {
     throw new Error(`Demo seed left waitingCount ${waitingCount}, failedCount ${failedCount}`);

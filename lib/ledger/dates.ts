@@ -115,3 +115,7 @@ export function splitDateRange(range: DateRange, unit: DateUnit): DateRange[] {
   }
   return parts;
 }
+
+export function doRangesOverlap(left: DateRange, right: DateRange): boolean {
+  return left.startDate <= right.endDate && right.startDate <= left.endDate;
+}

@@ -9,12 +9,14 @@ import {
   type CustomerStatement,
   type DailyReport,
   type DayCollections,
+  type Drawer,
   type Figures,
   type ForecastReport,
   getAgingReport,
   getCustomerStatement,
   getDailyReport,
   getDrawerBalances,
+  getDrawers,
   getForecastReport,
   getPeriodFigures,
   getPeriodReport,
@@ -42,6 +44,10 @@ export function useDailyReport(date: string): UseQueryResult<DailyReport> {
 
 export function useDrawerBalances(date?: string): UseQueryResult<Record<Currency, Decimal>> {
   return useLedgerQuery(["drawerBalances", date], (ledger) => getDrawerBalances(ledger, date));
+}
+
+export function useDrawers(date: string): UseQueryResult<Record<Currency, Drawer>> {
+  return useLedgerQuery(["drawers", date], (ledger) => getDrawers(ledger, date));
 }
 
 export function usePeriodReport(range: DateRange): UseQueryResult<PeriodReport> {

@@ -56,6 +56,7 @@ export const entries: Translation<typeof source> = {
       message: "المبلغ يزيد {{excess}} على ما بحوزة المندوب.",
     },
   },
+  missing: { title: "هذا السجل غير موجود", message: "ربما حُذف من جهاز آخر." },
   void: {
     action: "حذف الحركة",
     badge: "محذوف",

@@ -72,6 +72,10 @@ export const entries = {
       message: "This is {{excess}} more than the representative holds.",
     },
   },
+  missing: {
+    title: "This record is not here",
+    message: "It may have been deleted on another device.",
+  },
   void: {
     action: "Delete entry",
     badge: "Deleted",

@@ -1,4 +1,5 @@
 import type { AnyRoute } from "../route";
+import { bookRoutes } from "./books";
 import { customerAppRoutes } from "./customer-app";
 import { customerRoutes } from "./customers";
 import { homeRoutes } from "./home";
@@ -10,6 +11,7 @@ import { toCollectRoutes } from "./to-collect";
 
 export const ROUTES: AnyRoute[] = [
   // One line per feature.
+  ...bookRoutes,
   ...customerAppRoutes,
   ...customerRoutes,
   ...homeRoutes,

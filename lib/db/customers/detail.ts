@@ -1,31 +1,9 @@
-import type Decimal from "decimal.js";
+import { type CurrencyTotals, normalizeSearchText, sumByCurrency } from "@/lib/ledger";
 
-import {
-  convertFromMinorUnits,
-  type Currency,
-  type CurrencyTotals,
-  type DebtStatus,
-  getDaysOverdue,
-  normalizeSearchText,
-  sumByCurrency,
-} from "@/lib/ledger";
-
+import { type DebtSummary, listDebts } from "../debts/list";
 import { type InvoiceSummary, listInvoices } from "../invoices/list";
 import type { Ledger } from "../ledger";
-import type { Row } from "../schema";
 import { type CustomerSummary, mapCustomerSummary } from "./list";
-
-export interface CustomerDebt {
-  id: string;
-  currency: Currency;
-  amount: Decimal;
-  remainingAmount: Decimal;
-  date: string;
-  dueDate?: string;
-  note?: string;
-  status: DebtStatus;
-  daysOverdue: number;
-}
 
 export interface CustomerDetail extends CustomerSummary {
   notes?: string;
@@ -41,8 +19,8 @@ export interface CustomerDetail extends CustomerSummary {
   overdueAmounts: CurrencyTotals;
   /** Active ones first, then newest first. */
   invoices: InvoiceSummary[];
-  /** Newest first, without the void ones. */
-  debts: CustomerDebt[];
+  /** Open ones first, without the void ones. */
+  debts: DebtSummary[];
   canDelete: boolean;
 }
 
@@ -63,21 +41,6 @@ export interface SimilarCustomerQuery {
   excludedId?: string;
 }
 
-function mapCustomerDebt(row: Row<"debts">, today: string): CustomerDebt {
-  const daysOverdue = row.status === "open" ? getDaysOverdue(row.due_date, today) : 0;
-  return {
-    id: row.id,
-    currency: row.currency,
-    amount: convertFromMinorUnits(row.amount, row.currency),
-    remainingAmount: convertFromMinorUnits(row.remaining_amount, row.currency),
-    date: row.date,
-    dueDate: row.due_date ?? undefined,
-    note: row.note ?? undefined,
-    status: daysOverdue > 0 ? "overdue" : row.status,
-    daysOverdue,
-  };
-}
-
 export async function getCustomer(ledger: Ledger, id: string): Promise<CustomerDetail | null> {
   const row = await ledger.db
     .selectFrom("customers")
@@ -90,15 +53,8 @@ export async function getCustomer(ledger: Ledger, id: string): Promise<CustomerD
 
   const today = ledger.getToday();
   const invoices = await listInvoices(ledger, { customerId: id, sort: "active_first" });
-  const debtRows = await ledger.db
-    .selectFrom("debts")
-    .selectAll()
-    .where("customer_id", "=", id)
-    .orderBy("date", "desc")
-    .execute();
-  const debts = debtRows
-    .filter(({ status }) => status !== "void")
-    .map((debtRow) => mapCustomerDebt(debtRow, today));
+  const allDebts = await listDebts(ledger, { customerId: id });
+  const debts = allDebts.filter(({ status }) => status !== "void");
   return {
     ...mapCustomerSummary(row, today),
     notes: row.notes ?? undefined,
@@ -120,7 +76,7 @@ export async function getCustomer(ledger: Ledger, id: string): Promise<CustomerD
     ]),
     invoices,
     debts,
-    canDelete: invoices.length === 0 && debtRows.length === 0,
+    canDelete: invoices.length === 0 && allDebts.length === 0,
   };
 }
 

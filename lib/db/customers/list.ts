@@ -57,7 +57,9 @@ const SORT_ORDERS: Record<CustomerSort, RawBuilder<unknown>> = {
   newest: sql`created_at DESC, id DESC`,
 };
 
-function buildFilterConditions(today: string): Record<CustomerFilter, RawBuilder<boolean>> {
+export function buildCustomerConditions(
+  today: string,
+): Record<CustomerFilter, RawBuilder<boolean>> {
   return {
     all: sql`TRUE`,
     overdue: sql`next_due_date < ${today}`,
@@ -103,7 +105,7 @@ export async function listCustomers(
   const today = ledger.getToday();
   const rows = await selectCustomers(ledger, options)
     .select(SUMMARY_COLUMNS)
-    .where(buildFilterConditions(today)[options.filter ?? "all"])
+    .where(buildCustomerConditions(today)[options.filter ?? "all"])
     .orderBy(SORT_ORDERS[options.sort ?? "name"])
     .limit(options.limit ?? NO_LIMIT)
     .execute();
@@ -116,6 +118,6 @@ export function countCustomers(
   scope: CustomerScope = {},
 ): Promise<Record<CustomerFilter, number>> {
   return selectCustomers(ledger, scope)
-    .select(buildCounts(buildFilterConditions(ledger.getToday())))
+    .select(buildCounts(buildCustomerConditions(ledger.getToday())))
     .executeTakeFirstOrThrow();
 }

@@ -138,3 +138,11 @@ export async function getDailyReport(ledger: Ledger, date: string): Promise<Dail
     drawerBalances: mapCurrencies((currency) => sumDrawer([...earlier, ...sums], currency)),
   };
 }
+
+/** Each drawer's movements on `date`, also on a day with no activity. */
+export async function getDrawers(ledger: Ledger, date: string): Promise<Record<Currency, Drawer>> {
+  const earlier = await sumMoneyUpTo(ledger, addDays(date, -1));
+  const range = { startDate: date, endDate: date };
+  const sums = await sumMovements(ledger.db, range, { sources: MONEY_SOURCES });
+  return mapCurrencies((currency) => calculateDrawer(earlier, sums, currency));
+}

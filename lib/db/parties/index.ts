@@ -1,0 +1,3 @@
+export * from "./distribution";
+export * from "./list";
+export * from "./writes";

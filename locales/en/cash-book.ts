@@ -1,0 +1,41 @@
+export const cashBook = {
+  subtitle: "Expenses, income and the drawer",
+  drawer: {
+    title: "In the drawer",
+    hint: "The cash you should count now",
+    negative: "Below zero? Count the drawer to set its cash.",
+    opening: "This morning",
+    cashIn: "Cash in today",
+    cashOut: "Cash out today",
+    adjustments: "Adjustments today",
+  },
+  actions: {
+    expense: "Expense",
+    income: "Income",
+    cash_adjustment_in: "Adjust",
+    count: "Count",
+  },
+  filters: {
+    all: "All",
+    expense: "Expenses",
+    income: "Income",
+    adjustment: "Adjustments",
+  },
+  previousMonth: "Previous month",
+  nextMonth: "Next month",
+  count: {
+    title: "Count the drawer",
+    label: "Cash you counted",
+    expected: "Should be there",
+    difference: "Difference",
+    short: "Short by",
+    extra: "Over by",
+    save: "Record the difference",
+    matches: "The drawer adds up",
+    note: "Counting difference",
+  },
+  empty: {
+    title: "Nothing recorded for this month",
+    message: "Record rent, bills and cash sales so that your profit and the drawer are right.",
+  },
+};
