@@ -4,7 +4,14 @@ const expoConfig = require("eslint-config-expo/flat");
 /** A layer imports only from the layers after it. */
 const LAYERS = ["screens", "components", "lib/queries", "lib/sync", "lib/db", "lib/ledger"];
 /** These run in Node too: in tests, the demo seed and the benchmark. */
-const REACT_FREE_DIRECTORIES = ["lib/ledger", "lib/db", "lib/sync", "lib/api", "lib/import"];
+const REACT_FREE_DIRECTORIES = [
+  "lib/ledger",
+  "lib/db",
+  "lib/sync",
+  "lib/api",
+  "lib/chat",
+  "lib/import",
+];
 const PRODUCT_DIRECTORIES = [
   "bootstrap",
   "components",

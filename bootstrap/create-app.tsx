@@ -3,6 +3,7 @@ import { useEffect, type ComponentType, type ReactNode } from "react";
 import { useColorScheme } from "react-native";
 
 import { NotificationDelivery } from "@/components/notifications/notification-delivery";
+import { AppLockGate } from "@/components/app-lock/app-lock-gate";
 import { showToast, UiProvider } from "@/components/ui";
 import { AccountsStoreContext } from "@/hooks/use-accounts";
 import { useAppFonts } from "@/hooks/use-app-fonts";
@@ -51,14 +52,16 @@ export function createApp(services: AppServices): ComponentType<AppProps> {
             colorScheme={theme === "system" ? deviceColorScheme : theme}
             areAmountsHidden={areAmountsHidden}
           >
-            <ErrorBoundary>
-              {(hasCrashed) => (
-                <>
-                  <AppContent {...{ startup, hasCrashed, signInAccessory }} />
-                  <NotificationDelivery />
-                </>
-              )}
-            </ErrorBoundary>
+            <AppLockGate>
+              <ErrorBoundary>
+                {(hasCrashed) => (
+                  <>
+                    <AppContent {...{ startup, hasCrashed, signInAccessory }} />
+                    <NotificationDelivery />
+                  </>
+                )}
+              </ErrorBoundary>
+            </AppLockGate>
           </UiProvider>
         </AccountsStoreContext>
       </ServicesContext>

@@ -76,6 +76,14 @@ export const SECTIONS: AppSection[] = [
     isQuickAction: true,
   },
   {
+    name: "assistant",
+    route: "Assistant",
+    group: "tools",
+    icon: "auto-awesome",
+    tone: "accent",
+    isQuickAction: true,
+  },
+  {
     name: "notifications",
     route: "Inbox",
     group: "shop",

@@ -5,11 +5,17 @@ import { createJSONStorage, persist } from "zustand/middleware";
 export type LanguagePreference = "system" | "ar" | "en";
 export type ThemePreference = "system" | "light" | "dark";
 
+export const APP_LOCK_DELAYS = ["immediately", "oneMinute", "fiveMinutes"] as const;
+export type AppLockDelay = (typeof APP_LOCK_DELAYS)[number];
+
 /** Choices that belong to the device. They are stored unencrypted, so they hold no ledger data. */
 export interface Preferences {
   language: LanguagePreference;
   theme: ThemePreference;
   areAmountsHidden: boolean;
+  isAppLockEnabled: boolean;
+  /** How long the app may stay in the background before it locks. */
+  appLockDelay: AppLockDelay;
   /** The user's online toggle. Only the user changes it; the network's state is separate. */
   isOnline: boolean;
   /** Last-used form and filter values, by account id and then by the choice's name. */
@@ -24,6 +30,8 @@ export const usePreferences = create<Preferences>()(
       language: "system",
       theme: "system",
       areAmountsHidden: false,
+      isAppLockEnabled: false,
+      appLockDelay: "immediately",
       isOnline: true,
       choices: {},
     }),

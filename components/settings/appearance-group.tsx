@@ -1,14 +1,7 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import {
-  ListGroup,
-  ListRow,
-  OptionSheet,
-  Section,
-  type IconName,
-  type Option,
-} from "@/components/ui";
+import { ListGroup, Section } from "@/components/ui";
 import { changeLanguage, LANGUAGE_NAMES } from "@/store/language";
 import {
   setPreferences,
@@ -17,33 +10,7 @@ import {
   type ThemePreference,
 } from "@/store/preferences";
 
-interface OptionRowProps<Value extends string> {
-  icon: IconName;
-  label: string;
-  options: Option<Value>[];
-  value: Value;
-  onChange: (value: Value) => void;
-}
-
-export function OptionRow<Value extends string>({
-  icon,
-  ...choice
-}: OptionRowProps<Value>): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
-  const chosenOption = choice.options.find((option) => option.value === choice.value);
-  return (
-    <>
-      <ListRow
-        icon={icon}
-        title={choice.label}
-        value={chosenOption?.label}
-        chevron
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && <OptionSheet {...choice} onClose={() => setIsOpen(false)} />}
-    </>
-  );
-}
+import { OptionRow } from "./option-row";
 
 export function AppearanceGroup(): ReactElement {
   const { t } = useTranslation("settings");

@@ -13,8 +13,10 @@ import type {
 } from "./generated";
 import { type ApiResult, createRequestSender } from "./http-client";
 
-/** For 10 MB on a slow mobile network, and for a language model's answer. */
+/** For 10 MB on a slow mobile network. */
 const LONG_REQUEST_TIMEOUT_MS = 120_000;
+/** Slightly above the server's own timeout for the language model. */
+const CHAT_TIMEOUT_MS = 50_000;
 
 /** The routes that the sync engine uses. */
 export interface SyncApi {
@@ -73,7 +75,7 @@ export function createAccountApi(serverUrl: string, initialToken: string): Accou
     savePushToken: (data) => send({ method: "PUT", url: "/push-token", data }),
     deleteAccount: () => send({ method: "DELETE", url: "/account" }),
     askChat: (thread, data, signal) =>
-      send({ method: "POST", url: `/chat/${thread}`, data, signal, timeout }),
+      send({ method: "POST", url: `/chat/${thread}`, data, signal, timeout: CHAT_TIMEOUT_MS }),
     uploadAttachment: (id, bytes, signal) =>
       send({
         method: "PUT",

@@ -7,7 +7,10 @@ import { formatDate, formatDateTime } from "@/lib/i18n/dates";
 import type { Language } from "@/lib/i18n/instance";
 import { formatAmount, formatPhone, getDateAtOffset, type Currency } from "@/lib/ledger";
 
-export type DocumentShop = Pick<ShopDetail, "name" | "phone" | "address" | "footer" | "logo">;
+export type DocumentShop = Pick<
+  ShopDetail,
+  "name" | "ownerName" | "phone" | "address" | "footer" | "logo"
+>;
 
 /** The shop, the language and the formatters that every document builder needs. */
 export interface DocumentContext {

@@ -21,6 +21,8 @@ export type PickError =
 export interface PhotoOptions {
   /** The longer side of the result, in pixels. A smaller photo keeps its size. */
   maxDimension: number;
+  /** The photo is scaled down further until it fits. */
+  maxByteCount?: number;
 }
 
 export interface DocumentOptions {

@@ -1,6 +1,7 @@
 export { accounts } from "./accounts";
 export { attachments } from "./attachments";
 export { cashBook } from "./cash-book";
+export { chat } from "./chat";
 export { common } from "./common";
 export { customerAccess } from "./customer-access";
 export { customerApp } from "./customer-app";
@@ -18,6 +19,7 @@ export { parties } from "./parties";
 export { payments } from "./payments";
 export { periods } from "./periods";
 export { printing } from "./printing";
+export { privacy } from "./privacy";
 export { representatives } from "./representatives";
 export { sales } from "./sales";
 export { sections } from "./sections";

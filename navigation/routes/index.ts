@@ -1,6 +1,7 @@
 import type { AnyRoute } from "../route";
 import { bookRoutes } from "./books";
 import { customerAppRoutes } from "./customer-app";
+import { chatRoutes } from "./chat";
 import { customerRoutes } from "./customers";
 import { homeRoutes } from "./home";
 import { printerRoutes } from "./printer";
@@ -13,6 +14,7 @@ export const ROUTES: AnyRoute[] = [
   // One line per feature.
   ...bookRoutes,
   ...customerAppRoutes,
+  ...chatRoutes,
   ...customerRoutes,
   ...homeRoutes,
   ...printerRoutes,

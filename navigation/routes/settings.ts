@@ -1,6 +1,10 @@
+import { AboutScreen } from "@/screens/settings/about-screen";
+import { DeleteAccountScreen } from "@/screens/settings/delete-account-screen";
 import { DevicesScreen } from "@/screens/settings/devices-screen";
+import { ExportScreen } from "@/screens/settings/export-screen";
 import { IdentitiesScreen } from "@/screens/settings/identities-screen";
 import { SettingsScreen } from "@/screens/settings/settings-screen";
+import { ShopDetailsScreen } from "@/screens/settings/shop-details-screen";
 import { SyncScreen } from "@/screens/sync/sync-screen";
 
 import type { AnyRoute } from "../route";
@@ -11,6 +15,10 @@ declare module "../route" {
     Devices: undefined;
     Identities: undefined;
     Sync: undefined;
+    ShopDetails: undefined;
+    Export: undefined;
+    DeleteAccount: undefined;
+    About: undefined;
   }
 }
 
@@ -32,4 +40,13 @@ export const settingsRoutes: AnyRoute[] = [
     roles: ["merchant"],
   },
   { name: "Sync", component: SyncScreen, path: "settings/sync", roles: ALL_ROLES },
+  { name: "ShopDetails", component: ShopDetailsScreen, path: "settings/shop", roles: ["merchant"] },
+  { name: "Export", component: ExportScreen, path: "settings/export", roles: ALL_ROLES },
+  {
+    name: "DeleteAccount",
+    component: DeleteAccountScreen,
+    path: "settings/delete-account",
+    roles: ALL_ROLES,
+  },
+  { name: "About", component: AboutScreen, path: "settings/about", roles: ALL_ROLES },
 ];

@@ -3,8 +3,11 @@ import { useTranslation } from "react-i18next";
 
 import { AccountGroup } from "@/components/settings/account-group";
 import { AppearanceGroup } from "@/components/settings/appearance-group";
+import { DataGroup } from "@/components/settings/data-group";
 import { PrinterGroup } from "@/components/settings/printer-group";
+import { PrivacyGroup } from "@/components/settings/privacy-group";
 import { ProfileGroup } from "@/components/settings/profile-group";
+import { ShopGroup } from "@/components/settings/shop-group";
 import { SignOutGroup } from "@/components/settings/sign-out-group";
 import { Screen } from "@/components/ui";
 import { useAccount } from "@/hooks/use-account";
@@ -17,9 +20,12 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen title={t("title")} leading={isTab ? "none" : "back"}>
       <ProfileGroup />
+      <ShopGroup />
       <AppearanceGroup />
       <PrinterGroup />
+      <PrivacyGroup />
       <AccountGroup />
+      <DataGroup />
       <SignOutGroup />
     </Screen>
   );

@@ -70,3 +70,8 @@ export async function getForecastReport(ledger: Ledger): Promise<ForecastReport>
   });
   return { date, currencies };
 }
+
+/** Everything that is owed to the shop in the currency of `figures`. */
+export function getOwedAmount({ overdueAmount, total, laterAmount }: ForecastFigures): Decimal {
+  return sumAmounts([overdueAmount, total, laterAmount]);
+}

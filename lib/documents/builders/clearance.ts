@@ -3,7 +3,7 @@ import type { DocumentContent } from "../content";
 import type { DocumentContext } from "../context";
 import { spellAmount } from "../words";
 import type { CustomerIdentity } from "./invoice";
-import { buildDocument, buildFieldsBlock } from "./parts";
+import { buildDocument, buildFieldsBlock, formatOwnerName } from "./parts";
 
 export function buildClearanceDocument(
   context: DocumentContext,
@@ -38,7 +38,10 @@ export function buildClearanceDocument(
         [t("labels.saleTotal"), context.formatMoney(amount, currency), "emphasized"],
       ]),
       { type: "paragraph", text: spellAmount({ amount, currency }, context.language) },
-      { type: "signatures", signers: [{ role: t("labels.seller"), name: shop }] },
+      {
+        type: "signatures",
+        signers: [{ role: t("labels.seller"), name: formatOwnerName(context) ?? shop }],
+      },
     ],
   });
 }

@@ -5,7 +5,7 @@ import { sumAmounts } from "@/lib/ledger";
 import type { DocumentContent, FieldsBlock, TableBlock, TableRow } from "../content";
 import type { DocumentContext } from "../context";
 import { spellAmount } from "../words";
-import { buildDocument, buildFieldsBlock } from "./parts";
+import { buildDocument, buildFieldsBlock, formatOwnerName } from "./parts";
 
 export type CustomerIdentity = Pick<CustomerDetail, "nationalId" | "address">;
 
@@ -131,7 +131,7 @@ export function buildInvoiceDocument(
       {
         type: "signatures",
         signers: [
-          { role: t("labels.seller") },
+          { role: t("labels.seller"), name: formatOwnerName(context) },
           { role: t("labels.customer"), name: formatText(invoice.customerName) },
           { role: t("labels.guarantor"), name: guarantorName && formatText(guarantorName) },
         ],

@@ -52,3 +52,8 @@ export function buildFieldsBlock(entries: readonly FieldEntry[], title?: string)
   );
   return { type: "fields", title, fields };
 }
+
+/** For the line on which the shop signs. */
+export function formatOwnerName({ shop, formatText }: DocumentContext): string | undefined {
+  return shop.ownerName && formatText(shop.ownerName);
+}

@@ -2,7 +2,7 @@ import Decimal from "decimal.js";
 import type { TrustReceipt } from "@/lib/api/generated";
 import type { DocumentContent } from "../content";
 import type { DocumentContext } from "../context";
-import { buildAmountBlock, buildDocument, buildFieldsBlock } from "./parts";
+import { buildAmountBlock, buildDocument, buildFieldsBlock, formatOwnerName } from "./parts";
 
 function getStamp({ t, formatDate }: DocumentContext, receipt: TrustReceipt): string | undefined {
   if (receipt.void) return t("stamps.voided");
@@ -40,7 +40,7 @@ export function buildTrustReceiptDocument(
       {
         type: "signatures",
         signers: [
-          { role: t("labels.recipient") },
+          { role: t("labels.recipient"), name: formatOwnerName(context) },
           { role: t("labels.depositor"), name: depositor },
         ],
       },

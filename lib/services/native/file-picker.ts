@@ -3,8 +3,8 @@ import { File } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 import { createFailure, createSuccess, type Result } from "@/lib/ledger/result";
-import type { FileContent, FilePicker, PickError } from "../files";
-import { fitWithin, getPhotoName, JPEG_QUALITY } from "../photo-scaling";
+import type { FileContent, FilePicker, PhotoOptions, PickError } from "../files";
+import { encodeWithinLimit, fitWithin, getPhotoName, JPEG_QUALITY } from "../photo-scaling";
 import { deleteIfPresent } from "./temporary-files";
 
 type PickResult = Result<FileContent, PickError>;
@@ -24,23 +24,24 @@ async function consumeCachedFile(
   }
 }
 
-async function saveScaledCopy(
+async function encodeScaledCopy(
   uri: string,
   maxDimension: number,
   format: SaveFormat,
-): Promise<string> {
+): Promise<Uint8Array> {
   // The picker's own width and height can be 0, so they come from the decoded image.
   const context = ImageManipulator.manipulate(uri);
   const original = await context.renderAsync();
   const scaled = await context.resize(fitWithin(original, maxDimension)).renderAsync();
   const saved = await scaled.saveAsync({ format, compress: JPEG_QUALITY });
   [scaled, original, context].forEach((nativeObject) => nativeObject.release());
-  return saved.uri;
+  const file = new File(saved.uri);
+  return file.bytes().finally(() => deleteIfPresent(file));
 }
 
 async function readPhoto(
   result: ImagePicker.ImagePickerResult,
-  maxDimension: number,
+  options: PhotoOptions,
 ): Promise<PickResult> {
   const asset = result.assets?.[0];
   if (!asset) return createFailure({ code: "canceled" });
@@ -48,22 +49,23 @@ async function readPhoto(
   const isPng = asset.mimeType === "image/png";
   const format = isPng ? SaveFormat.PNG : SaveFormat.JPEG;
   const name = getPhotoName(asset.fileName, isPng ? "png" : "jpg");
-  return consumeCachedFile(asset.uri, async (original) =>
-    consumeCachedFile(await saveScaledCopy(original.uri, maxDimension, format), async (file) =>
-      createSuccess({ name, mimeType: `image/${format}`, bytes: await file.bytes() }),
-    ),
-  );
+  return consumeCachedFile(asset.uri, async ({ uri }) => {
+    const bytes = await encodeWithinLimit(options, (dimension) =>
+      encodeScaledCopy(uri, dimension, format),
+    );
+    return createSuccess({ name, mimeType: `image/${format}`, bytes });
+  });
 }
 
 export const nativeFilePicker: FilePicker = {
-  async takePhoto({ maxDimension }) {
+  async takePhoto(options) {
     const { granted, canAskAgain } = await ImagePicker.requestCameraPermissionsAsync();
     if (!granted) return createFailure({ code: "permission_denied", canAskAgain });
-    return readPhoto(await ImagePicker.launchCameraAsync({ mediaTypes: "images" }), maxDimension);
+    return readPhoto(await ImagePicker.launchCameraAsync({ mediaTypes: "images" }), options);
   },
   // The system photo picker needs no permission.
-  pickPhoto: async ({ maxDimension }) =>
-    readPhoto(await ImagePicker.launchImageLibraryAsync({ mediaTypes: "images" }), maxDimension),
+  pickPhoto: async (options) =>
+    readPhoto(await ImagePicker.launchImageLibraryAsync({ mediaTypes: "images" }), options),
   async pickDocument({ mimeTypes, maxByteCount }) {
     const result = await getDocumentAsync({ type: [...mimeTypes], copyToCacheDirectory: true });
     const asset = result.assets?.[0];

@@ -1,6 +1,6 @@
 import { createFailure, createSuccess } from "@/lib/ledger/result";
 import type { FilePicker } from "../files";
-import { fitWithin, getPhotoName, JPEG_QUALITY } from "../photo-scaling";
+import { encodeWithinLimit, fitWithin, getPhotoName, JPEG_QUALITY } from "../photo-scaling";
 
 function chooseFile(mimeTypes: readonly string[]): Promise<File | undefined> {
   return new Promise((resolve) => {
@@ -13,7 +13,11 @@ function chooseFile(mimeTypes: readonly string[]): Promise<File | undefined> {
   });
 }
 
-async function encodeScaledJpeg(file: File, maxDimension: number): Promise<Blob> {
+async function readBytes(blob: Blob): Promise<Uint8Array> {
+  return new Uint8Array(await blob.arrayBuffer());
+}
+
+async function encodeScaledJpeg(file: File, maxDimension: number): Promise<Uint8Array> {
   const bitmap = await createImageBitmap(file);
   const { width, height } = fitWithin(bitmap, maxDimension);
   const canvas = new OffscreenCanvas(width, height);
@@ -24,32 +28,32 @@ async function encodeScaledJpeg(file: File, maxDimension: number): Promise<Blob>
   context.fillRect(0, 0, width, height);
   context.drawImage(bitmap, 0, 0, width, height);
   bitmap.close();
-  return canvas.convertToBlob({ type: "image/jpeg", quality: JPEG_QUALITY });
+  return readBytes(await canvas.convertToBlob({ type: "image/jpeg", quality: JPEG_QUALITY }));
 }
 
-async function readBlob(
+async function createFileResult(
   name: string,
-  blobSource: Blob | Promise<Blob>,
+  mimeType: string,
+  bytes: Promise<Uint8Array>,
 ): ReturnType<FilePicker["pickDocument"]> {
   try {
-    const blob = await blobSource;
-    const bytes = new Uint8Array(await blob.arrayBuffer());
-    return createSuccess({ name, mimeType: blob.type || "application/octet-stream", bytes });
+    return createSuccess({ name, mimeType, bytes: await bytes });
   } catch {
     return createFailure({ code: "file_unreadable" });
   }
 }
 
 export const webFilePicker: FilePicker = {
-  async pickPhoto({ maxDimension }) {
+  async pickPhoto(options) {
     const file = await chooseFile(["image/*"]);
     if (!file) return createFailure({ code: "canceled" });
-    return readBlob(getPhotoName(file.name, "jpg"), encodeScaledJpeg(file, maxDimension));
+    const bytes = encodeWithinLimit(options, (dimension) => encodeScaledJpeg(file, dimension));
+    return createFileResult(getPhotoName(file.name, "jpg"), "image/jpeg", bytes);
   },
   async pickDocument({ mimeTypes, maxByteCount }) {
     const file = await chooseFile(mimeTypes);
     if (!file) return createFailure({ code: "canceled" });
     if (file.size > maxByteCount) return createFailure({ code: "file_too_large", maxByteCount });
-    return readBlob(file.name, file);
+    return createFileResult(file.name, file.type || "application/octet-stream", readBytes(file));
   },
 };

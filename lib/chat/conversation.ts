@@ -1,0 +1,45 @@
+import type { AccountApi } from "@/lib/api/account-api";
+import type { ApiError } from "@/lib/api/api-error";
+import type { ChatThread, Language } from "@/lib/api/generated";
+import { createChatMessage, listChatMessages } from "@/lib/db/chat-messages";
+import type { Ledger } from "@/lib/db/ledger";
+import { createFailure, createSuccess, type LedgerResult, type Result } from "@/lib/ledger";
+
+import { removePhoneNumbers } from "./phone-removal";
+import { getLedgerSummary } from "./summary";
+
+/** The server's limit. */
+const MAX_HISTORY_TURN_COUNT = 20;
+
+/** Saved before it is sent, so that a failed request loses nothing. Saved messages sync, so it holds no phone. */
+export function saveQuestion(
+  ledger: Ledger,
+  { thread, text }: { thread: ChatThread; text: string },
+): Promise<LedgerResult<{ id: string }>> {
+  return createChatMessage(ledger, { thread, role: "user", text: removePhoneNumbers(text) });
+}
+
+/** Sends the thread's last message and saves the answer. */
+export async function requestAnswer(
+  { ledger, api }: { ledger: Ledger; api: Pick<AccountApi, "askChat"> },
+  { thread, language }: { thread: ChatThread; language: Language },
+): Promise<Result<{ questionId: string }, ApiError>> {
+  const messages = await listChatMessages(ledger, { thread, limit: MAX_HISTORY_TURN_COUNT + 1 });
+  const question = messages.pop();
+  if (question?.role !== "user") return createFailure({ code: "not_found" });
+  const response = await api.askChat(thread, {
+    question: removePhoneNumbers(question.text),
+    history: messages.map(({ role, text }) => ({ role, text: removePhoneNumbers(text) })),
+    summary: await getLedgerSummary(ledger),
+    language,
+  });
+  if (!response.ok) return response;
+  const saved = await createChatMessage(ledger, {
+    thread,
+    role: "ai",
+    text: response.value.answer,
+  });
+  return saved.ok
+    ? createSuccess({ questionId: question.id })
+    : createFailure({ code: "chat_unavailable" });
+}

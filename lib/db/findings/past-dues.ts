@@ -1,0 +1,71 @@
+/** What was owed and overdue on an earlier date, rebuilt from schedules and payment dates. */
+import { sql } from "kysely";
+
+import type { ReplacedSchedule } from "@/lib/api/generated";
+import {
+  convertToMinorUnits,
+  type Currency,
+  type CurrencyTotals,
+  getDateAtOffset,
+  sumMinorUnitsByCurrency,
+} from "@/lib/ledger";
+
+import type { Ledger } from "../ledger";
+
+export interface PastDues {
+  owedAmounts: CurrencyTotals;
+  overdueAmounts: CurrencyTotals;
+}
+
+interface DueRow {
+  currency: Currency;
+  owed_amount: number;
+  overdue_amount: number;
+  paid_amount: number;
+  schedule_history: string;
+}
+
+/** A rescheduled invoice is judged by the schedule that it had on `date`. */
+function getOverdueAmount(ledger: Ledger, row: DueRow, date: string): number {
+  const offsetMinutes = ledger.getDeviceState().utc_offset_minutes;
+  const history: ReplacedSchedule[] = JSON.parse(row.schedule_history);
+  const schedule = history.find(
+    ({ replacedAt }) => getDateAtOffset(Date.parse(replacedAt), offsetMinutes) > date,
+  );
+  if (!schedule) return row.overdue_amount;
+  const dueAmount = schedule.installments
+    .filter(({ dueDate }) => dueDate < date)
+    .reduce((sum, { amount }) => sum + convertToMinorUnits(amount, row.currency), 0);
+  return Math.max(dueAmount - row.paid_amount, 0);
+}
+
+export async function getPastDues(ledger: Ledger, date: string): Promise<PastDues> {
+  // Rescheduled invoices get a row each; everything else is summed per currency.
+  const { rows } = await sql<DueRow>`
+    WITH later_payments AS MATERIALIZED (
+      SELECT target_id AS id, sum(amount) AS later_amount FROM payments
+      WHERE date > ${date} AND voided_at IS NULL GROUP BY +target_id
+    ),
+    targets AS (
+      SELECT id, currency, schedule_history, total_amount,
+        paid_total - coalesce(later_amount, 0) AS paid_amount,
+        (SELECT sum(value ->> 1) FROM json_each(installments) WHERE value ->> 0 < ${date}) AS due_amount
+      FROM invoices LEFT JOIN later_payments USING (id)
+      WHERE sale_date <= ${date} AND (cancellation_date IS NULL OR cancellation_date > ${date})
+      UNION ALL
+      SELECT id, currency, '[]', amount, paid_total - coalesce(later_amount, 0),
+        iif(due_date < ${date}, amount, 0)
+      FROM debts LEFT JOIN later_payments USING (id) WHERE date <= ${date} AND voided_at IS NULL
+    )
+    SELECT currency, schedule_history, paid_amount, sum(total_amount - paid_amount) AS owed_amount,
+      sum(max(coalesce(due_amount, 0) - paid_amount, 0)) AS overdue_amount
+    FROM targets WHERE paid_amount < total_amount
+    GROUP BY currency, iif(schedule_history = '[]', NULL, id)
+  `.execute(ledger.db);
+  const sumRows = (getAmount: (row: DueRow) => number): CurrencyTotals =>
+    sumMinorUnitsByCurrency(rows.map((row) => ({ ...row, amount: getAmount(row) })));
+  return {
+    owedAmounts: sumRows((row) => row.owed_amount),
+    overdueAmounts: sumRows((row) => getOverdueAmount(ledger, row, date)),
+  };
+}
