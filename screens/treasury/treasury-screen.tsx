@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AccountantSection } from "@/components/chat/accountant-section";
 import { CurrencySwitch } from "@/components/entries/currency-switch";
 import { EntryListScreen } from "@/components/entries/entry-list-screen";
 import { CapitalEntrySheet } from "@/components/treasury/capital-entry-sheet";
@@ -35,6 +36,7 @@ export function TreasuryScreen({ route, navigation }: ScreenProps<"Treasury">): 
               <TreasuryOverview figures={figures[currency]} onAddCapital={startAdding} />
             )}
           </QueryState>
+          <AccountantSection />
           <SectionHeader title={t("history")} />
         </>
       }
