@@ -6,15 +6,10 @@ import type { Ledger } from "@/lib/db/ledger";
 import { listReceipts, type PaymentTarget } from "@/lib/db/receipts";
 import { readRecord } from "@/lib/db/records/read-records";
 import { createSuccess } from "@/lib/ledger";
+import { chooseDate } from "@/testing/date-picker";
 import { addDebt, addPayment, addRepresentative, toPlain } from "@/testing/ledger-scenario";
 import { renderComponent } from "@/testing/render-screen";
-import {
-  chooseDate,
-  chooseOption,
-  copyLedger,
-  createSaleScenario,
-  fillFields,
-} from "@/testing/sale-steps";
+import { chooseOption, copyLedger, createSaleScenario, fillFields } from "@/testing/sale-steps";
 import { pressControl } from "@/testing/user-actions";
 
 import { PaymentSheet } from "./payment-sheet";

@@ -72,7 +72,8 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       className="-my-1 shrink-0 grow-0"
-      contentContainerClassName="items-center gap-1.5"
+      // Without `grow`, a phone puts a short row at the left edge in Arabic too.
+      contentContainerClassName="grow items-center gap-1.5"
     >
       {children}
     </ScrollView>

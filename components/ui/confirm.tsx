@@ -8,13 +8,13 @@ import {
 } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
-import { Portal } from "react-native-paper";
 
 import { TONE_ICONS } from "./banner";
 import { Backdrop } from "./backdrop";
 import { Button } from "./button";
 import { IconTile, type IconName } from "./icon";
 import { Overlay } from "./overlay";
+import { OverlayStack } from "./overlay-stack";
 import { Text } from "./text";
 
 export interface ConfirmOptions {
@@ -111,7 +111,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
 
   return (
     <ConfirmContext value={confirm}>
-      <Portal.Host>
+      <OverlayStack>
         {children}
         {question && (
           <ConfirmDialog
@@ -120,7 +120,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
             onCancel={() => answerQuestion(false)}
           />
         )}
-      </Portal.Host>
+      </OverlayStack>
     </ConfirmContext>
   );
 }

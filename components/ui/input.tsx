@@ -12,6 +12,16 @@ import { Icon } from "./icon";
 export const INPUT_FRAME_CLASSES =
   "min-h-12 flex-row items-center gap-2 rounded-xl border border-input bg-card px-3.5";
 
+/** In a right-to-left box, a phone draws "12." as ".12" and reverses the groups of a phone number. */
+const LEFT_TO_RIGHT_MODES: readonly TextInputProps["inputMode"][] = [
+  "decimal",
+  "numeric",
+  "tel",
+  "email",
+];
+/** Android follows `direction`; iOS and browsers follow `writingDirection`. */
+const LEFT_TO_RIGHT_STYLE = { direction: "ltr", writingDirection: "ltr" } as const;
+
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
   prefix?: ReactNode;
@@ -69,6 +79,7 @@ export function Input({
                 minHeight: 72,
               }
             : { fontFamily, fontSize: 16, textAlign: startEdge },
+          LEFT_TO_RIGHT_MODES.includes(props.inputMode) ? LEFT_TO_RIGHT_STYLE : undefined,
           style,
         ]}
         onFocus={(event) => {

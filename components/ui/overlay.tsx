@@ -4,6 +4,8 @@ import { BackHandler, Keyboard, StyleSheet } from "react-native";
 import { Portal } from "react-native-paper";
 import Animated, { FadeOut } from "react-native-reanimated";
 
+import { useIsOverlayCovered } from "./overlay-stack";
+
 export interface OverlayProps {
   label: string;
   onRequestClose: () => void;
@@ -17,6 +19,7 @@ export interface OverlayProps {
 export function Overlay({ label, onRequestClose, children }: OverlayProps): ReactElement {
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
+  const isCovered = useIsOverlayCovered();
   const handleBackPress = useEffectEvent(onRequestClose);
 
   // Android calls the latest listener first, so subscribing once keeps the top overlay in front.
@@ -35,7 +38,7 @@ export function Overlay({ label, onRequestClose, children }: OverlayProps): Reac
         <NavigationRouteContext value={route}>
           <Animated.View
             role="dialog"
-            aria-modal
+            aria-hidden={isCovered}
             aria-label={label}
             onAccessibilityEscape={onRequestClose}
             exiting={FadeOut.duration(150)}

@@ -8,7 +8,8 @@ import type { Ledger } from "@/lib/db/ledger";
 import { updateShop } from "@/lib/db/shop";
 import { addCustomer, addEntry, addPayment, toPlain } from "@/testing/ledger-scenario";
 import { renderScreen } from "@/testing/render-screen";
-import { chooseDate, chooseOption, createSaleScenario, fillFields } from "@/testing/sale-steps";
+import { chooseDate } from "@/testing/date-picker";
+import { chooseOption, createSaleScenario, fillFields } from "@/testing/sale-steps";
 import { createTestLedger, enqueueMutations } from "@/testing/test-ledger";
 import { pressControl } from "@/testing/user-actions";
 

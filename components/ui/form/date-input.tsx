@@ -1,4 +1,4 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import moment from "moment";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -29,16 +29,48 @@ export interface DateInputProps {
 const SATURDAY = 6;
 const PICKER_LOCALES = { ar: "ar_JO@numbers=latn", en: "en_JO" };
 
-/** The pickers work in the device's zone. Noon stays on its date across a clock change. */
-function convertToLocalNoon(date: string): Date {
-  return moment(date).hour(12).toDate();
+interface PickerDates {
+  value: Date;
+  minimumDate?: Date;
+  maximumDate?: Date;
+}
+
+/**
+ * The pickers work in the device's zone, where noon stays on its date across a clock change. They
+ * throw on a minimum above the maximum, and show a value outside the range as the nearest limit.
+ */
+function getPickerDates({ value, today, minimumDate, maximumDate }: DateInputProps): PickerDates {
+  function clampDate(date: string): string {
+    const raisedDate = minimumDate && date < minimumDate ? minimumDate : date;
+    return maximumDate && raisedDate > maximumDate ? maximumDate : raisedDate;
+  }
+  const initialDate = value || (today ?? minimumDate ?? formatPickedDate(new Date()));
+  return {
+    value: moment(clampDate(initialDate)).hour(12).toDate(),
+    minimumDate: minimumDate ? moment(clampDate(minimumDate)).toDate() : undefined,
+    maximumDate: maximumDate ? moment(maximumDate).endOf("day").toDate() : undefined,
+  };
+}
+
+function formatPickedDate(date: Date): string {
+  return moment(date).format("YYYY-MM-DD");
 }
 
 export function DateInput(props: DateInputProps): ReactElement {
-  const { label, value, today, variant, invalid } = props;
-  const [isOpen, setIsOpen] = useState(false);
+  const { label, value, today, variant, invalid, onChange } = props;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const text = useDateText(value, today);
-  const openPicker = (): void => setIsOpen(true);
+
+  // Android's component form resets the open dialog's selection whenever its parent renders.
+  function openPicker(): void {
+    if (Platform.OS !== "android") return setIsSheetOpen(true);
+    DateTimePickerAndroid.open({
+      ...getPickerDates(props),
+      firstDayOfWeek: SATURDAY,
+      onValueChange: (_, date) => onChange(formatPickedDate(date)),
+    });
+  }
+
   return (
     <>
       {variant === "chip" ? (
@@ -57,58 +89,36 @@ export function DateInput(props: DateInputProps): ReactElement {
           onPress={openPicker}
         />
       )}
-      {isOpen && <DatePicker {...props} onClose={() => setIsOpen(false)} />}
+      {isSheetOpen && <DatePickerSheet {...props} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }
 
-/** Android's picker is a dialog of its own; iOS's is a view, so it goes in a sheet. */
-function DatePicker({
-  label,
-  value,
-  today,
-  minimumDate,
-  maximumDate,
-  onChange,
+/** The iOS picker is a view, with no dialog of its own. */
+function DatePickerSheet({
   onClose,
+  ...props
 }: DateInputProps & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const { language } = useFormat();
   const { colorScheme } = useAppearance();
   const colors = useThemeColors();
-  const [draft, setDraft] = useState(() =>
-    convertToLocalNoon(value || (today ?? minimumDate ?? moment().format("YYYY-MM-DD"))),
-  );
-  const range = {
-    minimumDate: minimumDate ? moment(minimumDate).toDate() : undefined,
-    maximumDate: maximumDate ? moment(maximumDate).endOf("day").toDate() : undefined,
-  };
+  const dates = getPickerDates(props);
+  const [draft, setDraft] = useState(dates.value);
 
-  function chooseDate(date: Date): void {
+  function confirmDraft(): void {
     onClose();
-    onChange(moment(date).format("YYYY-MM-DD"));
+    props.onChange(formatPickedDate(draft));
   }
 
-  if (Platform.OS === "android") {
-    return (
-      <DateTimePicker
-        {...range}
-        testID="date-picker"
-        value={draft}
-        firstDayOfWeek={SATURDAY}
-        onValueChange={(_, date) => chooseDate(date)}
-        onDismiss={onClose}
-      />
-    );
-  }
   return (
     <Sheet
-      title={label}
+      title={props.label}
       onClose={onClose}
-      footer={<Button label={t("actions.done")} size="lg" onPress={() => chooseDate(draft)} />}
+      footer={<Button label={t("actions.done")} size="lg" onPress={confirmDraft} />}
     >
       <DateTimePicker
-        {...range}
+        {...dates}
         testID="date-picker"
         value={draft}
         display="inline"

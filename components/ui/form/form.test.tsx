@@ -1,9 +1,10 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import Decimal from "decimal.js";
-import { BackHandler, Platform } from "react-native";
+import { BackHandler } from "react-native";
 import { z } from "zod";
 
 import { AmountField, DateField, FormSheet, TextField, useZodForm } from "@/components/ui";
+import { chooseDate } from "@/testing/date-picker";
 import { renderUi } from "@/testing/render-ui";
 
 function EntrySheet({ onSubmit, onClose }) {
@@ -107,10 +108,7 @@ it("reports a save that throws", async () => {
 it("takes a date from the platform's picker", async () => {
   const { onSubmit } = await renderEntrySheet();
   await typeAmount("5");
-  await pressButton("Date: Today");
-  const picker = screen.UNSAFE_getAllByProps({ testID: "date-picker" })[0];
-  await act(async () => picker.props.onValueChange({}, new Date(2026, 1, 28, 23, 30)));
-  if (Platform.OS === "ios") await pressButton("Done");
+  await chooseDate("Date", "2026-02-28", "23:30");
   await pressButton("Save");
   expect(onSubmit.mock.calls[0][0].date).toBe("2026-02-28");
 });
@@ -132,4 +130,14 @@ it("closes on the hardware back button", async () => {
   const [, handleBackPress] = addListener.mock.calls.at(-1);
   expect(handleBackPress()).toBe(true);
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+it("lays an amount out left to right in Arabic, so that a trailing point stays on the right", async () => {
+  await renderUi(<EntrySheet onSubmit={jest.fn()} onClose={jest.fn()} />, { language: "ar" });
+  expect(await screen.findByLabelText("Amount")).toHaveStyle({
+    direction: "ltr",
+    writingDirection: "ltr",
+    textAlign: "right",
+  });
+  expect(screen.getByLabelText("Note")).not.toHaveStyle({ direction: "ltr" });
 });

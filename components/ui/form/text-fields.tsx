@@ -121,8 +121,5 @@ export function CountField<Values extends FieldValues, Output>(
 export function PhoneField<Values extends FieldValues, Output>(
   props: TextFieldProps<Values, Output>,
 ): ReactElement {
-  // The groups of a phone number read left to right in both languages.
-  return (
-    <TextField inputMode="tel" autoComplete="off" style={{ writingDirection: "ltr" }} {...props} />
-  );
+  return <TextField inputMode="tel" autoComplete="off" {...props} />;
 }

@@ -7,6 +7,8 @@ import { withTemporaryFile } from "./temporary-files";
 
 /** In points; expo-print defaults to US Letter. */
 const A4_SIZE = { width: 595, height: 842 };
+/** The 14 mm of the stylesheet's `@page` rule, in points. iOS ignores that rule. */
+const IOS_MARGINS = { top: 40, right: 40, bottom: 40, left: 40 };
 /** Android's web view otherwise applies the system font size, which would overflow the pages. */
 const TEXT_ZOOM_PERCENT = 100;
 
@@ -26,7 +28,12 @@ function withPdfFile(
   callback: (uri: string) => Promise<void>,
 ): Promise<void> {
   return withTemporaryFile(`${name}.pdf`, async (file) => {
-    const { uri } = await printToFileAsync({ html, ...A4_SIZE, textZoom: TEXT_ZOOM_PERCENT });
+    const { uri } = await printToFileAsync({
+      html,
+      ...A4_SIZE,
+      margins: IOS_MARGINS,
+      textZoom: TEXT_ZOOM_PERCENT,
+    });
     await new File(uri).move(file);
     await callback(file.uri);
   });
