@@ -25,6 +25,40 @@ const PRODUCT_DIRECTORIES = [
 const DEVELOPMENT_DIRECTORIES = ["bench", "dev", "e2e", "integration", "scripts", "testing"];
 const TEST_FILES = ["**/*.test.{ts,tsx}"];
 
+/** Node and browsers have these, so no test would notice their absence on a phone. */
+const HERMES_MESSAGE = "Hermes lacks this, or has it only in some releases.";
+const MISSING_GLOBALS = [
+  "Buffer",
+  "crypto",
+  "document",
+  "Iterator",
+  "localStorage",
+  "location",
+  "WebAssembly",
+];
+const MISSING_METHODS = [
+  "toSorted",
+  "throwIfAborted",
+  "isWellFormed",
+  "toWellFormed",
+  "toBase64",
+  "toHex",
+];
+const MISSING_STATIC_MEMBERS = {
+  Array: ["fromAsync"],
+  Intl: [
+    "DisplayNames",
+    "DurationFormat",
+    "ListFormat",
+    "Locale",
+    "RelativeTimeFormat",
+    "Segmenter",
+  ],
+  Map: ["groupBy"],
+  Object: ["groupBy"],
+  Uint8Array: ["fromBase64", "fromHex"],
+};
+
 const toPaths = (directories) => directories.map((directory) => `./${directory}`);
 
 const layerZones = LAYERS.slice(1).map((layer, index) => ({
@@ -121,6 +155,36 @@ module.exports = defineConfig([
               message: "This directory also runs in Node, without React or React Native.",
             },
           ],
+        },
+      ],
+    },
+  },
+  {
+    files: PRODUCT_DIRECTORIES.map((directory) => `${directory}/**/*.{ts,tsx}`),
+    ignores: [...TEST_FILES, "**/*.web.{ts,tsx}", "lib/services/web/**"],
+    rules: {
+      "no-restricted-globals": [
+        "error",
+        ...MISSING_GLOBALS.map((name) => ({ name, message: HERMES_MESSAGE })),
+      ],
+      "no-restricted-properties": [
+        "error",
+        ...MISSING_METHODS.map((property) => ({ property, message: HERMES_MESSAGE })),
+        ...Object.entries(MISSING_STATIC_MEMBERS).flatMap(([object, properties]) =>
+          properties.map((property) => ({ object, property, message: HERMES_MESSAGE })),
+        ),
+      ],
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            "CallExpression[callee.object.callee.property.name=/^(keys|values|entries)$/][callee.object.arguments.length=0][callee.property.name!='next']",
+          message: "A phone's iterators have no helper methods. Spread into an array first.",
+        },
+        {
+          selector: "NewExpression[callee.name='TextDecoder'][arguments.length>0]",
+          message:
+            "A phone's TextDecoder reads only UTF-8. Use @exodus/bytes for another encoding.",
         },
       ],
     },

@@ -16,7 +16,7 @@ export async function openDatePicker(label: string): Promise<PickerOptions> {
   await pressControl(new RegExp(`^${label}:`));
   return Platform.OS === "android"
     ? (jest.mocked(DateTimePickerAndroid.open).mock.lastCall?.[0] as PickerOptions)
-    : screen.getByTestId("date-picker").props;
+    : (screen.getByTestId("date-picker").props as PickerOptions);
 }
 
 export async function chooseDate(label: string, date: string, time = "12:00"): Promise<void> {

@@ -1,12 +1,13 @@
-import { Contact, requestPermissionsAsync } from "expo-contacts";
+import { Contact, getPermissionsAsync, requestPermissionsAsync } from "expo-contacts";
 import { createFailure, createSuccess } from "@/lib/ledger/result";
 import type { ContactPicker } from "../communication";
+import { ensurePermission } from "./permissions";
 
 export const nativeContactPicker: ContactPicker = {
   async pick() {
     // The picker returns only an id; reading the contact's fields needs the permission.
-    const { granted, canAskAgain } = await requestPermissionsAsync();
-    if (!granted) return createFailure({ code: "permission_denied", canAskAgain });
+    const permission = await ensurePermission({ getPermissionsAsync, requestPermissionsAsync });
+    if (!permission.ok) return permission;
     const contact = await Contact.presentPicker();
     if (!contact) return createFailure({ code: "canceled" });
     const [name, phones] = await Promise.all([contact.getFullName(), contact.getPhones()]);

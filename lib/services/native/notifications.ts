@@ -2,6 +2,7 @@ import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 import { createFailure, createSuccess } from "@/lib/ledger/result";
 import type { NotificationCenter, PushRegistrar } from "../communication";
+import { ensurePermission } from "./permissions";
 
 const CHANNEL_ID = "default";
 
@@ -15,8 +16,8 @@ export const nativePushRegistrar: PushRegistrar = {
         importance: Notifications.AndroidImportance.HIGH,
       });
     }
-    const { granted, canAskAgain } = await Notifications.requestPermissionsAsync();
-    if (!granted) return createFailure({ code: "permission_denied", canAskAgain });
+    const permission = await ensurePermission(Notifications);
+    if (!permission.ok) return permission;
     try {
       const { data } = await Notifications.getDevicePushTokenAsync();
       return createSuccess({ platform, token: String(data) });
