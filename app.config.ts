@@ -22,6 +22,7 @@ const config: ExpoConfig = {
     package: APPLICATION_ID,
     // A backup would hold the databases without their keys, which stay in the Keystore.
     allowBackup: false,
+    googleServicesFile: process.env.WAFI_GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
       monochromeImage: "./assets/adaptive-icon-monochrome.png",
@@ -36,7 +37,9 @@ const config: ExpoConfig = {
   plugins: [
     ["expo-sqlite", { useSQLCipher: true }],
     ["expo-secure-store", { configureAndroidBackup: false }],
-    ["expo-localization", { supportsRTL: true, supportedLocales: ["ar", "en"] }],
+    // No `supportsRTL`: on iOS it resets the direction to the device's at every reload, so an app
+    // language with the other direction would reload without end. React Native allows RTL by default.
+    ["expo-localization", { supportedLocales: ["ar", "en"] }],
     [
       "expo-splash-screen",
       { image: "./assets/splash-icon.png", imageWidth: 160, backgroundColor: BRAND_COLOR },
