@@ -3,9 +3,9 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Chip, DateField, SelectField, TextField } from "@/components/ui";
+import { PastDateChip } from "@/components/entries/money-fields";
+import { Chip, SelectField, TextField } from "@/components/ui";
 import { usePermission } from "@/hooks/use-permission";
-import { useToday } from "@/lib/queries";
 import { useRepresentatives } from "@/lib/queries/representatives";
 
 import type { PaymentForm } from "./payment-schema";
@@ -19,7 +19,6 @@ interface PaymentOptionsProps {
 /** The details of a payment that rarely change, as chips that open their fields. */
 export function PaymentOptions({ form, children }: PaymentOptionsProps): ReactElement {
   const { t } = useTranslation(["payments", "common"]);
-  const today = useToday();
   const canRecordForOthers = usePermission("recordForOthers");
   const [isNoteOpen, setIsNoteOpen] = useState(false);
   const { field: paperField } = useController({ control: form.control, name: "isPaperReceipt" });
@@ -42,14 +41,7 @@ export function PaymentOptions({ form, children }: PaymentOptionsProps): ReactEl
   return (
     <>
       <View className="-my-1 flex-row flex-wrap items-start gap-x-1.5">
-        <DateField
-          variant="chip"
-          form={form}
-          name="date"
-          label={t("common:fields.date")}
-          today={today}
-          maximumDate={today}
-        />
+        <PastDateChip form={form} name="date" />
         {canRecordForOthers && representatives.length > 0 && (
           <View className="max-w-full">
             <SelectField

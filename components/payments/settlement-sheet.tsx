@@ -3,10 +3,10 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
+import { PastDateChip } from "@/components/entries/money-fields";
 import {
   AmountField,
   Card,
-  DateField,
   Divider,
   FormSheet,
   KeyValue,
@@ -35,7 +35,7 @@ export function SettlementSheet(props: TargetSheetProps): ReactElement {
 }
 
 function SettlementForm({ target, payable, ...sheet }: PayableFormProps): ReactElement {
-  const { t } = useTranslation(["payments", "common"]);
+  const { t } = useTranslation("payments");
   const today = useToday();
   const settle = useSettleWithDiscount();
   const showReceipt = useShowReceipt();
@@ -71,14 +71,7 @@ function SettlementForm({ target, payable, ...sheet }: PayableFormProps): ReactE
         currency={currency}
       />
       <MethodField hideLabel form={form} name="method" />
-      <DateField
-        variant="chip"
-        form={form}
-        name="date"
-        label={t("common:fields.date")}
-        today={today}
-        maximumDate={today}
-      />
+      <PastDateChip form={form} name="date" />
       <Card className="bg-background">
         <KeyValue
           label={t("settlement.remaining")}

@@ -14,7 +14,7 @@ import { useSaleForm } from "@/components/sales/use-sale-form";
 import { CapitalEntrySheet } from "@/components/treasury/capital-entry-sheet";
 import { Button, FormError, Screen, showToast, useDiscardGuard } from "@/components/ui";
 import { getCapitalAlerts } from "@/lib/db/capital";
-import { validateSaleCost } from "@/lib/db/invoices";
+import { validateBuyer, validateSaleCost } from "@/lib/db/invoices";
 import { createFailure, type CapitalAlert, type LedgerResult } from "@/lib/ledger";
 import { useLedger } from "@/lib/queries";
 import { useCustomer } from "@/lib/queries/customers";
@@ -48,27 +48,10 @@ function NewSale({ defaultValues, navigation }: NewSaleProps): ReactElement {
   const isAlertConfirmed = useRef(false);
   const isSaved = useRef(false);
 
-  const form = useSaleForm(defaultValues, (validSale) =>
-    review ? saveUnlessAlerted(validSale) : openReview(validSale),
-  );
-  const [customerId, isExistingContract] = useWatch({
-    control: form.control,
-    name: ["customerId", "isExistingContract"],
-  });
-  const customer = useCustomer(customerId || undefined).data ?? undefined;
-  const isRefused = customer?.isBlocked === true && !isExistingContract;
-
-  useDiscardGuard(form.isDirty && !review);
-  usePreventRemove(review !== undefined, ({ data }) => {
-    if (isSaved.current) navigation.dispatch(data.action);
-    else setReview(undefined);
-  });
-
   async function openReview(validSale: ValidSale): SubmitResult {
-    if (!customer) return createFailure({ code: "not_found", field: "customerId" });
-    if (isRefused) return undefined;
-    const costError = await validateSaleCost(ledger, validSale.sale);
-    if (costError) return createFailure(costError);
+    const { sale } = validSale;
+    const error = (await validateBuyer(ledger, sale)) ?? (await validateSaleCost(ledger, sale));
+    if (error) return createFailure(error);
     setReview(validSale);
     return undefined;
   }
@@ -85,7 +68,7 @@ function NewSale({ defaultValues, navigation }: NewSaleProps): ReactElement {
       return result;
     }
     isSaved.current = true;
-    rememberMode(form.getValues("mode"));
+    rememberMode(sale.monthlyAmount ? "monthly" : "months");
     const invoiceId = result.value.id;
     showToast(t("saved", { number: result.value.number }));
     navigation.replace("Invoice", { invoiceId });
@@ -94,6 +77,22 @@ function NewSale({ defaultValues, navigation }: NewSaleProps): ReactElement {
     }
     return result;
   }
+
+  const form = useSaleForm(defaultValues, (validSale) =>
+    review ? saveUnlessAlerted(validSale) : openReview(validSale),
+  );
+  const [customerId, isExistingContract] = useWatch({
+    control: form.control,
+    name: ["customerId", "isExistingContract"],
+  });
+  const customer = useCustomer(customerId || undefined).data ?? undefined;
+  const isRefused = customer?.isBlocked === true && !isExistingContract;
+
+  useDiscardGuard(form.isDirty && !review);
+  usePreventRemove(review !== undefined, ({ data }) => {
+    if (isSaved.current) navigation.dispatch(data.action);
+    else setReview(undefined);
+  });
 
   async function confirmAlert(): Promise<void> {
     isAlertConfirmed.current = true;

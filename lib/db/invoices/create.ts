@@ -125,7 +125,10 @@ export function buildInvoiceFields(
   };
 }
 
-async function validateBuyer(ledger: Ledger, input: SaleInput): Promise<LedgerError | undefined> {
+export async function validateBuyer(
+  ledger: Ledger,
+  input: SaleInput,
+): Promise<LedgerError | undefined> {
   const customer = await ledger.db
     .selectFrom("customers")
     .select("is_blocked")
