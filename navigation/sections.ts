@@ -91,6 +91,8 @@ export const SECTIONS: AppSection[] = [
     tone: "neutral",
     Summary: InboxSummary,
   },
+  { name: "import", route: "Import", group: "tools", icon: "upload-file", tone: "primary" },
+  { name: "activity", route: "Activity", group: "shop", icon: "history", tone: "neutral" },
   { name: "sync", route: "Sync", group: "shop", icon: "sync", tone: "neutral" },
   {
     name: "printer",

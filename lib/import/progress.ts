@@ -1,6 +1,6 @@
 export interface ImportProgress {
-  /** `reading` counts the file's bytes and `parsing` counts rows. */
-  phase: "reading" | "parsing";
+  /** `reading` counts the bytes of the file, `parsing` its rows, and the others count records. */
+  phase: "reading" | "parsing" | "saving" | "undoing";
   completedCount: number;
   totalCount: number;
 }

@@ -4,8 +4,10 @@ import { customerAppRoutes } from "./customer-app";
 import { chatRoutes } from "./chat";
 import { customerRoutes } from "./customers";
 import { homeRoutes } from "./home";
+import { importRoutes } from "./imports";
 import { printerRoutes } from "./printer";
 import { representativeRoutes } from "./representatives";
+import { reportRoutes } from "./reports";
 import { saleRoutes } from "./sales";
 import { settingsRoutes } from "./settings";
 import { toCollectRoutes } from "./to-collect";
@@ -17,8 +19,10 @@ export const ROUTES: AnyRoute[] = [
   ...chatRoutes,
   ...customerRoutes,
   ...homeRoutes,
+  ...importRoutes,
   ...printerRoutes,
   ...representativeRoutes,
+  ...reportRoutes,
   ...saleRoutes,
   ...settingsRoutes,
   ...toCollectRoutes,

@@ -35,3 +35,15 @@ jest.mock("@gorhom/bottom-sheet", () => ({
 }));
 // The app loads its fonts before the first screen; otherwise each icon would load its own.
 jest.mock("expo-font", () => ({ ...jest.requireActual("expo-font"), isLoaded: () => true }));
+
+// With Node's Buffer present, this package takes Expo's UTF-8-only TextDecoder for a complete one.
+// A phone has no Buffer, so loading it without one runs the code that a phone runs.
+jest.mock("@exodus/bytes/encoding-lite.js", () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  try {
+    return jest.requireActual("@exodus/bytes/encoding-lite.js");
+  } finally {
+    globalThis.Buffer = Buffer;
+  }
+});

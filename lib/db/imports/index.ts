@@ -1,0 +1,3 @@
+export { type ImportBatch, listImports, undoImport, type UndoOutcome } from "./history";
+export { type ImportPlan, planImport } from "./plan";
+export { type ImportOutcome, saveImport } from "./save";

@@ -1,0 +1,31 @@
+export const activity = {
+  title: "Activity",
+  subtitle: "Who did what, and when",
+  filter: "Kind of activity",
+  filters: {
+    recorded: "Recorded",
+    voided: "Voided",
+    deleted: "Deleted",
+    cancelled: "Cancelled",
+    rescheduled: "Rescheduled",
+  },
+  actions: {
+    recorded: "{{subject}} recorded",
+    voided: "{{subject}} voided",
+    deleted: "{{subject}} deleted",
+    cancelled: "{{subject}} cancelled",
+    rescheduled: "{{subject}} rescheduled",
+  },
+  subjects: {
+    invoice: "Invoice",
+    customer: "Customer",
+    debt: "Debt",
+    trust_receipt: "Trust receipt",
+    opening_balance: "Opening balance",
+  },
+  device: "device {{deviceCode}}",
+  reason: "Reason: {{reason}}",
+  emptyTitle: "No activity yet",
+  emptyFilterTitle: "No activity of this kind",
+  emptyMessage: "Every sale, payment and correction is listed here with who made it.",
+};

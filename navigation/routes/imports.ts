@@ -1,0 +1,13 @@
+import { ImportScreen } from "@/screens/imports/import-screen";
+
+import type { AnyRoute } from "../route";
+
+declare module "../route" {
+  interface RouteParams {
+    Import: undefined;
+  }
+}
+
+export const importRoutes: AnyRoute[] = [
+  { name: "Import", component: ImportScreen, path: "import", roles: ["merchant"] },
+];
