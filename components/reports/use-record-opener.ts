@@ -17,6 +17,10 @@ export function useRecordOpener(): (record: RecordReference) => (() => void) | u
         return () => navigation.navigate("Invoice", { invoiceId: recordId });
       case "receipt":
         return () => navigation.navigate("Receipt", { receiptId: recordId });
+      case "debt":
+        return () => navigation.navigate("Debt", { debtId: recordId });
+      case "trust_receipt":
+        return () => navigation.navigate("TrustReceipt", { trustReceiptId: recordId });
       case "rejected_payment":
         return () => navigation.navigate("Sync");
       default:
