@@ -1,15 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ListRow, Money, type ListRowProps } from "@/components/ui";
+import { ListRow, Money, Text, type ListRowProps } from "@/components/ui";
 import { useFormat } from "@/hooks/use-format";
 import type { Mutation } from "@/lib/api/generated";
 import type { OutboxItem } from "@/lib/db/outbox/outbox-items";
 import type { MutationKey } from "@/locales/en/sync";
 
 import { useFormatRecentTime } from "./use-last-sync-text";
-
-const MAX_LABEL_LENGTH = 120;
 
 function getTitleKey({
   type,
@@ -30,13 +28,19 @@ export function OutboxRow({
   const { joinParts } = useFormat();
   const formatRecentTime = useFormatRecentTime();
   const { customerName, label, number, amount, currency } = item.subject;
-  const description = joinParts(customerName, label?.slice(0, MAX_LABEL_LENGTH), number);
+  const description = joinParts(customerName, label);
   return (
     <ListRow
       {...row}
       title={t(getTitleKey(item.mutation))}
-      subtitle={[description, formatRecentTime(item.timestamp)].filter(Boolean).join("\n")}
+      subtitle={joinParts(number, formatRecentTime(item.timestamp))}
       value={amount && currency && <Money amount={amount} currency={currency} />}
-    />
+    >
+      {description !== "" && (
+        <Text weight="medium" variant="caption" numberOfLines={4} className="-mt-1">
+          {description}
+        </Text>
+      )}
+    </ListRow>
   );
 }
