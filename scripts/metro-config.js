@@ -10,6 +10,12 @@ function createDirectoryPattern(directoryName) {
   return new RegExp(`^${directory.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&")}`);
 }
 
+/** Hermes cannot compile the dynamic `import()` in Kysely's ES build, so its CommonJS build is used. */
+function resolveRequest(context, moduleName, platform) {
+  const importContext = moduleName === "kysely" ? { ...context, isESMImport: false } : context;
+  return context.resolveRequest(importContext, moduleName, platform);
+}
+
 /** The Metro configuration of both Expo projects: the repository root and `dev/`. */
 function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
@@ -17,6 +23,7 @@ function createMetroConfig(projectRoot) {
   config.resolver.blockList.push(...UNBUNDLED_DIRECTORIES.map(createDirectoryPattern));
   // The browser's SQLite is a WebAssembly file.
   config.resolver.assetExts.push("wasm");
+  config.resolver.resolveRequest = resolveRequest;
   return withNativeWind(config, {
     input: path.join(repositoryRoot, "global.css"),
     configPath: path.join(projectRoot, "tailwind.config"),
