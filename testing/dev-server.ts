@@ -8,7 +8,7 @@ import { promisify } from "node:util";
 import { findFreePort } from "./free-port";
 import { createDatabaseUrl, dropDatabase } from "./test-database";
 
-const SERVER_DIRECTORY = path.join(__dirname, "..", "server");
+export const SERVER_DIRECTORY = path.join(__dirname, "..", "server");
 const MAX_LOG_LENGTH = 20_000;
 
 export interface DevServerOptions {
@@ -37,8 +37,10 @@ export interface DevServer {
 /** The binary in `WAFI_DEV_SERVER_BINARY`, or else one built with cargo. */
 export async function getDevServerBinary(profile: "debug" | "release" = "debug"): Promise<string> {
   if (process.env.WAFI_DEV_SERVER_BINARY) return process.env.WAFI_DEV_SERVER_BINARY;
-  const profileArguments = profile === "release" ? ["--release"] : [];
-  await promisify(execFile)("cargo", ["build", "--quiet", "-p", "wafi-dev", ...profileArguments], {
+  // `--all-targets` resolves the same features as `cargo test`, so the two share one build.
+  const buildArguments =
+    profile === "release" ? ["--release", "-p", "wafi-dev"] : ["--all-targets"];
+  await promisify(execFile)("cargo", ["build", "--quiet", ...buildArguments], {
     cwd: SERVER_DIRECTORY,
   });
   return path.join(SERVER_DIRECTORY, "target", profile, "wafi-dev");
