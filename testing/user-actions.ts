@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+/// <reference types="jest" />
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 /** Waits for the control with `role` and `name`, presses it, and lets the result render. */
 export async function pressControl(name: string | RegExp, role = "button"): Promise<void> {
@@ -9,4 +10,9 @@ export async function pressControl(name: string | RegExp, role = "button"): Prom
 export async function typeText(label: string, text: string): Promise<void> {
   const input = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(input, text));
+}
+
+/** Waits until the element with `testId` has `text`. */
+export async function expectText(testId: string, text: string | RegExp): Promise<void> {
+  await waitFor(() => expect(screen.getByTestId(testId)).toHaveTextContent(text));
 }

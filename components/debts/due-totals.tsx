@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Columns, ListGroup, ListRow, MoneyTotals, StatTile } from "@/components/ui";
+import { CardRow, Columns, ListGroup, ListRow, MoneyTotals, StatTile } from "@/components/ui";
 import type { DueTotals } from "@/lib/db/debts";
 import { CURRENCIES, type CurrencyTotals } from "@/lib/ledger";
 import { useDefaultCurrency } from "@/lib/queries/shop";
@@ -39,15 +39,15 @@ export function DueTotalsCards({ totals }: { totals: DueTotals }): ReactElement 
       <ListGroup>
         <ListRow title={t("totals.installments")} value={renderAmounts(totals.installments)} />
         <ListRow title={t("freeDebts")} value={renderAmounts(totals.freeDebts)} />
-        <ListRow
-          chevron
-          title={t("delinquent.title")}
-          titleTone={totals.delinquentCount > 0 ? "danger" : undefined}
-          subtitle={t("delinquent.count", { count: totals.delinquentCount })}
-          value={renderAmounts(totals.owedByDelinquents)}
-          onPress={() => navigation.navigate("DelinquentCustomers")}
-        />
       </ListGroup>
+      <CardRow
+        chevron
+        title={t("delinquent.title")}
+        titleTone={totals.delinquentCount > 0 ? "danger" : undefined}
+        subtitle={t("delinquent.count", { count: totals.delinquentCount })}
+        value={renderAmounts(totals.owedByDelinquents)}
+        onPress={() => navigation.navigate("DelinquentCustomers")}
+      />
     </>
   );
 }

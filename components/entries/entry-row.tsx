@@ -5,7 +5,8 @@ import { Badge, CardRow, Money, Text, type IconName } from "@/components/ui";
 import type { Tone } from "@/constants/theme";
 import { useFormat } from "@/hooks/use-format";
 import type { EntrySummary } from "@/lib/db/entries";
-import { ENTRY_RULES, type EntryKind } from "@/lib/ledger";
+import { ENTRY_RULES, getYearRange, type EntryKind } from "@/lib/ledger";
+import { useToday } from "@/lib/queries";
 
 export const ENTRY_ICONS: Record<EntryKind, { icon: IconName; tone: Tone }> = {
   capital_deposit: { icon: "add", tone: "success" },
@@ -32,6 +33,7 @@ export function EntryRow({ entry, showsBalance, onPress }: EntryRowProps): React
   const { t } = useTranslation(["entries", "common"]);
   const { formatDate, formatPrivateAmount, joinParts } = useFormat();
   const { kind, currency, note, isVoid } = entry;
+  const isThisYear = entry.date >= getYearRange(useToday()).startDate;
   const { icon, tone } = ENTRY_ICONS[kind];
   const { book, sign } = ENTRY_RULES[kind];
   const kindName = t(entry.isOpeningBalance ? "openingBalance" : `kinds.${kind}.name`);
@@ -47,7 +49,7 @@ export function EntryRow({ entry, showsBalance, onPress }: EntryRowProps): React
         <>
           <Text variant="caption" tone="muted" className="w-full">
             {joinParts(
-              formatDate(entry.date),
+              formatDate(entry.date, isThisYear ? "dayMonth" : "medium"),
               note && kindName,
               entry.method === "transfer" && !entry.isOpeningBalance && t("common:method.transfer"),
             )}

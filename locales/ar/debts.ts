@@ -10,7 +10,7 @@ export const debts: Translation<typeof source> = {
   openCount: "المفتوحة: {{number}}",
   totals: {
     owedToShop: "المستحق لك",
-    owedToSuppliers: "المستحق عليك",
+    owedToSuppliers: "للموردين",
     installments: "الأقساط",
   },
   filter: "عرض",
@@ -43,6 +43,7 @@ export const debts: Translation<typeof source> = {
   },
   remaining: "المتبقي",
   paidOf: "دُفع {{paid}} من {{total}}",
+  total: "أصل الدين {{total}}",
   openCustomer: "العميل",
   payments: "الدفعات",
   noPayments: "لا دفعات بعد",

@@ -3,9 +3,9 @@ import type { Translation } from "../translation";
 
 export const entries: Translation<typeof source> = {
   kinds: {
-    capital_deposit: { name: "إضافة رأس مال", action: "إضافة رأس مال", example: "من المدخرات" },
+    capital_deposit: { name: "إيداع", action: "إضافة رأس مال", example: "من المدخرات" },
     capital_withdrawal: {
-      name: "سحب من رأس المال",
+      name: "سحب",
       action: "سحب من رأس المال",
       example: "مصاريف البيت",
     },

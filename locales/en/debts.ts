@@ -7,7 +7,7 @@ export const debts = {
   openCount: "{{number}} open",
   totals: {
     owedToShop: "Owed to you",
-    owedToSuppliers: "You owe",
+    owedToSuppliers: "Owed to suppliers",
     installments: "Installments",
   },
   filter: "Show",
@@ -40,6 +40,7 @@ export const debts = {
   },
   remaining: "Remaining",
   paidOf: "{{paid}} paid of {{total}}",
+  total: "The debt was {{total}}",
   openCustomer: "Customer",
   payments: "Payments",
   noPayments: "No payments yet",

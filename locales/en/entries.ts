@@ -1,8 +1,8 @@
 export const entries = {
   kinds: {
-    capital_deposit: { name: "Capital added", action: "Add capital", example: "From savings" },
+    capital_deposit: { name: "Deposit", action: "Add capital", example: "From savings" },
     capital_withdrawal: {
-      name: "Capital withdrawn",
+      name: "Withdrawal",
       action: "Withdraw capital",
       example: "Household costs",
     },

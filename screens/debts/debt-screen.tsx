@@ -55,6 +55,7 @@ export function DebtScreen({ route, navigation }: ScreenProps<"Debt">): ReactEle
 
   const { name, phone, customerId, currency, amount, remainingAmount, dueDate, status } = debt;
   const isOpen = remainingAmount.gt(0);
+  const isUncollected = status === "written_off" || status === "void";
   return (
     <Screen
       testID="debt-detail"
@@ -77,8 +78,8 @@ export function DebtScreen({ route, navigation }: ScreenProps<"Debt">): ReactEle
       <HeroCard
         tone={HERO_TONES[status]}
         label={t("remaining")}
-        progress={calculateRatio(debt.paidAmount, amount)}
-        caption={t("paidOf", {
+        progress={isUncollected ? undefined : calculateRatio(debt.paidAmount, amount)}
+        caption={t(isUncollected ? "total" : "paidOf", {
           paid: formatPrivateAmount(debt.paidAmount, currency),
           total: formatPrivateAmount(amount, currency),
         })}

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AttachmentRow } from "@/components/attachments/attachment-row";
 import { ConnectionCard } from "@/components/sync/connection-card";
 import { FailedItemCard } from "@/components/sync/failed-item-card";
 import { HeldMutationCard } from "@/components/sync/held-mutation-card";
@@ -10,6 +11,7 @@ import { useLastSyncText } from "@/components/sync/use-last-sync-text";
 import { EmptyState, ListGroup, QueryState, Screen, Section, Text } from "@/components/ui";
 import { useSyncNow, useSyncValue } from "@/hooks/use-sync-status";
 import type { SyncReview } from "@/lib/db/review";
+import { useAttachments } from "@/lib/queries/attachments";
 import { useSyncReview, useWaitingItems } from "@/lib/queries/sync";
 
 function ReviewSection({
@@ -59,7 +61,8 @@ function WaitingSection({ waitingCount }: { waitingCount: number }): ReactElemen
 }
 
 export function SyncScreen(): ReactElement {
-  const { t } = useTranslation("sync");
+  const { t } = useTranslation(["sync", "attachments"]);
+  const unsentFiles = useAttachments().data ?? [];
   const getLastSyncText = useLastSyncText();
   const lastSyncAt = useSyncValue((status) => status.lastSyncAt);
   const waitingCount = useSyncValue((status) => status.waitingCount);
@@ -70,7 +73,16 @@ export function SyncScreen(): ReactElement {
       <ConnectionCard />
       <QueryState query={reviewQuery}>{(review) => <ReviewSection {...review} />}</QueryState>
       {waitingCount > 0 && <WaitingSection waitingCount={waitingCount} />}
-      {waitingCount === 0 && reviewQuery.data?.itemCount === 0 && (
+      {unsentFiles.length > 0 && (
+        <Section title={t("attachments:unsent")} count={unsentFiles.length}>
+          <ListGroup>
+            {unsentFiles.map((file) => (
+              <AttachmentRow key={file.id} attachment={file} />
+            ))}
+          </ListGroup>
+        </Section>
+      )}
+      {waitingCount === 0 && unsentFiles.length === 0 && reviewQuery.data?.itemCount === 0 && (
         <EmptyState
           icon="cloud-done"
           tone="success"

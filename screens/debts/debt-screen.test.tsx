@@ -1,0 +1,55 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import { addAttachment } from "@/lib/db/attachments";
+import { getDebt } from "@/lib/db/debts";
+import { markUploadRefused } from "@/lib/db/outbox/attachment-uploads";
+import { PDF_FILE, PNG_FILE } from "@/testing/book-scenario";
+import { addDebt } from "@/testing/ledger-scenario";
+import { renderScreen } from "@/testing/render-screen";
+import { createTestLedger } from "@/testing/test-ledger";
+import { expectText, pressControl, typeText } from "@/testing/user-actions";
+
+async function renderDebt({ file = PNG_FILE, errorCode, role = "merchant" } = {}) {
+  const ledger = await createTestLedger();
+  const debtId = await addDebt(ledger, { partyName: "Ali" });
+  const attachment = await addAttachment(ledger, { owner: { type: "debt", id: debtId }, file });
+  if (errorCode) await markUploadRefused(ledger, attachment.value.id, errorCode);
+  const app = await renderScreen("Debt", {
+    ledger: { ...ledger, account: { ...ledger.account, role } },
+    params: { debtId },
+  });
+  await expectText("debt-remaining", "50.00 USD");
+  return { ...app, debtId };
+}
+
+it("records a payment on the debt", async () => {
+  const { ledger, debtId } = await renderDebt();
+  await pressControl("Record payment");
+  await typeText("Amount", "20");
+  await pressControl("Save 20.00 USD");
+  await waitFor(async () =>
+    expect((await getDebt(ledger, debtId)).remainingAmount.toFixed()).toBe("30"),
+  );
+});
+
+it("shows a waiting image without a connection", async () => {
+  await renderDebt();
+  await pressControl("Waiting to upload");
+  expect(await screen.findByRole("button", { name: "Zoom in" })).toBeOnTheScreen();
+});
+
+it("hands a PDF to the viewer", async () => {
+  const { services } = await renderDebt({ file: PDF_FILE });
+  await pressControl(/^contract\.pdf/);
+  await waitFor(() => expect(services.log.viewedPdfs).toMatchObject([{ name: "contract.pdf" }]));
+});
+
+it("says why the server refused a file", async () => {
+  await renderDebt({ errorCode: "payload_too_large" });
+  expect(await screen.findByText("Not accepted: too large")).toBeOnTheScreen();
+});
+
+it("offers a customer no action and no file", async () => {
+  await renderDebt({ role: "customer" });
+  expect(screen.queryByRole("button", { name: /Record payment|More actions|Attach/ })).toBeNull();
+});
