@@ -40,7 +40,7 @@ test.describe("in Arabic", () => {
     await seedDay(shop);
     await openApp(shop.phone, "/reports");
     const plot = page.getByTestId("chart-plot");
-    const readout = plot.locator("xpath=preceding-sibling::*");
+    const readout = page.getByTestId("chart-readout");
     await expect(readout).toContainText("110.00");
     const { width = 0 } = (await plot.boundingBox()) ?? {};
 

@@ -33,15 +33,21 @@ export function ActivityRow({ item, time }: { item: ActivityItem; time: string }
   const getPressHandler = useRecordOpener();
   const subject = useSubjectLabel(item);
   const { action, amount, currency, deviceCode, reason } = item;
+  const details = joinParts(item.number, item.name && item.label);
   return (
     <CardRow
       {...ACTION_STYLES[action]}
       title={t(`actions.${action}`, { subject })}
-      subtitle={joinParts(item.name, item.label, item.number)}
+      subtitle={item.name ?? item.label}
       value={amount && currency && <Money amount={amount} currency={currency} />}
       onPress={getPressHandler(item)}
     >
-      <View className="-mt-1.5 gap-0.5 ps-12">
+      <View className="-mt-2 gap-0.5 ps-12">
+        {details !== "" && (
+          <Text variant="caption" tone="muted">
+            {details}
+          </Text>
+        )}
         {reason !== undefined && <Text variant="caption">{t("reason", { reason })}</Text>}
         <Text variant="small" tone="muted">
           {joinParts(time, item.repName ?? displayName, deviceCode && t("device", { deviceCode }))}

@@ -2,7 +2,7 @@ import type Decimal from "decimal.js";
 import { useState, type ReactElement } from "react";
 import { View, type DimensionValue, type GestureResponderEvent } from "react-native";
 
-import { mergeClasses, Money, Text } from "@/components/ui";
+import { KeyValue, mergeClasses, Money, Text } from "@/components/ui";
 import { useFormat } from "@/hooks/use-format";
 import { useDirection } from "@/hooks/use-theme";
 import type { Currency, DateUnit } from "@/lib/ledger";
@@ -16,7 +16,7 @@ export interface ChartBar {
 }
 
 interface BarChartProps {
-  title: string;
+  title?: string;
   bars: readonly ChartBar[];
   unit: DateUnit;
   currency: Currency;
@@ -82,17 +82,18 @@ export function BarChart({
 
   return (
     <View className="gap-3">
-      <View className="flex-row flex-wrap items-start justify-between gap-x-3">
-        <View className="shrink">
-          <Text role="heading" aria-level={2} variant="subheading">
-            {title}
-          </Text>
-          <Text variant="caption" tone="muted">
-            {selectedBar?.label}
-          </Text>
-        </View>
-        {selectedBar && <Money amount={selectedBar.amount} currency={currency} />}
-      </View>
+      {title !== undefined && (
+        <Text role="heading" aria-level={2} variant="subheading" className="-mb-2">
+          {title}
+        </Text>
+      )}
+      {selectedBar && (
+        <KeyValue
+          testID="chart-readout"
+          label={selectedBar.label}
+          value={<Money amount={selectedBar.amount} currency={currency} />}
+        />
+      )}
       <View
         testID="chart-plot"
         pointerEvents="box-only"

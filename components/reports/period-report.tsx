@@ -1,7 +1,15 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Card, ChipGroup, EmptyState, HeroCard, Money, Text } from "@/components/ui";
+import {
+  Card,
+  ChipGroup,
+  EmptyState,
+  HeroCard,
+  Money,
+  SegmentedControl,
+  Text,
+} from "@/components/ui";
 import { useFormat } from "@/hooks/use-format";
 import type { PeriodFigures } from "@/lib/db/reports";
 import type { DateUnit } from "@/lib/ledger";
@@ -33,8 +41,13 @@ function PeriodChart({ figures, bucketUnit }: FiguresProps): ReactElement {
   const [metric, setMetric] = useState<(typeof METRICS)[number]>("collections");
   return (
     <Card>
+      <SegmentedControl
+        label={t("period.metric")}
+        options={METRICS.map((value) => ({ value, label: t(`period.metrics.${value}`) }))}
+        value={metric}
+        onChange={setMetric}
+      />
       <BarChart
-        title={t(`period.metrics.${metric}`)}
         bars={figures.buckets.map((bucket) => ({
           date: bucket.startDate,
           label: formatRange(bucket, language),
@@ -42,12 +55,6 @@ function PeriodChart({ figures, bucketUnit }: FiguresProps): ReactElement {
         }))}
         unit={bucketUnit}
         currency={figures.currency}
-      />
-      <ChipGroup
-        label={t("period.metric")}
-        options={METRICS.map((value) => ({ value, label: t(`period.metrics.${value}`) }))}
-        value={metric}
-        onChange={setMetric}
       />
     </Card>
   );

@@ -27,8 +27,8 @@ function TransactionRow({ transaction }: { transaction: Transaction }): ReactEle
       title={name ?? typeLabel}
       subtitle={joinParts(
         name && typeLabel,
-        label,
         number,
+        label,
         repName,
         method === "transfer" && t("common:method.transfer"),
       )}

@@ -13,7 +13,7 @@ export const reports: Translation<typeof source> = {
   },
   print: "طباعة التقرير",
   share: "مشاركة كملف PDF",
-  asOf: "حتى {{date}}",
+  asOf: "بتاريخ {{date}}",
   total: "المجموع",
   merchant: "في المحل",
   movements: {

@@ -45,7 +45,7 @@ describe("daily", () => {
 
   it("opens the receipt of a transaction", async () => {
     const { navigation } = await renderScreen("Reports", { ledger: await createLedger() });
-    await pressControl(/Payment · Samsung fridge/);
+    await pressControl(/Payment · A-0002 · Samsung fridge/);
     expect(navigation.getCurrentRoute()?.name).toBe("Receipt");
   });
 

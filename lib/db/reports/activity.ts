@@ -160,8 +160,9 @@ export async function listActivity(
     FROM activity ORDER BY occurredAt DESC, recordId DESC LIMIT ${limit}
   `.execute(ledger.db);
 
-  return rows.map((row) => ({
-    key: `${row.action}:${row.recordId ?? row.number ?? row.label}:${row.occurredAt}`,
+  return rows.map((row, index) => ({
+    // Undoing an import can delete two customers of one name at one instant.
+    key: `${row.action}:${row.recordId ?? row.number ?? index}:${row.occurredAt}`,
     action: row.action,
     recordType: row.recordType,
     recordId: row.recordId ?? undefined,

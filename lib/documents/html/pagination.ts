@@ -95,11 +95,8 @@ function getLayout(block: Block): Layout {
       return keepWhole(Math.max(...heights));
     }
     case "chart":
-      return {
-        fixedHeight: gap,
-        rowHeights: block.bars.map(() => LINE_HEIGHT + ROW_SPACING),
-        slice: (start, end) => ({ ...block, bars: block.bars.slice(start, end) }),
-      };
+      // Bars on two pages would be drawn to two scales.
+      return keepWhole(block.bars.length * (LINE_HEIGHT + ROW_SPACING));
     case "amount":
       return keepWhole(AMOUNT_HEIGHT + estimateTextHeight(block.words, PAGE_WIDTH * 0.9));
     case "paragraph":
