@@ -1,6 +1,9 @@
-import { act, renderHook, waitFor } from "@testing-library/react-native";
+import { act, renderHook, screen, waitFor } from "@testing-library/react-native";
+import { Text } from "react-native";
 
+import { countCustomers } from "@/lib/db/customers";
 import { addCustomer } from "@/testing/ledger-scenario";
+import { renderComponent } from "@/testing/render-screen";
 import { createTestLedger } from "@/testing/test-ledger";
 
 import { useCreateCustomer, useCustomers } from "./customers";
@@ -48,4 +51,20 @@ test("today changes at the shop's midnight", async () => {
   await act(() => jest.advanceTimersByTimeAsync(60_000));
 
   expect(result.current).toBe("2026-03-16");
+});
+
+test("a covered screen reads again only when it regains the focus", async () => {
+  const ledger = await createTestLedger();
+  const read = jest.fn(async () => (await countCustomers(ledger)).all);
+  const CustomerCount = () => <Text>Count {useLedgerQuery(["count"], read).data}</Text>;
+  const { navigation } = await renderComponent(<CustomerCount />, { ledger });
+  await screen.findByText("Count 0");
+
+  act(() => navigation.navigate("Calculator"));
+  await act(() => addCustomer(ledger));
+  await act(() => addCustomer(ledger, { name: "Hala Saleh" }));
+  act(() => navigation.goBack());
+
+  await screen.findByText("Count 2");
+  expect(read).toHaveBeenCalledTimes(2);
 });

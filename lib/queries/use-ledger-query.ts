@@ -1,4 +1,11 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { NavigationContext } from "@react-navigation/native";
+import {
+  keepPreviousData,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+import { useContext, useEffect } from "react";
 
 import type { Ledger } from "@/lib/db/ledger";
 
@@ -13,9 +20,31 @@ export interface LedgerQueryOptions {
 
 export const LIST_QUERY_OPTIONS: LedgerQueryOptions = { keepsPreviousData: true };
 
+/** Returns whether the enclosing screen has the focus, and refreshes queries when it regains it. */
+function useRefreshOnFocus(): () => boolean {
+  const navigation = useContext(NavigationContext);
+  const queryClient = useQueryClient();
+  useEffect(
+    () =>
+      navigation?.addListener("focus", () => {
+        void queryClient.refetchQueries(
+          {
+            queryKey: [LEDGER_QUERY_KEY],
+            type: "active",
+            predicate: ({ state }) => state.isInvalidated,
+          },
+          { cancelRefetch: false },
+        );
+      }),
+    [navigation, queryClient],
+  );
+  return () => navigation?.isFocused() ?? true;
+}
+
 /**
- * Runs `read`, and runs it again whenever the ledger or the date changes. `key` names the read and
- * holds every argument. A read returns `null`, never `undefined`, for a missing record.
+ * Runs `read`, and runs it again whenever the ledger or the date changes. A covered screen waits
+ * until it has the focus again. `key` names the read and holds every argument. A read returns
+ * `null`, never `undefined`, for a missing record.
  */
 export function useLedgerQuery<Data>(
   key: readonly unknown[],
@@ -23,10 +52,12 @@ export function useLedgerQuery<Data>(
   { isEnabled = true, keepsPreviousData = false }: LedgerQueryOptions = {},
 ): UseQueryResult<Data> {
   const ledger = useLedger();
+  const isFocused = useRefreshOnFocus();
   return useQuery<Data>({
     queryKey: [LEDGER_QUERY_KEY, ...key],
     queryFn: () => read(ledger),
-    enabled: isEnabled,
+    // As a function it needs no render when the focus changes.
+    enabled: ({ state }) => isEnabled && (state.data === undefined || isFocused()),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
 }
