@@ -17,11 +17,13 @@ export function sumAmounts(amounts: readonly Decimal[]): Decimal {
 
 /** Throws when `amount` has more decimal places than `currency`, since rounding would lose money. */
 export function convertToMinorUnits(amount: Decimal | string, currency: Currency): number {
-  const minorUnits = new Decimal(amount).times(10 ** getCurrencyScale(currency));
-  if (!minorUnits.isInteger()) {
-    throw new RangeError(`amount ${amount.toString()} is not whole minor units of ${currency}`);
+  const text = typeof amount === "string" ? amount : amount.toFixed();
+  // The exponent moves the decimal point before the text becomes a number, so no fraction is rounded.
+  const minorUnits = Number(`${text}e${getCurrencyScale(currency)}`);
+  if (!Number.isInteger(minorUnits)) {
+    throw new RangeError(`amount ${text} is not whole minor units of ${currency}`);
   }
-  return minorUnits.toNumber();
+  return minorUnits;
 }
 
 export function convertFromMinorUnits(minorUnits: number, currency: Currency): Decimal {
