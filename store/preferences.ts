@@ -31,7 +31,8 @@ export const usePreferences = create<Preferences>()(
       theme: "system",
       areAmountsHidden: false,
       isAppLockEnabled: false,
-      appLockDelay: "immediately",
+      // Android reports the camera, the pickers and the share sheet as time in the background.
+      appLockDelay: "oneMinute",
       isOnline: true,
       choices: {},
     }),

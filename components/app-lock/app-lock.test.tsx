@@ -59,7 +59,7 @@ test("hides the ledger at launch until the user authenticates", async () => {
 
 test("locks on a return from the background", async () => {
   const appLock = createAppLock();
-  await launchApp(appLock);
+  await launchApp(appLock, { appLockDelay: "immediately" });
   appLock.authenticate.mockResolvedValue(false);
 
   await changeAppState("background", "active");
@@ -102,7 +102,7 @@ test("does not lock again when its own prompt sends the app to the background", 
   let resolvePrompt;
   const appLock = createAppLock();
   appLock.authenticate.mockReturnValue(new Promise((resolve) => (resolvePrompt = resolve)));
-  await launchApp(appLock);
+  await launchApp(appLock, { appLockDelay: "immediately" });
 
   await changeAppState("background");
   await act(async () => resolvePrompt(true));

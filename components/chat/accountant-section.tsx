@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { ConnectionNotice, useCanReachServer } from "@/components/sync/connection-notice";
 import { CardRow, Section } from "@/components/ui";
+import type { Currency } from "@/lib/ledger";
 import { useChatMessages } from "@/lib/queries/chat";
 
 import { FindingsSection } from "./findings-section";
@@ -13,7 +14,7 @@ import { THREADS } from "./threads";
 const SUGGESTION_COUNT = 2;
 
 /** Treasury's findings and its accountant, whose conversation takes the whole screen once opened. */
-export function AccountantSection(): ReactElement {
+export function AccountantSection({ currency }: { currency: Currency }): ReactElement {
   const { t } = useTranslation("chat");
   const navigation = useNavigation();
   const canReachServer = useCanReachServer();
@@ -21,7 +22,7 @@ export function AccountantSection(): ReactElement {
   const { icon, tone, suggestions } = THREADS.accountant;
   return (
     <>
-      <FindingsSection />
+      <FindingsSection currency={currency} />
       <Section title={t("accountant.title")}>
         <CardRow
           icon={icon}

@@ -8,14 +8,13 @@ import {
   ListGroup,
   ListRow,
   Money,
-  MoneyTotals,
   Section,
   SkeletonList,
   type BadgeProps,
 } from "@/components/ui";
 import { useFormat } from "@/hooks/use-format";
 import type { OverdueShare } from "@/lib/db/findings";
-import { listTotals } from "@/lib/ledger";
+import type { Currency } from "@/lib/ledger";
 import { useFindings } from "@/lib/queries/findings";
 
 import { SalesWithoutCostSheet } from "./sales-without-cost-sheet";
@@ -40,47 +39,55 @@ function TrendBadge({
     <Badge
       {...TREND_STYLES[trend]}
       label={t(`findings.trends.${trend}`, { percent: `${earlierPercent}%` })}
+      className="-mt-1.5 ms-12 self-start"
     />
   );
 }
 
-function OverdueShareRow({ share }: { share: OverdueShare }): ReactElement {
-  const { t } = useTranslation(["chat", "common"]);
+function OverdueShareRow({
+  share,
+  currency,
+}: {
+  share: OverdueShare;
+  currency: Currency;
+}): ReactElement {
+  const { t } = useTranslation("chat");
   const navigation = useNavigation();
-  const { currency, percent, earlierPercent, overdueAmount } = share;
+  const { percent, earlierPercent, overdueAmount } = share;
   const isOverdue = percent > 0;
-  const values = { percent: `${percent}%`, currency: t(`common:currency.${currency}`) };
   return (
     <ListRow
       icon={isOverdue ? "schedule" : "check-circle"}
       iconTone={isOverdue ? "danger" : "success"}
-      title={isOverdue ? t("findings.overdueShare", values) : t("findings.nothingOverdue", values)}
-      subtitle={earlierPercent !== undefined && <TrendBadge {...{ percent, earlierPercent }} />}
+      title={
+        isOverdue
+          ? t("findings.overdueShare", { percent: `${percent}%` })
+          : t("findings.nothingOverdue")
+      }
+      subtitle={isOverdue && t("findings.overdueHint")}
       value={isOverdue && <Money amount={overdueAmount} currency={currency} />}
       onPress={
         isOverdue
           ? () => navigation.navigate("ToCollect", { period: "overdue", currency })
           : undefined
       }
-    />
+    >
+      {earlierPercent !== undefined && <TrendBadge {...{ percent, earlierPercent }} />}
+    </ListRow>
   );
 }
 
-/** Absent in a shop that has nothing to point out. */
-export function FindingsSection(): ReactNode {
+/** Absent when there is nothing to point out in `currency`. */
+export function FindingsSection({ currency }: { currency: Currency }): ReactNode {
   const { t } = useTranslation("chat");
-  const { formatPrivateMoney, joinParts } = useFormat();
-  const query = useFindings();
+  const { formatPrivateMoney } = useFormat();
+  const query = useFindings(currency);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (query.isError) return <ErrorState onRetry={() => query.refetch()} />;
   if (!query.data) return <SkeletonList rowCount={2} />;
-  const { dueAmounts, returningCapital, overdueShares, salesWithoutCostCount } = query.data;
-  if (overdueShares.length === 0 && salesWithoutCostCount === 0) return null;
+  const { returningCapital, returningInterest, overdueShare, salesWithoutCostCount } = query.data;
+  if (!overdueShare && salesWithoutCostCount === 0) return null;
 
-  const dueTotals = listTotals(dueAmounts);
-  const amounts = joinParts(
-    ...dueTotals.map(({ amount, currency }) => formatPrivateMoney(amount, currency)),
-  );
   return (
     <Section title={t("findings.title")}>
       <ListGroup>
@@ -89,23 +96,15 @@ export function FindingsSection(): ReactNode {
           iconTone="accent"
           title={t("findings.returning")}
           subtitle={
-            dueTotals.length > 0
-              ? t("findings.returningHint", { amounts })
-              : t("findings.nothingDue")
+            returningInterest.isZero()
+              ? t("findings.returningHint")
+              : t("findings.returningInterest", {
+                  amount: formatPrivateMoney(returningInterest, currency),
+                })
           }
-          value={
-            dueTotals.length > 0 && (
-              <MoneyTotals
-                totals={returningCapital}
-                currencies={dueTotals.map(({ currency }) => currency)}
-                align="end"
-              />
-            )
-          }
+          value={<Money amount={returningCapital} currency={currency} />}
         />
-        {overdueShares.map((share) => (
-          <OverdueShareRow key={share.currency} share={share} />
-        ))}
+        {overdueShare && <OverdueShareRow share={overdueShare} currency={currency} />}
         {salesWithoutCostCount > 0 && (
           <ListRow
             icon="sell"
@@ -119,6 +118,7 @@ export function FindingsSection(): ReactNode {
       </ListGroup>
       {isSheetOpen && (
         <SalesWithoutCostSheet
+          currency={currency}
           saleCount={salesWithoutCostCount}
           onClose={() => setIsSheetOpen(false)}
         />

@@ -4,21 +4,26 @@ import { useTranslation } from "react-i18next";
 
 import { ListGroup, ListRow, QueryState, Sheet, Text } from "@/components/ui";
 import { useFormat } from "@/hooks/use-format";
+import type { Currency } from "@/lib/ledger";
 import { useSalesWithoutCost } from "@/lib/queries/findings";
 
 const LIST_LENGTH = 30;
 
-export function SalesWithoutCostSheet({
-  saleCount,
-  onClose,
-}: {
+interface SalesWithoutCostSheetProps {
+  currency: Currency;
   saleCount: number;
   onClose: () => void;
-}): ReactElement {
+}
+
+export function SalesWithoutCostSheet({
+  currency,
+  saleCount,
+  onClose,
+}: SalesWithoutCostSheetProps): ReactElement {
   const { t } = useTranslation("chat");
   const { formatDate, joinParts } = useFormat();
   const navigation = useNavigation();
-  const sales = useSalesWithoutCost(LIST_LENGTH);
+  const sales = useSalesWithoutCost(currency, LIST_LENGTH);
 
   function openInvoice(invoiceId: string): void {
     onClose();

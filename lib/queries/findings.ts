@@ -6,15 +6,19 @@ import {
   listSalesWithoutCost,
   type SaleWithoutCost,
 } from "@/lib/db/findings";
+import type { Currency } from "@/lib/ledger";
 
 import { useLedgerQuery } from "./use-ledger-query";
 
-export function useFindings(): UseQueryResult<Findings> {
-  return useLedgerQuery(["findings"], getFindings);
+export function useFindings(currency: Currency): UseQueryResult<Findings> {
+  return useLedgerQuery(["findings", currency], (ledger) => getFindings(ledger, currency));
 }
 
-export function useSalesWithoutCost(limit: number): UseQueryResult<SaleWithoutCost[]> {
-  return useLedgerQuery(["salesWithoutCost", limit], (ledger) =>
-    listSalesWithoutCost(ledger, limit),
+export function useSalesWithoutCost(
+  currency: Currency,
+  limit: number,
+): UseQueryResult<SaleWithoutCost[]> {
+  return useLedgerQuery(["salesWithoutCost", currency, limit], (ledger) =>
+    listSalesWithoutCost(ledger, { currency, limit }),
   );
 }

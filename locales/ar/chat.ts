@@ -60,11 +60,12 @@ export const chat: Translation<typeof source> = {
   },
   findings: {
     title: "يهمّك أن تعرف",
-    returning: "رأس مال يعود خلال 30 يوماً",
-    returningHint: "من أقساط قيمتها {{amounts}}",
-    nothingDue: "لا أقساط تستحق خلالها",
-    overdueShare: "{{percent}} من مستحقاتك ({{currency}}) متأخر",
-    nothingOverdue: "لا متأخرات ({{currency}})",
+    returning: "رأس مال عائد",
+    returningHint: "خلال 30 يوماً",
+    returningInterest: "خلال 30 يوماً، ومعه ربح {{amount}}",
+    overdueShare: "المتأخر {{percent}}",
+    overdueHint: "من المستحق لك",
+    nothingOverdue: "لا متأخرات",
     trends: {
       rising: "ارتفع من {{percent}} خلال 30 يوماً",
       falling: "انخفض من {{percent}} خلال 30 يوماً",

@@ -20,7 +20,7 @@ export const privacy: Translation<typeof source> = {
   },
   export: {
     title: "تصدير البيانات",
-    rowHint: "نسخة لبرنامج Excel أو بصيغة JSON",
+    rowHint: "نسخة Excel أو JSON",
     contents: {
       merchant: "ملف واحد فيه دفترك كاملاً: العملاء والفواتير والأقساط والدفعات وسائر الدفاتر.",
       rep: "ملف واحد فيه عملاؤك وفواتيرهم وتحصيلاتك.",

@@ -2,7 +2,7 @@ export const privacy = {
   group: "Privacy",
   dataGroup: "Your data",
   hideAmounts: "Hide amounts",
-  hideAmountsHint: "For when others can see your screen",
+  hideAmountsHint: "When others can see",
   lock: {
     title: "App lock",
     hint: "Fingerprint, face or passcode",

@@ -116,7 +116,9 @@ describe("Assistant", () => {
 describe("the accountant", () => {
   test("asks a suggestion from Treasury once", async () => {
     const askChat = jest.fn(async () => ANSWER);
-    const { navigation } = await renderComponent(<AccountantSection />, { api: { askChat } });
+    const { navigation } = await renderComponent(<AccountantSection currency="USD" />, {
+      api: { askChat },
+    });
 
     await pressControl("How much can I put into new sales?");
 
@@ -135,11 +137,14 @@ describe("the accountant", () => {
     const ledger = await createTestLedger();
     const invoiceId = await addSale(ledger, await addCustomer(ledger));
     await addPayment(ledger, invoiceId, 110, { date: "2026-02-10" });
-    const { engine, navigation } = await renderComponent(<AccountantSection />, { ledger });
+    const { engine, navigation } = await renderComponent(<AccountantSection currency="USD" />, {
+      ledger,
+    });
     act(() => engine.setOnline(false));
 
-    expect(await screen.findByText("Of 110.00 USD in installments")).toBeOnTheScreen();
-    expect(screen.getByText("11% of USD dues is late")).toBeOnTheScreen();
+    expect(await screen.findByText("Capital coming back")).toBeOnTheScreen();
+    expect(screen.getAllByText("110.00 USD")).toHaveLength(2);
+    expect(screen.getByText("11% is overdue")).toBeOnTheScreen();
     expect(screen.getByText("Up from 0% in 30 days")).toBeOnTheScreen();
     await pressControl(/1 sale has no cost/);
     await pressControl(/Samsung fridge/);

@@ -36,7 +36,7 @@ export function TreasuryScreen({ route, navigation }: ScreenProps<"Treasury">): 
               <TreasuryOverview figures={figures[currency]} onAddCapital={startAdding} />
             )}
           </QueryState>
-          <AccountantSection />
+          <AccountantSection currency={currency} />
           <SectionHeader title={t("history")} />
         </>
       }

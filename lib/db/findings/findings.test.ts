@@ -11,23 +11,27 @@ async function setUpSale(fields = {}) {
   const ledger = await createTestLedger();
   const customerId = await addCustomer(ledger);
   const id = await addSale(ledger, customerId, fields);
-  return { ledger, customerId, id, readFindings: async () => toPlain(await getFindings(ledger)) };
+  return {
+    ledger,
+    customerId,
+    id,
+    readFindings: async (currency = "USD") => toPlain(await getFindings(ledger, currency)),
+  };
 }
 
 test("has nothing to say about an empty shop", async () => {
-  expect(await getFindings(await createTestLedger())).toEqual({
-    dueAmounts: {},
-    returningCapital: {},
-    overdueShares: [],
+  expect(toPlain(await getFindings(await createTestLedger(), "JOD"))).toEqual({
+    returningCapital: "0",
+    returningInterest: "0",
     salesWithoutCostCount: 0,
   });
 });
 
 describe("capital coming back", () => {
   test.each([
-    ["2026-03-15", { USD: "110" }],
-    ["2026-04-13", { USD: "110" }],
-    ["2026-04-14", {}],
+    ["2026-03-15", "110"],
+    ["2026-04-13", "110"],
+    ["2026-04-14", "0"],
   ])("with a first due date of %s is %j", async (firstDueDate, expected) => {
     const { readFindings } = await setUpSale({ firstDueDate });
 
@@ -42,8 +46,8 @@ describe("capital coming back", () => {
     await addPayment(ledger, id, 880);
 
     expect(await readFindings()).toMatchObject({
-      dueAmounts: { USD: "110" },
-      returningCapital: { USD: "10" },
+      returningCapital: "10",
+      returningInterest: "100",
     });
   });
 });
@@ -53,18 +57,18 @@ describe("the overdue share", () => {
     const { ledger, id, readFindings } = await setUpSale();
     await addPayment(ledger, id, 110, { date: "2026-02-10" });
 
-    expect((await readFindings()).overdueShares).toEqual([
-      { currency: "USD", overdueAmount: "110", percent: 11, earlierPercent: 0 },
-    ]);
+    expect((await readFindings()).overdueShare).toEqual({
+      overdueAmount: "110",
+      percent: 11,
+      earlierPercent: 0,
+    });
   });
 
   test("falls when a customer catches up", async () => {
     const { ledger, id, readFindings } = await setUpSale();
     await addPayment(ledger, id, 220, { date: "2026-03-12" });
 
-    expect((await readFindings()).overdueShares).toMatchObject([
-      { percent: 0, earlierPercent: 10 },
-    ]);
+    expect((await readFindings()).overdueShare).toMatchObject({ percent: 0, earlierPercent: 10 });
   });
 
   test("uses the schedule that a rescheduled invoice had then", async () => {
@@ -72,9 +76,7 @@ describe("the overdue share", () => {
     const plan = { mode: "replace", monthCount: 2, firstDueDate: "2026-05-01" };
     await rescheduleInvoice(ledger, { id, plan, reason: "Lost his job" });
 
-    expect((await readFindings()).overdueShares).toMatchObject([
-      { percent: 0, earlierPercent: 10 },
-    ]);
+    expect((await readFindings()).overdueShare).toMatchObject({ percent: 0, earlierPercent: 10 });
   });
 
   test("counts free debts, each currency apart", async () => {
@@ -82,18 +84,20 @@ describe("the overdue share", () => {
     await addDebt(ledger, { customerId, currency: "JOD", amount: "30", dueDate: "2026-03-01" });
     await addDebt(ledger, { customerId, currency: "JOD", amount: "90" });
 
-    expect((await readFindings()).overdueShares).toMatchObject([
-      { currency: "JOD", percent: 25, earlierPercent: 0 },
-      { currency: "USD", percent: 20, earlierPercent: 10 },
-    ]);
+    expect((await readFindings("JOD")).overdueShare).toMatchObject({
+      percent: 25,
+      earlierPercent: 0,
+    });
+    expect((await readFindings("USD")).overdueShare).toMatchObject({
+      percent: 20,
+      earlierPercent: 10,
+    });
   });
 
   test("has no trend just after old contracts were entered", async () => {
     const { readFindings } = await setUpSale({ isExistingContract: true, paidInstallmentCount: 1 });
 
-    expect((await readFindings()).overdueShares).toEqual([
-      { currency: "USD", overdueAmount: "110", percent: 11 },
-    ]);
+    expect((await readFindings()).overdueShare).toEqual({ overdueAmount: "110", percent: 11 });
   });
 });
 
@@ -109,7 +113,7 @@ test("lists the sales with no cost that overstate the last 12 months' profit", a
   });
 
   expect((await readFindings()).salesWithoutCostCount).toBe(1);
-  expect(await listSalesWithoutCost(ledger, 10)).toMatchObject([
+  expect(await listSalesWithoutCost(ledger, { currency: "USD", limit: 10 })).toMatchObject([
     { item: "Fridge", customerName: "Sami K." },
   ]);
 });

@@ -2,14 +2,7 @@
 import type Decimal from "decimal.js";
 import { sql } from "kysely";
 
-import {
-  addDays,
-  calculateRatio,
-  type Currency,
-  type CurrencyTotals,
-  getTotal,
-  sumMinorUnitsByCurrency,
-} from "@/lib/ledger";
+import { addDays, calculateRatio, convertFromMinorUnits, type Currency } from "@/lib/ledger";
 
 import type { Ledger } from "../ledger";
 import { getForecastReport, getOwedAmount } from "../reports";
@@ -18,10 +11,9 @@ import { countSalesWithoutCost } from "./sales-without-cost";
 
 export * from "./sales-without-cost";
 
-export const FINDING_DAY_COUNT = 30;
+const FINDING_DAY_COUNT = 30;
 
 export interface OverdueShare {
-  currency: Currency;
   overdueAmount: Decimal;
   /** Of everything owed, rounded to a whole number. Only an empty or a full share is 0 or 100. */
   percent: number;
@@ -29,48 +21,36 @@ export interface OverdueShare {
   earlierPercent?: number;
 }
 
-export interface Findings {
-  /** The installments due in the `FINDING_DAY_COUNT` days from today. */
-  dueAmounts: CurrencyTotals;
-  /** The part of `dueAmounts` that repays invested capital; the rest is interest. */
-  returningCapital: CurrencyTotals;
-  /** One per currency in which anything is owed. */
-  overdueShares: OverdueShare[];
+/** The two parts of the installments that are due in the `FINDING_DAY_COUNT` days from today. */
+interface UpcomingAmounts {
+  returningCapital: Decimal;
+  returningInterest: Decimal;
+}
+
+export interface Findings extends UpcomingAmounts {
+  /** Absent when nothing is owed. */
+  overdueShare?: OverdueShare;
   salesWithoutCostCount: number;
 }
 
 /** Payments repay the financed amount first, and overdue installments are paid before later ones. */
-async function getUpcomingAmounts(
-  ledger: Ledger,
-): Promise<Pick<Findings, "dueAmounts" | "returningCapital">> {
+async function getUpcomingAmounts(ledger: Ledger, currency: Currency): Promise<UpcomingAmounts> {
   const today = ledger.getToday();
-  const { rows } = await sql<{ currency: Currency; amount: number; capital: number }>`
-    SELECT currency, sum(upcoming_amount) AS amount,
+  const { rows } = await sql<{ amount: number | null; capital: number | null }>`
+    SELECT sum(upcoming_amount) AS amount,
       sum(max(min(upcoming_amount, price - down_payment - paid_total - overdue_amount), 0)) AS capital
     FROM (
       SELECT target_id AS id, sum(iif(due_date < ${today}, unpaid_amount, 0)) AS overdue_amount,
         sum(iif(due_date < ${today}, 0, unpaid_amount)) AS upcoming_amount
-      FROM dues WHERE target_type = 'invoice' AND due_date < ${addDays(today, FINDING_DAY_COUNT)}
-      GROUP BY target_id
+      FROM dues WHERE currency = ${currency} AND due_date < ${addDays(today, FINDING_DAY_COUNT)}
+      GROUP BY +target_id
     ) JOIN invoices USING (id)
-    WHERE upcoming_amount > 0 GROUP BY currency
   `.execute(ledger.db);
+  const capital = rows[0]?.capital ?? 0;
   return {
-    dueAmounts: sumMinorUnitsByCurrency(rows),
-    returningCapital: sumMinorUnitsByCurrency(rows.map((row) => ({ ...row, amount: row.capital }))),
+    returningCapital: convertFromMinorUnits(capital, currency),
+    returningInterest: convertFromMinorUnits((rows[0]?.amount ?? 0) - capital, currency),
   };
-}
-
-/** An opening balance does not say when its money was paid, so one entered since `date` hides the past. */
-async function listCurrenciesWithoutHistory(ledger: Ledger, date: string): Promise<Currency[]> {
-  const rows = await ledger.db
-    .selectFrom("invoices")
-    .select("currency")
-    .distinct()
-    .where("is_existing_contract", "=", 1)
-    .where("created_at", ">=", date)
-    .execute();
-  return rows.map(({ currency }) => currency);
 }
 
 function calculatePercent(part: Decimal, whole: Decimal): number {
@@ -79,30 +59,33 @@ function calculatePercent(part: Decimal, whole: Decimal): number {
   return ratio > 0 && ratio < 1 ? Math.min(Math.max(percent, 1), 99) : percent;
 }
 
-async function listOverdueShares(ledger: Ledger): Promise<OverdueShare[]> {
-  const earlierDate = addDays(ledger.getToday(), -FINDING_DAY_COUNT);
-  const forecast = await getForecastReport(ledger);
-  const pastDues = await getPastDues(ledger, earlierDate);
-  const currenciesWithoutHistory = await listCurrenciesWithoutHistory(ledger, earlierDate);
-  return forecast.currencies.map((figures) => {
-    const { currency, overdueAmount } = figures;
-    const earlierOwedAmount = pastDues.owedAmounts[currency];
-    return {
-      currency,
-      overdueAmount,
-      percent: calculatePercent(overdueAmount, getOwedAmount(figures)),
-      earlierPercent:
-        earlierOwedAmount && !currenciesWithoutHistory.includes(currency)
-          ? calculatePercent(getTotal(pastDues.overdueAmounts, currency), earlierOwedAmount)
-          : undefined,
-    };
-  });
+async function getEarlierPercent(ledger: Ledger, currency: Currency): Promise<number | undefined> {
+  const date = addDays(ledger.getToday(), -FINDING_DAY_COUNT);
+  // An opening balance does not say when its money was paid, so one entered since then hides the past.
+  const recentContract = await ledger.db
+    .selectFrom("invoices")
+    .select("id")
+    .where("currency", "=", currency)
+    .where("is_existing_contract", "=", 1)
+    .where("created_at", ">=", date)
+    .limit(1)
+    .executeTakeFirst();
+  if (recentContract) return undefined;
+  const { owedAmount, overdueAmount } = await getPastDues(ledger, currency, date);
+  return owedAmount.isZero() ? undefined : calculatePercent(overdueAmount, owedAmount);
 }
 
-export async function getFindings(ledger: Ledger): Promise<Findings> {
+export async function getFindings(ledger: Ledger, currency: Currency): Promise<Findings> {
+  const forecast = (await getForecastReport(ledger)).currencies.find(
+    (figures) => figures.currency === currency,
+  );
   return {
-    ...(await getUpcomingAmounts(ledger)),
-    overdueShares: await listOverdueShares(ledger),
-    salesWithoutCostCount: await countSalesWithoutCost(ledger),
+    ...(await getUpcomingAmounts(ledger, currency)),
+    overdueShare: forecast && {
+      overdueAmount: forecast.overdueAmount,
+      percent: calculatePercent(forecast.overdueAmount, getOwedAmount(forecast)),
+      earlierPercent: await getEarlierPercent(ledger, currency),
+    },
+    salesWithoutCostCount: await countSalesWithoutCost(ledger, currency),
   };
 }

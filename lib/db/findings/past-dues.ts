@@ -1,20 +1,20 @@
 /** What was owed and overdue on an earlier date, rebuilt from schedules and payment dates. */
+import type Decimal from "decimal.js";
 import { sql } from "kysely";
 
 import type { ReplacedSchedule } from "@/lib/api/generated";
 import {
+  convertFromMinorUnits,
   convertToMinorUnits,
   type Currency,
-  type CurrencyTotals,
   getDateAtOffset,
-  sumMinorUnitsByCurrency,
 } from "@/lib/ledger";
 
 import type { Ledger } from "../ledger";
 
 export interface PastDues {
-  owedAmounts: CurrencyTotals;
-  overdueAmounts: CurrencyTotals;
+  owedAmount: Decimal;
+  overdueAmount: Decimal;
 }
 
 interface DueRow {
@@ -39,12 +39,16 @@ function getOverdueAmount(ledger: Ledger, row: DueRow, date: string): number {
   return Math.max(dueAmount - row.paid_amount, 0);
 }
 
-export async function getPastDues(ledger: Ledger, date: string): Promise<PastDues> {
-  // Rescheduled invoices get a row each; everything else is summed per currency.
+export async function getPastDues(
+  ledger: Ledger,
+  currency: Currency,
+  date: string,
+): Promise<PastDues> {
+  // Rescheduled invoices get a row each; everything else is summed into one.
   const { rows } = await sql<DueRow>`
     WITH later_payments AS MATERIALIZED (
       SELECT target_id AS id, sum(amount) AS later_amount FROM payments
-      WHERE date > ${date} AND voided_at IS NULL GROUP BY +target_id
+      WHERE date > ${date} AND currency = ${currency} AND voided_at IS NULL GROUP BY +target_id
     ),
     targets AS (
       SELECT id, currency, schedule_history, total_amount,
@@ -59,13 +63,16 @@ export async function getPastDues(ledger: Ledger, date: string): Promise<PastDue
     )
     SELECT currency, schedule_history, paid_amount, sum(total_amount - paid_amount) AS owed_amount,
       sum(max(coalesce(due_amount, 0) - paid_amount, 0)) AS overdue_amount
-    FROM targets WHERE paid_amount < total_amount
-    GROUP BY currency, iif(schedule_history = '[]', NULL, id)
+    FROM targets WHERE currency = ${currency} AND paid_amount < total_amount
+    GROUP BY iif(schedule_history = '[]', NULL, id)
   `.execute(ledger.db);
-  const sumRows = (getAmount: (row: DueRow) => number): CurrencyTotals =>
-    sumMinorUnitsByCurrency(rows.map((row) => ({ ...row, amount: getAmount(row) })));
+  const sumRows = (getAmount: (row: DueRow) => number): Decimal =>
+    convertFromMinorUnits(
+      rows.reduce((sum, row) => sum + getAmount(row), 0),
+      currency,
+    );
   return {
-    owedAmounts: sumRows((row) => row.owed_amount),
-    overdueAmounts: sumRows((row) => getOverdueAmount(ledger, row, date)),
+    owedAmount: sumRows((row) => row.owed_amount),
+    overdueAmount: sumRows((row) => getOverdueAmount(ledger, row, date)),
   };
 }
