@@ -85,11 +85,19 @@ test("saves the question without its phone, then the answer", async () => {
 test("sends the last 20 turns of its own thread", async () => {
   const ledger = await createTestLedger();
   for (let index = 1; index <= 22; index++) {
-    await createChatMessage(ledger, { thread, role: "user", text: `Turn ${index}` });
+    const role = index % 2 === 1 ? "user" : "ai";
+    await createChatMessage(ledger, { thread, role, text: `Turn ${index}` });
   }
   await createChatMessage(ledger, { thread: "accountant", role: "user", text: "Elsewhere" });
 
   const { history } = await captureRequest(ledger);
 
   expect([history.length, history[0].text, history[19].text]).toEqual([20, "Turn 3", "Turn 22"]);
+});
+
+test("leaves an unanswered question out of the history", async () => {
+  const ledger = await createTestLedger();
+  await saveQuestion(ledger, { thread, text: "Timed out" });
+
+  expect((await captureRequest(ledger)).history).toEqual([]);
 });

@@ -1,6 +1,6 @@
 import type { AccountApi } from "@/lib/api/account-api";
 import type { ApiError } from "@/lib/api/api-error";
-import type { ChatThread, Language } from "@/lib/api/generated";
+import type { ChatMessage, ChatThread, ChatTurn, Language } from "@/lib/api/generated";
 import { createChatMessage, listChatMessages } from "@/lib/db/chat-messages";
 import type { Ledger } from "@/lib/db/ledger";
 import { createFailure, createSuccess, type LedgerResult, type Result } from "@/lib/ledger";
@@ -19,6 +19,15 @@ export function saveQuestion(
   return createChatMessage(ledger, { thread, role: "user", text: removePhoneNumbers(text) });
 }
 
+/** Answered questions only, because some models reject turns whose roles do not alternate. */
+function buildHistory(messages: ChatMessage[]): ChatTurn[] {
+  return messages
+    .filter(({ role }, index) =>
+      role === "user" ? messages[index + 1]?.role === "ai" : messages[index - 1]?.role === "user",
+    )
+    .map(({ role, text }) => ({ role, text: removePhoneNumbers(text) }));
+}
+
 /** Sends the thread's last message and saves the answer. */
 export async function requestAnswer(
   { ledger, api }: { ledger: Ledger; api: Pick<AccountApi, "askChat"> },
@@ -29,7 +38,7 @@ export async function requestAnswer(
   if (question?.role !== "user") return createFailure({ code: "not_found" });
   const response = await api.askChat(thread, {
     question: removePhoneNumbers(question.text),
-    history: messages.map(({ role, text }) => ({ role, text: removePhoneNumbers(text) })),
+    history: buildHistory(messages),
     summary: await getLedgerSummary(ledger),
     language,
   });

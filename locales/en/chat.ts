@@ -3,7 +3,7 @@ export const chat = {
   assistant: {
     title: "Assistant",
     emptyTitle: "How can I help?",
-    emptyMessage: "Ask about your figures, or how to do something in Wafi.",
+    emptyMessage: "Ask about your figures or how to use Wafi.",
   },
   accountant: {
     title: "AI accountant",

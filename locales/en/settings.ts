@@ -11,7 +11,7 @@ export const settings = {
     ownerName: "Owner's name",
     ownerHint: "Shown where you sign a document.",
     phone: "Shop phone",
-    phoneHint: "For customers to call. It does not change how you sign in.",
+    phoneHint: "For customers. Your sign-in stays the same.",
     address: "Address",
     footer: "Line at the bottom",
     footerExample: "Thank you for your business",
