@@ -51,14 +51,9 @@ test("Treasury's accountant needs a connection, and its findings do not", async 
   await expect(page.getByRole("log")).toContainText("owed to you 1100.00");
 });
 
-test("a question that failed is answered on a retry", async ({
-  page,
-  serverUrl,
-  shop,
-  openApp,
-}) => {
+test("a question that failed is answered on a retry", async ({ page, shop, openApp }) => {
   await openApp(shop.phone, "/assistant");
-  await page.route(`${serverUrl}/chat/*`, (route) => route.abort());
+  await page.route("**/chat/*", (route) => route.abort());
   await getButton(page, "How much is overdue?").click();
   await expect(page.getByText("Wafi cannot reach the server.")).toBeVisible();
 

@@ -95,16 +95,11 @@ test("the shop's details and a large logo reach the server and the documents", a
   await expect(printedPage.locator("header img")).toHaveAttribute("src", /^data:image\/jpeg/);
 });
 
-test("a JSON export holds a change that had not synced yet", async ({
-  page,
-  serverUrl,
-  shop,
-  openApp,
-}) => {
+test("a JSON export holds a change that had not synced yet", async ({ page, shop, openApp }) => {
   await seedInvoice(shop, { paidAmount: 150 });
   await openApp(shop.phone, "/settings");
   await getButton(page, /^Automatic reminders/).click();
-  await page.route(`${serverUrl}/sync*`, (route) => route.abort());
+  await page.route("**/sync*", (route) => route.abort());
   await fillFields(page, { "Days before the due date": "9" });
   await getButton(page, "Save").click();
   await getButton(page, /^Export data/).click();
