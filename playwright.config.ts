@@ -4,6 +4,7 @@ import { findChromium, PHONE_VIEWPORT } from "./testing/chromium";
 
 export default defineConfig({
   testDir: "e2e",
+  testIgnore: "**/e2e/production/**",
   globalSetup: "./e2e/support/global-setup.ts",
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,

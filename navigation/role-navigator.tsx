@@ -5,17 +5,18 @@ import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon, Text } from "@/components/ui";
-import { useDirection, useIsWideLayout, useThemeColors } from "@/hooks/use-theme";
+import { useIsWideLayout } from "@/hooks/use-theme";
 
 import type { RoleRoutes } from "./role-routes";
 import type { AnyRoute } from "./route";
+import { SidebarLayout } from "./sidebar-layout";
 import { TAB_ICONS } from "./tabs";
+import { useDestinations } from "./use-destinations";
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
 
 const TAB_BAR_HEIGHT = 60;
-const SIDEBAR_WIDTH = 220;
 
 /** `RouteDefinition` has checked the component's props against its own route's name. */
 function getComponent(route: AnyRoute): ComponentType<object> {
@@ -24,21 +25,16 @@ function getComponent(route: AnyRoute): ComponentType<object> {
 
 function TabNavigator({ tabs }: Pick<RoleRoutes, "tabs">): ReactElement {
   const { t } = useTranslation("shell");
-  const colors = useThemeColors();
-  const isSidebar = useIsWideLayout();
-  const startEdge = useDirection() === "rtl" ? "right" : "left";
+  const isWideLayout = useIsWideLayout();
   const bottomInset = useSafeAreaInsets().bottom;
   return (
     <Tab.Navigator
-      backBehavior="history"
+      backBehavior={isWideLayout ? "fullHistory" : "history"}
+      tabBar={isWideLayout ? () => null : undefined}
       screenOptions={{
         headerShown: false,
-        tabBarPosition: isSidebar ? startEdge : "bottom",
-        tabBarLabelPosition: isSidebar ? "beside-icon" : "below-icon",
-        tabBarStyle: isSidebar
-          ? { minWidth: SIDEBAR_WIDTH }
-          : { height: TAB_BAR_HEIGHT + bottomInset },
-        tabBarActiveBackgroundColor: isSidebar ? colors["primary-soft"] : undefined,
+        tabBarLabelPosition: "below-icon",
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottomInset },
       }}
     >
       {tabs.map(({ tab, route }) => (
@@ -47,19 +43,20 @@ function TabNavigator({ tabs }: Pick<RoleRoutes, "tabs">): ReactElement {
           name={route.name}
           component={getComponent(route)}
           options={{
+            title: t(`tabs.${tab}`),
             tabBarAccessibilityLabel: t(`tabs.${tab}`),
             tabBarIcon: ({ focused }) => (
               <Icon name={TAB_ICONS[tab]} size={24} tone={focused ? "primary" : "muted"} />
             ),
             tabBarLabel: ({ focused }) => (
               <Text
-                variant={isSidebar ? "strong" : "small"}
+                variant="small"
                 tone={focused ? "primary" : "muted"}
                 align="center"
                 numberOfLines={1}
                 maxFontSizeMultiplier={1.1}
-                className={isSidebar ? "ms-3" : "-mx-1"}
-                style={isSidebar ? undefined : { fontSize: 11 }}
+                className="-mx-1"
+                style={{ fontSize: 11 }}
               >
                 {t(`tabs.${tab}`)}
               </Text>
@@ -72,16 +69,25 @@ function TabNavigator({ tabs }: Pick<RoleRoutes, "tabs">): ReactElement {
 }
 
 /** A role's tabs, with its other screens on a stack above them. Screens draw their own headers. */
-export function RoleNavigator({ tabs, stackRoutes }: RoleRoutes): ReactElement {
+export function RoleNavigator(routes: RoleRoutes): ReactElement {
+  const { tabs, stackRoutes } = routes;
+  const { findParent } = useDestinations(routes);
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      layout={({ state, navigation, children }) => (
+        <SidebarLayout routes={routes} stackState={state} dispatch={navigation.dispatch}>
+          {children}
+        </SidebarLayout>
+      )}
+    >
       <Stack.Screen name="Tabs">{() => <TabNavigator tabs={tabs} />}</Stack.Screen>
       {stackRoutes.map((route) => (
         <Stack.Screen
           key={route.name}
           name={route.name}
           component={getComponent(route)}
-          options={route.options}
+          options={{ title: findParent(route)?.label, ...route.options }}
         />
       ))}
     </Stack.Navigator>

@@ -19,7 +19,10 @@ export function ThemedContainer<ParamList extends ParamListBase>({
     <NavigationContainer
       theme={useNavigationTheme()}
       direction={useDirection()}
-      documentTitle={{ formatter: () => t("appName") }}
+      // The browser stores titles in its history, so a title names a section and never a record.
+      documentTitle={{
+        formatter: (options) => [options?.title, t("appName")].filter(Boolean).join(" · "),
+      }}
       {...props}
     >
       <OverlayHost>{children}</OverlayHost>

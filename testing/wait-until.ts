@@ -13,3 +13,13 @@ export async function waitUntil(
     await sleep(POLL_INTERVAL_MS);
   }
 }
+
+/** Waits until `GET url` has a 2xx status. */
+export function waitUntilResponding(url: string): Promise<void> {
+  return waitUntil(`GET ${url} succeeds`, () =>
+    fetch(url).then(
+      (response) => response.ok,
+      () => false,
+    ),
+  );
+}

@@ -3,6 +3,7 @@ import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useConfirm } from "./confirm";
+import { useUnloadGuard } from "./unload-guard";
 
 export function useConfirmDiscard(): () => Promise<boolean> {
   const { t } = useTranslation();
@@ -24,6 +25,7 @@ export function useDiscardGuard(isDirty: boolean): { allowLeaving: () => void } 
   const confirmDiscard = useConfirmDiscard();
   const isLeavingAllowed = useRef(false);
 
+  useUnloadGuard(isDirty);
   usePreventRemove(isDirty, async ({ data }) => {
     if (isLeavingAllowed.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });

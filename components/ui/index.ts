@@ -9,6 +9,7 @@ export { Chip, ChipGroup, ChipRow, type Option } from "./chip";
 export { mergeClasses } from "./class-names";
 export { ConfirmDialog, OverlayHost, useConfirm } from "./confirm";
 export { useConfirmDiscard, useDiscardGuard } from "./discard-guard";
+export { useUnloadGuard } from "./unload-guard";
 export {
   CurrencyField,
   MethodField,

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from "react";
 import { useTranslation } from "react-i18next";
-import { TextInput, View, type TextInputProps } from "react-native";
+import { Platform, TextInput, View, type TextInputProps } from "react-native";
 
 import { FONT_FAMILIES, MAX_FONT_SCALE } from "@/constants/theme";
 import { useAppearance, useFontFamily, useThemeColors } from "@/hooks/use-theme";
@@ -22,6 +22,9 @@ const LEFT_TO_RIGHT_MODES: readonly TextInputProps["inputMode"][] = [
 /** Android follows `direction`; iOS and browsers follow `writingDirection`. */
 const LEFT_TO_RIGHT_STYLE = { direction: "ltr", writingDirection: "ltr" } as const;
 
+/** A browser otherwise writes typed text to its session-restore files, as plaintext. */
+const DEFAULT_AUTO_COMPLETE = Platform.OS === "web" ? "off" : undefined;
+
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
   prefix?: ReactNode;
@@ -41,6 +44,7 @@ export function Input({
   style,
   onFocus,
   onBlur,
+  autoComplete = DEFAULT_AUTO_COMPLETE,
   ...props
 }: InputProps): ReactElement {
   const colors = useThemeColors();
@@ -65,6 +69,7 @@ export function Input({
         keyboardAppearance={colorScheme}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         textAlignVertical={props.multiline ? "top" : "center"}
+        autoComplete={autoComplete}
         aria-invalid={invalid}
         className={mergeClasses(
           "min-w-0 flex-1 self-stretch px-0 py-2.5 text-foreground web:outline-none",

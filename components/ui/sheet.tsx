@@ -13,6 +13,7 @@ import { useConfirmDiscard } from "./discard-guard";
 import { FormScrollView } from "./form-scroll-view";
 import { Overlay } from "./overlay";
 import { Text } from "./text";
+import { useUnloadGuard } from "./unload-guard";
 
 export interface SheetProps {
   title: string;
@@ -39,6 +40,7 @@ export function Sheet(props: SheetProps): ReactElement {
   const isWideLayout = useIsWideLayout();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const maxHeight = windowHeight - insets.top - TOP_CLEARANCE;
+  useUnloadGuard(isDirty);
 
   function requestClose(): void {
     if (!isDirty) return onClose();

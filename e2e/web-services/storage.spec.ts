@@ -1,6 +1,5 @@
-import { readdirSync, readFileSync } from "node:fs";
-import path from "node:path";
 import { expect, test, type BrowserContext, type Page } from "@playwright/test";
+import { findStoredTexts } from "../support/profile";
 import { startPageServer } from "./page-server";
 
 let server: Awaited<ReturnType<typeof startPageServer>>;
@@ -52,15 +51,8 @@ test("keeps rows and secrets across a browser restart, with no plaintext on disk
   await page.evaluate(() => window.services.secrets.set("token", "bearer-value"));
   await context.close();
 
-  const files = readdirSync(test.info().outputPath("profile"), {
-    recursive: true,
-    withFileTypes: true,
-  })
-    .filter((entry) => entry.isFile())
-    .map((entry) => readFileSync(path.join(entry.parentPath, entry.name)));
-  const isOnDisk = (text: string) =>
-    files.some((file) => file.includes(text) || file.includes(text, 0, "utf16le"));
-  expect(["/shop.db", "Sami Khoury", "bearer-value"].filter(isOnDisk)).toEqual(["/shop.db"]);
+  const texts = ["/shop.db", "Sami Khoury", "bearer-value"];
+  expect(findStoredTexts(test.info().outputPath("profile"), texts)).toEqual(["/shop.db"]);
 
   context = await launchContext();
   const restartedPage = await openPage();

@@ -13,6 +13,7 @@ export const shell: Translation<typeof source> = {
     news: "الأخبار",
     settings: "الإعدادات",
   },
+  sidebar: "الأقسام",
   crash: { title: "حدث خطأ", message: "كل ما حفظته ما زال على هذا الجهاز." },
   startFailure: {
     title: "تعذّر فتح سجلاتك",

@@ -10,6 +10,7 @@ export const shell = {
     news: "News",
     settings: "Settings",
   },
+  sidebar: "Sections",
   crash: {
     title: "Something went wrong",
     message: "Everything you saved is still on this device.",

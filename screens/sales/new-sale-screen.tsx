@@ -12,7 +12,14 @@ import type { SaleValues, ValidSale } from "@/components/sales/sale-schema";
 import { usePlanMode } from "@/components/sales/use-plan-mode";
 import { useSaleForm } from "@/components/sales/use-sale-form";
 import { CapitalEntrySheet } from "@/components/treasury/capital-entry-sheet";
-import { Button, FormError, Screen, showToast, useDiscardGuard } from "@/components/ui";
+import {
+  Button,
+  FormError,
+  Screen,
+  showToast,
+  useDiscardGuard,
+  useUnloadGuard,
+} from "@/components/ui";
 import { getCapitalAlerts } from "@/lib/db/capital";
 import { validateBuyer, validateSaleCost } from "@/lib/db/invoices";
 import { createFailure, type CapitalAlert, type LedgerResult } from "@/lib/ledger";
@@ -89,6 +96,7 @@ function NewSale({ defaultValues, navigation }: NewSaleProps): ReactElement {
   const isRefused = customer?.isBlocked === true && !isExistingContract;
 
   useDiscardGuard(form.isDirty && !review);
+  useUnloadGuard(review !== undefined);
   usePreventRemove(review !== undefined, ({ data }) => {
     if (isSaved.current) navigation.dispatch(data.action);
     else setReview(undefined);
