@@ -1,5 +1,4 @@
 import { updateCustomer } from "@/lib/db/customers";
-import { createRepresentative } from "@/lib/db/representatives";
 import { getValueOrThrow } from "@/lib/ledger/result";
 import { createPhone, signIn } from "@/testing/sign-in";
 import { enqueueMutations } from "@/testing/test-ledger";
@@ -16,18 +15,9 @@ import { setUpServer, syncAll } from "./support/test-shop";
 
 const fixture = setUpServer();
 
-async function addRepresentative(merchant) {
-  const phone = createPhone();
-  const { id } = getValueOrThrow(
-    await createRepresentative(merchant.ledger, { name: "Omar", phone }),
-  );
-  await merchant.sync();
-  return { id, device: await fixture.signInDevice(phone) };
-}
-
 async function openShopWithRepresentative() {
   const { first: merchant } = await fixture.openShop();
-  const rep = await addRepresentative(merchant);
+  const rep = await fixture.addRepresentative(merchant);
   const customerId = await addCustomer(merchant, { repId: rep.id });
   const invoiceId = await addSale(merchant, customerId);
   await syncAll(merchant, rep.device);
@@ -132,7 +122,7 @@ test("a removed representative's queued payment reaches review", async () => {
 
 test("reassigning a customer moves the history, and the old collector keeps their receipts", async () => {
   const { merchant, rep, customerId, invoiceId } = await openShopWithRepresentative();
-  const newRep = await addRepresentative(merchant);
+  const newRep = await fixture.addRepresentative(merchant);
   const ownReceiptId = await addPayment(rep.device, invoiceId, "50");
   await syncAll(rep.device, merchant);
   await addPayment(merchant, invoiceId, "20");

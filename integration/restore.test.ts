@@ -1,3 +1,4 @@
+import { updateCustomer } from "@/lib/db/customers";
 import { voidReceipt } from "@/lib/db/receipts";
 import { signIn } from "@/testing/sign-in";
 import { copyDatabase, createDatabaseUrl, dropDatabase } from "@/testing/test-database";
@@ -7,6 +8,7 @@ import {
   addPayment,
   addSale,
   getRemainingAmount,
+  listFailureCodes,
   listRecords,
 } from "./support/ledger-steps";
 import { setUpServer, syncAll } from "./support/test-shop";
@@ -134,4 +136,42 @@ test("a device whose session the restore forgot brings its writes back after sig
   await syncAll(lateDevice, first);
 
   expect(await getRemainingAmount(first, invoiceId)).toBe("110");
+});
+
+test("a sale that was only queued at the restore is refused for a blocked customer", async () => {
+  const { first, second } = await fixture.openShop();
+  const customerId = await addCustomer(first);
+  await syncAll(first, second);
+  await updateCustomer(first.ledger, { id: customerId, isBlocked: true });
+  await first.sync();
+  await takeBackup();
+  await addSale(second, customerId);
+  await restoreBackup();
+
+  await second.sync();
+
+  expect(await listFailureCodes(second)).toEqual(["customer_blocked"]);
+});
+
+test("a representative added since the backup brings back a reassigned customer's payment", async () => {
+  const { first: merchant } = await fixture.openShop();
+  await takeBackup();
+  const rep = await fixture.addRepresentative(merchant);
+  const customerId = await addCustomer(merchant, { repId: rep.id });
+  const invoiceId = await addSale(merchant, customerId);
+  await syncAll(merchant, rep.device);
+  await addPayment(rep.device, invoiceId, "50");
+  await rep.device.sync();
+  await updateCustomer(merchant.ledger, { id: customerId, repId: null });
+  await merchant.sync();
+  await restoreBackup();
+  await merchant.sync();
+
+  const session = await signIn(fixture.getServer().url, rep.phone);
+  rep.device.engine.setToken(session.token);
+  await syncAll(rep.device, merchant);
+
+  expect(session.account.id).toBe(rep.device.ledger.account.id);
+  expect(await getRemainingAmount(merchant, invoiceId)).toBe("170");
+  expect(await listRecords(merchant, "customer")).toMatchObject([{ repId: null }]);
 });

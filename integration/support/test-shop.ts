@@ -1,7 +1,8 @@
 /// <reference types="jest" />
 import type { SyncApi } from "@/lib/api/account-api";
 import type { Session } from "@/lib/api/generated";
-import { createFailure } from "@/lib/ledger/result";
+import { createRepresentative } from "@/lib/db/representatives";
+import { createFailure, getValueOrThrow } from "@/lib/ledger/result";
 import { type DevServer, type DevServerOptions, startDevServer } from "@/testing/dev-server";
 import { createPhone, openShop, signIn } from "@/testing/sign-in";
 import { openSyncedDevice, type TestDevice, type TestDeviceOptions } from "@/testing/test-device";
@@ -25,6 +26,7 @@ export interface ServerFixture {
   openShop(): Promise<TestShop>;
   openDevice(session: Session, options?: TestDeviceOptions): Promise<ShopDevice>;
   signInDevice(phone: string, options?: TestDeviceOptions): Promise<ShopDevice>;
+  addRepresentative(merchant: TestDevice): Promise<{ id: string; phone: string; device: ShopDevice }>;
 }
 
 /** Registers hooks that run one dev server for the file and close each test's devices. */
@@ -67,6 +69,12 @@ export function setUpServer(getOptions?: () => Promise<DevServerOptions>): Serve
     getServer: () => server,
     openDevice,
     signInDevice,
+    async addRepresentative(merchant) {
+      const phone = createPhone();
+      const result = await createRepresentative(merchant.ledger, { name: "Omar", phone });
+      await merchant.sync();
+      return { id: getValueOrThrow(result).id, phone, device: await signInDevice(phone) };
+    },
     async openShop() {
       const phone = createPhone();
       const first = await openDevice(await openShop(server.url, phone));

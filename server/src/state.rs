@@ -3,7 +3,6 @@
 
 use std::net::IpAddr;
 use std::path::PathBuf;
-use std::sync::Arc;
 
 use anyhow::Context;
 use chrono::{DateTime, Utc};
@@ -36,7 +35,7 @@ pub struct AppState {
     pub tokens: TokenSigner,
     pub services: Services,
     pub live: LiveHub,
-    pub export_permits: Arc<Semaphore>,
+    pub export_permits: Semaphore,
     pub rate_limits: RateLimits,
     pub trusted_proxies: Vec<IpAddr>,
     pub web_directory: Option<PathBuf>,
@@ -54,7 +53,7 @@ impl AppState {
             tokens: TokenSigner::new(&settings.token_secret)?,
             services,
             live: LiveHub::default(),
-            export_permits: Arc::new(Semaphore::new(MAX_CONCURRENT_EXPORT_COUNT)),
+            export_permits: Semaphore::new(MAX_CONCURRENT_EXPORT_COUNT),
             rate_limits: settings.rate_limits,
             trusted_proxies: settings.trusted_proxies,
             web_directory: settings.web_directory,

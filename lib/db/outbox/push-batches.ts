@@ -38,7 +38,9 @@ export function buildEnvelope(row: Row<"outbox">, now: Date): MutationEnvelope {
   const { id, timestamp, mutation } = decodeOutboxEntry(row);
   const envelope = { id, timestamp, ...mutation };
   if (row.resend_since === null) return envelope;
-  const originalRejection = decodeRejection(row);
-  if (originalRejection) return { ...envelope, isResend: true, originalRejection };
-  return { ...envelope, isResend: now.getTime() - Date.parse(row.resend_since) < MAX_DEFERRAL_MS };
+  const isDeferrable = now.getTime() - Date.parse(row.resend_since) < MAX_DEFERRAL_MS;
+  if (row.status === "queued") return { ...envelope, isDeferrable };
+  const originalRejection = decodeRejection(row) ?? undefined;
+  const isResend = isDeferrable || originalRejection !== undefined;
+  return { ...envelope, isResend, originalRejection, proof: row.proof ?? undefined };
 }

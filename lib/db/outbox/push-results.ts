@@ -20,24 +20,17 @@ function isUndone({ status }: OutboxRow): boolean {
 }
 
 function applyResult(row: OutboxRow, result: MutationResult, now: string): OutboxRow {
-  const answeredRow = { ...row, answered_at: now, resend_since: null, rejection: null };
-  switch (result.status) {
-    case "accepted":
-      return { ...answeredRow, status: "accepted", version: result.version };
-    case "rejected": {
-      // Another device imported the same contract, or the inbox changed: nothing to act on.
-      const isSilent =
-        result.rejection.code === "duplicate_import" || row.type === "notification.read";
-      const status = isSilent || row.status === "dismissed" ? "dismissed" : "failed";
-      return { ...answeredRow, status, rejection: JSON.stringify(result.rejection) };
-    }
-    case "deferred":
-      // A mutation that was never accepted waits for a missing target only.
-      if (row.status === "queued" && result.rejection.code !== "not_found") {
-        return { ...row, resend_since: null };
-      }
-      return row.status === "confirmed" ? { ...row, status: "accepted" } : row;
+  if (result.status === "deferred") {
+    return row.status === "confirmed" ? { ...row, status: "accepted" } : row;
   }
+  const answeredRow = { ...row, answered_at: now, proof: result.proof ?? null, resend_since: null };
+  if (result.status === "accepted") {
+    return { ...answeredRow, status: "accepted", version: result.version, rejection: null };
+  }
+  // Another device imported the same contract, or the inbox changed: nothing to act on.
+  const isSilent = result.rejection.code === "duplicate_import" || row.type === "notification.read";
+  const status = isSilent || row.status === "dismissed" ? "dismissed" : "failed";
+  return { ...answeredRow, status, rejection: JSON.stringify(result.rejection) };
 }
 
 /** Stores the server's answers, keyed by sequence, and undoes the rejected mutations. */
@@ -64,10 +57,11 @@ export async function storePushResults(
       row.rejection,
       row.answered_at,
       row.resend_since,
+      row.proof,
     ]);
     await sql`
       UPDATE outbox SET status = value ->> 1, version = value ->> 2, rejection = value ->> 3,
-        answered_at = value ->> 4, resend_since = value ->> 5
+        answered_at = value ->> 4, resend_since = value ->> 5, proof = value ->> 6
       FROM json_each(${JSON.stringify(values)}) WHERE sequence = value ->> 0
     `.execute(ledger.db);
 

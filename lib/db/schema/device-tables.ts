@@ -64,6 +64,8 @@ export interface OutboxTable {
   /** JSON of `Rejection`. */
   rejection: Generated<string | null>;
   answered_at: Generated<string | null>;
+  /** The server's signature of its answer, which a representative's resend must bring. */
+  proof: Generated<string | null>;
   /** When the device learned that a restore may have undone the answer; null once answered again. */
   resend_since: Generated<string | null>;
   /** JSON of `MutationContext`. */

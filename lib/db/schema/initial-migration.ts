@@ -123,7 +123,7 @@ export const INITIAL_MIGRATION: readonly string[] = [
   `CREATE TABLE outbox (
     sequence INTEGER PRIMARY KEY, id TEXT NOT NULL, type TEXT NOT NULL, record_id TEXT,
     timestamp TEXT NOT NULL, status TEXT NOT NULL, version INTEGER, rejection TEXT,
-    answered_at TEXT, resend_since TEXT, context TEXT NOT NULL, payload TEXT NOT NULL
+    answered_at TEXT, proof TEXT, resend_since TEXT, context TEXT NOT NULL, payload TEXT NOT NULL
   ) STRICT`,
   "CREATE INDEX outbox_by_status ON outbox (status, answered_at)",
   "CREATE INDEX outbox_resends ON outbox (sequence) WHERE resend_since IS NOT NULL",

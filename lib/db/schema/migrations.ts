@@ -4,7 +4,7 @@ import type { Database } from "./index";
 import { INITIAL_MIGRATION } from "./initial-migration";
 
 /** Append only: `PRAGMA user_version` counts the migrations that a database has had. */
-const MIGRATIONS: readonly (readonly string[])[] = [INITIAL_MIGRATION];
+export const MIGRATIONS: readonly (readonly string[])[] = [INITIAL_MIGRATION];
 
 export async function migrateDatabase(db: Database): Promise<void> {
   await db.transaction().execute(async (transaction) => {

@@ -28,6 +28,11 @@ pub struct MutationEnvelope {
     /// With `is_resend`, for a mutation that was rejected before the restore. The server records
     /// this rejection and its rejected payment again, and does not apply the mutation.
     pub original_rejection: Option<Rejection>,
+    /// The `proof` of the earlier result. A representative's `is_resend` is ignored without it.
+    pub proof: Option<String>,
+    /// Set for a mutation that was still queued when the device learned of a restore. It is judged
+    /// like a new one, except that it waits for a target that has not come back yet.
+    pub is_deferrable: Option<bool>,
     #[serde(flatten)]
     pub mutation: Mutation,
 }
@@ -53,21 +58,36 @@ pub struct PaymentRequest {
     pub mutation: Box<RawValue>,
 }
 
+/// A representative's result has a `proof`, which the device keeps for a resend.
+#[skip_serializing_none]
 #[derive(Clone, Debug, PartialEq, Serialize, Deserialize, ToSchema)]
 #[serde(tag = "status", rename_all = "snake_case")]
 pub enum MutationResult {
     /// A pull that reaches `version` includes the mutation's effect.
-    Accepted {
-        version: i64,
-    },
+    Accepted { version: i64, proof: Option<String> },
     Rejected {
         rejection: Rejection,
+        proof: Option<String>,
     },
     /// A resend that the ledger does not admit yet. The result is not stored, and the device sends
     /// the mutation again on later syncs.
-    Deferred {
-        rejection: Rejection,
-    },
+    Deferred { rejection: Rejection },
+}
+
+impl MutationResult {
+    pub fn accepted(version: i64) -> Self {
+        Self::Accepted {
+            version,
+            proof: None,
+        }
+    }
+
+    pub fn rejected(rejection: Rejection) -> Self {
+        Self::Rejected {
+            rejection,
+            proof: None,
+        }
+    }
 }
 
 #[derive(Clone, Debug, PartialEq, Serialize, Deserialize, ToSchema)]

@@ -2,11 +2,13 @@
 
 use actix_web::web::Data;
 use actix_web::{HttpResponse, delete};
+use chrono::{DateTime, Utc};
 use sqlx::PgConnection;
 use uuid::Uuid;
 use wafi_protocol::accounts::Role;
 
 use super::Caller;
+use super::ledger_events::set_signed_in_at;
 use crate::attachments::FileDeletion;
 use crate::error::ApiError;
 use crate::jobs::{delete_shop_jobs, enqueue_jobs};
@@ -29,29 +31,51 @@ pub async fn delete_account(
     .fetch_optional(&mut *transaction)
     .await?
     .ok_or(ApiError::AccountDeleted)?;
-    let is_merchant = caller.role == Role::Merchant;
-    sqlx::query!(
-        "WITH deleted AS (DELETE FROM accounts WHERE shop_id = $1 AND (id = $2 OR $3) RETURNING id)
-         INSERT INTO deleted_accounts (id) SELECT id FROM deleted",
-        caller.shop_id,
-        caller.account_id,
-        is_merchant,
-    )
-    .execute(&mut *transaction)
-    .await?;
-    if is_merchant {
-        delete_shop(&mut transaction, caller.shop_id).await?;
+    match caller.record_id {
+        Some(record_id) => {
+            erase_sign_ins(&mut transaction, &caller, record_id, state.now()).await?
+        }
+        None => delete_shop(&mut transaction, caller.shop_id).await?,
     }
     transaction.commit().await?;
-    if is_merchant {
-        publish_signal(&state.pool, &ChangeSignal::for_everyone(caller.shop_id)).await;
-    }
+    let signal = match caller.role {
+        Role::Merchant => ChangeSignal::for_everyone(caller.shop_id),
+        Role::Rep | Role::Customer => ChangeSignal::for_staff(caller.shop_id),
+    };
+    publish_signal(&state.pool, &signal).await;
     Ok(HttpResponse::NoContent().finish())
+}
+
+/// What is left is the merchant's record of the person, whose phone can sign in anew. The sessions
+/// stay as revoked ids, so that a representative's other phone still hands over its payments.
+async fn erase_sign_ins(
+    connection: &mut PgConnection,
+    caller: &Caller,
+    record_id: Uuid,
+    now: DateTime<Utc>,
+) -> Result<(), ApiError> {
+    sqlx::query!(
+        "UPDATE sessions SET revoked_at = coalesce(revoked_at, $2), device_name = $3, push_token = NULL,
+             push_platform = NULL, language = NULL, last_sync_at = NULL
+         WHERE account_id = $1",
+        caller.account_id,
+        now,
+        caller.cipher.encrypt_text("")?,
+    )
+    .execute(&mut *connection)
+    .await?;
+    set_signed_in_at(connection, caller.shop_id, caller.role, record_id, None).await
 }
 
 /// Every table cascades from `shops`. The key goes with the row, so the files are unreadable even
 /// before their job has run.
 async fn delete_shop(connection: &mut PgConnection, shop_id: Uuid) -> Result<(), ApiError> {
+    sqlx::query!(
+        "INSERT INTO deleted_accounts (id) SELECT id FROM accounts WHERE shop_id = $1",
+        shop_id
+    )
+    .execute(&mut *connection)
+    .await?;
     sqlx::query!("DELETE FROM shops WHERE id = $1", shop_id)
         .execute(&mut *connection)
         .await?;

@@ -3,7 +3,7 @@
 use chrono::{DateTime, Utc};
 use sqlx::PgConnection;
 use uuid::Uuid;
-use wafi_protocol::accounts::AccountSummary;
+use wafi_protocol::accounts::Role;
 use wafi_protocol::records::RecordType;
 
 use crate::error::ApiError;
@@ -24,31 +24,34 @@ pub async fn record_shop_opened(
     Ok(())
 }
 
-/// Shows the merchant that a representative or customer has signed in for the first time.
-pub async fn record_sign_in(
+/// Shows the merchant that a representative or customer has signed in for the first time or, with
+/// `None`, has deleted the account.
+pub async fn set_signed_in_at(
     connection: &mut PgConnection,
-    account: &AccountSummary,
-    now: DateTime<Utc>,
+    shop_id: Uuid,
+    role: Role,
+    record_id: Uuid,
+    signed_in_at: Option<DateTime<Utc>>,
 ) -> Result<(), ApiError> {
-    let (record_type, record_id, audience, sql) = match (account.rep_id, account.customer_id) {
-        (Some(rep_id), _) => (
+    let (record_type, audience, sql) = match role {
+        Role::Rep => (
             RecordType::Representative,
-            rep_id,
-            Audience::for_rep(rep_id),
-            "UPDATE representatives SET signed_in_at = $3 WHERE shop_id = $1 AND id = $2 AND signed_in_at IS NULL",
+            Audience::for_rep(record_id),
+            "UPDATE representatives SET signed_in_at = $3
+             WHERE shop_id = $1 AND id = $2 AND (signed_in_at IS NULL) <> ($3 IS NULL)",
         ),
-        (_, Some(customer_id)) => (
+        Role::Customer => (
             RecordType::Customer,
-            customer_id,
-            Audience::for_customer(customer_id),
-            "UPDATE customers SET signed_in_at = $3 WHERE shop_id = $1 AND id = $2 AND signed_in_at IS NULL",
+            Audience::for_customer(record_id),
+            "UPDATE customers SET signed_in_at = $3
+             WHERE shop_id = $1 AND id = $2 AND (signed_in_at IS NULL) <> ($3 IS NULL)",
         ),
-        (None, None) => return Ok(()),
+        Role::Merchant => return Ok(()),
     };
     let result = sqlx::query(sql)
-        .bind(account.shop_id)
+        .bind(shop_id)
         .bind(record_id)
-        .bind(now)
+        .bind(signed_in_at)
         .execute(&mut *connection)
         .await?;
     if result.rows_affected() == 1 {
@@ -58,8 +61,8 @@ pub async fn record_sign_in(
             audience,
             is_deleted: false,
         }];
-        store_versions(connection, account.shop_id, &changes).await?;
-        send_signal(connection, &ChangeSignal::for_staff(account.shop_id)).await?;
+        store_versions(connection, shop_id, &changes).await?;
+        send_signal(connection, &ChangeSignal::for_staff(shop_id)).await?;
     }
     Ok(())
 }

@@ -32,7 +32,7 @@ pub async fn link_record_accounts(
     let (mut names, mut hashes, mut phones) = (Vec::new(), Vec::new(), Vec::new());
     for account in accounts {
         let phone = account.phone;
-        ids.push(Uuid::now_v7());
+        ids.push(derive_account_id(account));
         roles.push(account.role);
         record_ids.push(account.record_id);
         names.push(cipher.encrypt_text(phone.map_or("", |_| account.display_name))?);
@@ -76,4 +76,16 @@ pub async fn link_record_accounts(
     .execute(connection)
     .await?;
     Ok(())
+}
+
+/// A device's database belongs to an account id. When a restore loses the account, the resent
+/// record must get the same id, or the payments on that device could never come back.
+fn derive_account_id(account: &RecordAccount<'_>) -> Uuid {
+    let role_name = match account.role {
+        Role::Merchant => "merchant",
+        Role::Rep => "rep",
+        Role::Customer => "customer",
+    };
+    let name = format!("{role_name}:{}", account.record_id);
+    Uuid::new_v5(&account.shop_id, name.as_bytes())
 }

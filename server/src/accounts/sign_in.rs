@@ -94,7 +94,16 @@ pub(super) async fn create_session(
     )
     .execute(&mut *transaction)
     .await?;
-    ledger_events::record_sign_in(&mut transaction, &account, now).await?;
+    if let Some(record_id) = account.rep_id.or(account.customer_id) {
+        ledger_events::set_signed_in_at(
+            &mut transaction,
+            shop.id,
+            account.role,
+            record_id,
+            Some(now),
+        )
+        .await?;
+    }
     transaction.commit().await?;
     Ok(Session {
         token: state
@@ -117,7 +126,7 @@ async fn list_accounts(
            JOIN accounts a ON a.id = i.account_id
            JOIN shops s ON s.id = a.shop_id
            WHERE i.destination_hash = $1 AND a.is_active
-           ORDER BY array_position(ARRAY['merchant', 'rep', 'customer'], a.role), a.id"#,
+           ORDER BY array_position(ARRAY['merchant', 'rep', 'customer'], a.role), a.created_at"#,
         destination.compute_hash(&state.keyring),
     )
     .fetch_all(executor)

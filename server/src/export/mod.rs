@@ -5,6 +5,7 @@ mod entities;
 mod output;
 mod records;
 mod rows;
+mod spool;
 mod spreadsheet;
 
 use std::io;
@@ -17,7 +18,7 @@ use anyhow::{Context, Result};
 use chrono::NaiveDate;
 use futures_util::{AsyncWrite, StreamExt, stream};
 use serde::Deserialize;
-use tokio::sync::OwnedSemaphorePermit;
+use tokio::sync::oneshot;
 use tokio_util::compat::TokioAsyncWriteCompatExt;
 use tokio_util::io::ReaderStream;
 use utoipa::{IntoParams, ToSchema};
@@ -31,12 +32,11 @@ use crate::rate_limit::enforce_rate_limit;
 use crate::state::AppState;
 use output::{Archive, write_json};
 use rows::RowReader;
+use spool::spool_chunks;
 
-/// An export holds a database connection at the pace of its download, so both the number of
-/// exports per instance and the life of a snapshot are bounded.
+/// Each snapshot holds a database connection, so further exports wait for their turn.
 pub const MAX_CONCURRENT_EXPORT_COUNT: usize = 3;
 const SNAPSHOT_TIMEOUT: Duration = Duration::from_secs(15 * 60);
-const BUSY_RETRY_AFTER_SECONDS: i64 = 30;
 const BUFFER_BYTE_COUNT: usize = 64 * 1024;
 
 #[derive(Clone, Copy, Default, PartialEq, Deserialize, ToSchema)]
@@ -74,13 +74,6 @@ pub async fn export_data(
     options: Query<ExportOptions>,
 ) -> Result<HttpResponse, ApiError> {
     let options = options.into_inner();
-    let permit = state
-        .export_permits
-        .clone()
-        .try_acquire_owned()
-        .map_err(|_| ApiError::RateLimited {
-            retry_after_seconds: BUSY_RETRY_AFTER_SECONDS,
-        })?;
     let max_request_count = state.rate_limits.exports_per_account;
     enforce_rate_limit(
         &state,
@@ -99,13 +92,16 @@ pub async fn export_data(
         .date_naive();
 
     let (output, input) = tokio::io::duplex(BUFFER_BYTE_COUNT);
+    let (snapshot_guard, snapshot_end) = oneshot::channel();
+    let chunks = ReaderStream::with_capacity(input, BUFFER_BYTE_COUNT);
+    let body = spool_chunks(chunks, snapshot_end, caller.cipher.clone());
     let export = Export {
         state,
         caller,
         options,
         today,
     };
-    let task = actix_web::rt::spawn(export.write(output.compat_write(), permit));
+    let task = actix_web::rt::spawn(export.write(output.compat_write(), snapshot_guard));
     // A body that ends in an error aborts the connection, so a partial file never looks complete.
     let failure = stream::once(task).filter_map(async |result| {
         let error = result.map_err(anyhow::Error::from).flatten().err()?;
@@ -122,7 +118,7 @@ pub async fn export_data(
         .insert_header(ContentDisposition::attachment(format!(
             "wafi-{today}.{extension}"
         )))
-        .streaming(ReaderStream::with_capacity(input, BUFFER_BYTE_COUNT).chain(failure)))
+        .streaming(body.chain(failure)))
 }
 
 struct Export {
@@ -136,16 +132,18 @@ impl Export {
     async fn write(
         self,
         mut output: impl AsyncWrite + Unpin,
-        permit: OwnedSemaphorePermit,
+        snapshot_guard: oneshot::Sender<()>,
     ) -> Result<()> {
         if !self.options.is_archive() {
             return self
-                .read_snapshot(permit, async |reader| write_json(reader, &mut output).await)
+                .read_snapshot(snapshot_guard, async |reader| {
+                    write_json(reader, &mut output).await
+                })
                 .await;
         }
         let mut archive = Archive::new(output, self.state.now());
         let mut attachments: Vec<Attachment> = Vec::new();
-        self.read_snapshot(permit, async |reader| {
+        self.read_snapshot(snapshot_guard, async |reader| {
             if self.options.attachments {
                 reader
                     .records
@@ -164,11 +162,13 @@ impl Export {
         archive.close().await
     }
 
+    /// Dropping `_snapshot_guard` ends the spooling, so attachments go at the pace of the download.
     async fn read_snapshot(
         &self,
-        _permit: OwnedSemaphorePermit,
+        _snapshot_guard: oneshot::Sender<()>,
         read: impl AsyncFnOnce(&mut RowReader<'_>) -> Result<()>,
     ) -> Result<()> {
+        let _permit = self.state.export_permits.acquire().await?;
         let mut snapshot = self
             .state
             .pool
@@ -177,7 +177,7 @@ impl Export {
         let mut reader = RowReader::new(&mut snapshot, &self.caller, self.today).await?;
         tokio::time::timeout(SNAPSHOT_TIMEOUT, read(&mut reader))
             .await
-            .context("download exceeded SNAPSHOT_TIMEOUT")??;
+            .context("export exceeded SNAPSHOT_TIMEOUT")??;
         Ok(snapshot.commit().await?)
     }
 

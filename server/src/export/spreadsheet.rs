@@ -5,7 +5,8 @@ use serde_json::Value;
 /// Excel reads a file as UTF-8 only when it starts with this.
 pub const BYTE_ORDER_MARK: &str = "\u{FEFF}";
 
-/// The invisible left-to-right mark, after which a cell is neither a number nor a formula.
+/// The invisible left-to-right mark, after which a cell is neither a number nor a formula. Excel
+/// shows an apostrophe in a CSV file as part of the phone, and an import that trims drops a tab.
 const TEXT_MARK: char = '\u{200E}';
 
 const FORMULA_PREFIXES: [char; 8] = ['=', '+', '-', '@', '＝', '＋', '－', '＠'];
@@ -47,7 +48,9 @@ fn escape_formulas(text: &str) -> String {
     let mut escaped_text = String::with_capacity(text.len());
     for part in text.split_inclusive(CELL_SEPARATORS) {
         if part
-            .trim_start_matches(|character: char| character.is_whitespace() || character == '"')
+            .trim_start_matches(|character: char| {
+                character.is_whitespace() || character.is_control() || character == '"'
+            })
             .starts_with(FORMULA_PREFIXES)
         {
             escaped_text.push(TEXT_MARK);
@@ -68,6 +71,7 @@ mod tests {
         for (column, text, expected) in [
             ("name", "=1+1", "\u{200E}=1+1"),
             ("name", " @SUM(A1)", "\u{200E} @SUM(A1)"),
+            ("name", "\0=1+1", "\u{200E}\0=1+1"),
             ("notes", "a;=1+1\n-2", "a;\u{200E}=1+1\n\u{200E}-2"),
             ("phone", "+962791234567", "\u{200E}+962791234567"),
             ("nationalId", "0012", "\u{200E}0012"),

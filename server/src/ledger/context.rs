@@ -57,9 +57,12 @@ pub struct MutationContext {
     pub device_code: String,
     /// The device's timestamp, capped at the time of arrival.
     pub timestamp: DateTime<Utc>,
+    /// The mutation was answered once, before a restore.
     pub is_resend: bool,
+    /// Its target may be on a device that has not reconnected since a restore.
+    pub is_deferrable: bool,
     /// Set for a representative's resend after a restore, since a later reassignment of the
-    /// customer may have come back first. `is_resend` alone is only the device's claim.
+    /// customer may have come back first.
     pub skips_assignment_check: bool,
 }
 

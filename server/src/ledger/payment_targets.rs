@@ -21,6 +21,8 @@ pub struct PaymentTarget {
     pub rep_id: Option<Uuid>,
     pub currency: Currency,
     pub total_amount: Decimal,
+    /// The sale date, or the date of the debt.
+    pub date: NaiveDate,
     /// A cancelled invoice or a void debt.
     pub is_closed: bool,
     pub payments: Vec<CountedPayment>,
@@ -71,11 +73,11 @@ pub async fn load_payment_targets(
         SELECT target.*,
                (SELECT rep_id FROM customers WHERE shop_id = $1 AND id = target.customer_id) AS rep_id
         FROM UNNEST($2) AS requested (id), LATERAL (
-            (SELECT 'invoice' AS target_type, id, customer_id, currency, total_amount,
+            (SELECT 'invoice' AS target_type, id, customer_id, currency, total_amount, sale_date AS date,
                     cancelled_at IS NOT NULL AS is_closed
              FROM invoices WHERE shop_id = $1 AND id = requested.id LIMIT 1)
             UNION ALL
-            (SELECT 'debt', id, customer_id, currency, amount, voided_at IS NOT NULL
+            (SELECT 'debt', id, customer_id, currency, amount, date, voided_at IS NOT NULL
              FROM debts WHERE shop_id = $1 AND id = requested.id LIMIT 1)
         ) AS target";
     let entries = reader
@@ -85,6 +87,7 @@ pub async fn load_payment_targets(
                 rep_id: row.get("rep_id")?,
                 currency: row.get("currency")?,
                 total_amount: row.get("total_amount")?,
+                date: row.get("date")?,
                 is_closed: row.get("is_closed")?,
                 payments: Vec::new(),
             };

@@ -15,14 +15,15 @@ use super::{PushMessage, PushOutcome, PushSender};
 const IOS_PLATFORM: u8 = 1;
 const ANDROID_PLATFORM: u8 = 2;
 const ANDROID_CHANNEL_ID: &str = "default";
-/// Gorush passes on the `reason` of APNs and the message of FCM. Compared in lower case.
+/// Gorush passes on the `reason` of APNs and the `error.message` of FCM, without FCM's error code.
+/// They are compared whole, since a failure of the gateway's own credentials can share words.
 const DEAD_TOKEN_ERRORS: [&str; 6] = [
-    "baddevicetoken",
-    "expiredtoken",
-    "unregistered",
-    "notregistered",
-    "requested entity was not found",
-    "not a valid fcm registration token",
+    "BadDeviceToken",
+    "ExpiredToken",
+    "Unregistered",
+    "NotRegistered",
+    "Requested entity was not found",
+    "The registration token is not a valid FCM registration token",
 ];
 
 pub struct GorushSender {
@@ -97,11 +98,7 @@ impl PushSender for GorushSender {
         let Some(failure) = report.logs.first() else {
             return Ok(PushOutcome::Sent);
         };
-        let error = failure.error.to_lowercase();
-        if DEAD_TOKEN_ERRORS
-            .iter()
-            .any(|dead_token_error| error.contains(dead_token_error))
-        {
+        if DEAD_TOKEN_ERRORS.contains(&failure.error.trim_end_matches('.')) {
             return Ok(PushOutcome::DeadToken);
         }
         // A network error quotes the APNs URL, which ends in the token.

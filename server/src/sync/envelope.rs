@@ -15,6 +15,8 @@ struct Header {
     timestamp: DateTime<Utc>,
     is_resend: Option<bool>,
     original_rejection: Option<Rejection>,
+    proof: Option<String>,
+    is_deferrable: Option<bool>,
 }
 
 /// The two halves are parsed apart, because `serde(flatten)` loses the path of a bad field.
@@ -30,6 +32,8 @@ pub fn parse_envelope(json: &RawValue) -> Result<MutationEnvelope, Rejection> {
             detail: None,
             ..rejection
         }),
+        proof: header.proof,
+        is_deferrable: header.is_deferrable,
         mutation: parse_json(json)?,
     })
 }

@@ -5,6 +5,7 @@ mod devices;
 mod dispatch;
 mod envelope;
 mod held;
+mod proofs;
 mod pull;
 mod push;
 mod records;

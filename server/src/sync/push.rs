@@ -3,6 +3,7 @@
 use std::collections::{HashMap, HashSet};
 
 use uuid::Uuid;
+use wafi_protocol::accounts::Role;
 use wafi_protocol::errors::{Rejection, RejectionCode};
 use wafi_protocol::sync::{MutationEnvelope, MutationResult, PushResponse};
 
@@ -10,6 +11,7 @@ use super::cursor::Cursor;
 use super::devices::{Device, cap_timestamp};
 use super::dispatch::{PendingMutation, apply_mutations};
 use super::held::hold_mutations;
+use super::proofs::ProofSubject;
 use super::results::{KnownResult, hash_payload, load_results, store_results};
 use crate::accounts::Caller;
 use crate::error::ApiError;
@@ -36,6 +38,32 @@ struct HashedEnvelope {
     payload_hash: Vec<u8>,
 }
 
+impl HashedEnvelope {
+    /// Drops a claim of a resend that the caller cannot prove. Only the merchant's word is enough.
+    fn new(envelope: MutationEnvelope, caller: &Caller) -> anyhow::Result<Self> {
+        let mut item = Self {
+            payload_hash: hash_payload(caller, &envelope.mutation)?,
+            envelope,
+        };
+        if caller.role != Role::Merchant
+            && !item
+                .as_proof_subject(caller)
+                .verify_resend(&item.envelope)?
+        {
+            item.envelope.is_resend = None;
+        }
+        Ok(item)
+    }
+
+    fn as_proof_subject<'a>(&'a self, caller: &'a Caller) -> ProofSubject<'a> {
+        ProofSubject {
+            cipher: &caller.cipher,
+            mutation_id: self.envelope.id,
+            payload_hash: &self.payload_hash,
+        }
+    }
+}
+
 pub async fn process_batch(
     state: &AppState,
     caller: &Caller,
@@ -46,10 +74,7 @@ pub async fn process_batch(
     let mut items = Vec::new();
     for envelope in batch.envelopes {
         items.push(match envelope {
-            Ok(envelope) => Ok(HashedEnvelope {
-                payload_hash: hash_payload(caller, &envelope.mutation)?,
-                envelope,
-            }),
+            Ok(envelope) => Ok(HashedEnvelope::new(envelope, caller)?),
             Err(rejection) => Err(rejection),
         });
     }
@@ -102,8 +127,8 @@ pub async fn process_batch(
     known_results.extend(new_results);
     let results = items
         .into_iter()
-        .map(|item| select_result(item, &known_results))
-        .collect();
+        .map(|item| select_result(item, &known_results, caller))
+        .collect::<Result<_, _>>()?;
     Ok(PushResponse {
         results,
         server_time,
@@ -117,6 +142,7 @@ fn prepare_mutation<'a>(
     transaction: &ShopTransaction<'_>,
 ) -> PendingMutation<'a> {
     let is_resend = envelope.is_resend == Some(true);
+    let is_deferrable = is_resend || envelope.is_deferrable == Some(true);
     let timestamp = cap_timestamp(envelope.timestamp, transaction.now);
     PendingMutation {
         mutation: &envelope.mutation,
@@ -125,13 +151,14 @@ fn prepare_mutation<'a>(
             mutation_id: envelope.id,
             scope,
             device_code: device.code.clone(),
-            // A deferred resend arrives after newer mutations, and must not overwrite them.
-            timestamp: if is_resend {
+            // A deferred edit arrives after newer ones, and must not overwrite them.
+            timestamp: if is_resend || (is_deferrable && scope == Scope::Merchant) {
                 timestamp
             } else {
                 device.advance_clock(timestamp)
             },
             is_resend,
+            is_deferrable,
             skips_assignment_check: is_resend
                 && transaction.is_recently_restored
                 && scope.rep_id().is_some(),
@@ -144,30 +171,41 @@ fn prepare_mutation<'a>(
 fn convert_verdict(envelope: &MutationEnvelope, verdict: Verdict, version: i64) -> MutationResult {
     use RejectionCode::*;
     let Err(rejection) = verdict else {
-        return MutationResult::Accepted { version };
+        return MutationResult::accepted(version);
     };
-    if envelope.is_resend != Some(true) || envelope.original_rejection.is_some() {
-        return MutationResult::Rejected { rejection };
-    }
+    let is_resend = envelope.is_resend == Some(true);
+    let was_accepted = is_resend && envelope.original_rejection.is_none();
     match rejection.code {
-        AlreadyExists | AlreadyReturned => MutationResult::Accepted { version },
+        AlreadyExists | AlreadyReturned if was_accepted => MutationResult::accepted(version),
         InvalidPayload | InvalidAmount | InvalidSchedule | Forbidden | SessionRevoked => {
-            MutationResult::Rejected { rejection }
+            MutationResult::rejected(rejection)
         }
-        _ => MutationResult::Deferred { rejection },
+        _ if was_accepted => MutationResult::Deferred { rejection },
+        NotFound if !is_resend && envelope.is_deferrable == Some(true) => {
+            MutationResult::Deferred { rejection }
+        }
+        _ => MutationResult::rejected(rejection),
     }
 }
 
 fn select_result(
     item: Result<HashedEnvelope, Rejection>,
     known_results: &HashMap<Uuid, KnownResult>,
-) -> MutationResult {
-    let rejection = match item {
-        Ok(item) => match known_results.get(&item.envelope.id) {
-            Some(known) if known.payload_hash == item.payload_hash => return known.result.clone(),
-            _ => Rejection::new(RejectionCode::MutationIdReused),
-        },
-        Err(rejection) => rejection,
+    caller: &Caller,
+) -> serde_json::Result<MutationResult> {
+    let item = match item {
+        Ok(item) => item,
+        Err(rejection) => return Ok(MutationResult::rejected(rejection)),
     };
-    MutationResult::Rejected { rejection }
+    let known = known_results.get(&item.envelope.id);
+    let Some(known) = known.filter(|known| known.payload_hash == item.payload_hash) else {
+        return Ok(MutationResult::rejected(Rejection::new(
+            RejectionCode::MutationIdReused,
+        )));
+    };
+    let mut result = known.result.clone();
+    if caller.role == Role::Rep {
+        item.as_proof_subject(caller).sign_result(&mut result)?;
+    }
+    Ok(result)
 }

@@ -34,10 +34,8 @@ pub async fn load_results(
     let entries = reader
         .fetch_by_ids(sql, ids, |row| {
             let result = match row.get::<Option<Json<Rejection>>>("rejection")? {
-                Some(Json(rejection)) => MutationResult::Rejected { rejection },
-                None => MutationResult::Accepted {
-                    version: row.get("version")?,
-                },
+                Some(Json(rejection)) => MutationResult::rejected(rejection),
+                None => MutationResult::accepted(row.get("version")?),
             };
             Ok((
                 row.get("id")?,
@@ -59,7 +57,7 @@ pub async fn store_results(
     let rows: Vec<_> = (results.iter())
         .filter_map(|(id, known)| match &known.result {
             MutationResult::Accepted { .. } => Some((*id, &known.payload_hash, None)),
-            MutationResult::Rejected { rejection } => {
+            MutationResult::Rejected { rejection, .. } => {
                 Some((*id, &known.payload_hash, Some(Json(rejection))))
             }
             MutationResult::Deferred { .. } => None,

@@ -2,6 +2,7 @@ use std::collections::BTreeMap;
 
 use async_zip::base::read1::seek::ZipArchiveReader;
 use futures_util::io::{AsyncReadExt, Cursor};
+use reqwest::Method;
 use serde_json::{Value, json};
 
 use crate::attachments::create_shop_with_upload;
@@ -241,4 +242,20 @@ async fn adds_attachments_and_lists_those_not_uploaded() {
         serde_json::from_str::<Value>(&files["wafi.json"]).unwrap(),
         export_json(&shop.merchant).await
     );
+}
+
+#[actix_web::test]
+async fn queues_export_while_every_permit_is_taken() {
+    let app = TestApp::start().await;
+    let merchant = app.open_shop("+962790000001").await;
+    let semaphore = &app.state.export_permits;
+    let permit_count = u32::try_from(semaphore.available_permits()).unwrap();
+    let permits = semaphore.acquire_many(permit_count).await.unwrap();
+
+    let request = merchant.build_request(Method::GET, "/export");
+    let response = request.send().await.unwrap();
+    drop(permits);
+
+    let export: Value = response.json().await.unwrap();
+    assert_eq!(export["Shop"][0]["name"], "Al Noor Appliances");
 }

@@ -11,6 +11,7 @@ mod export;
 mod health;
 mod ledger;
 mod outages;
+mod parsers;
 mod rate_limits;
 mod record_accounts;
 mod sessions;

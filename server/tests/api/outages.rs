@@ -11,12 +11,16 @@ use serde_json::json;
 use uuid::Uuid;
 use wafi_protocol::values::Language;
 use wafi_server::accounts::Destination;
-use wafi_server::services::{AiAnswerer, CodeSender, FileKey, FileStore, Prompt, SmtpCodeSender};
+use wafi_server::services::{
+    AiAnswerer, CodeSender, FileKey, FileStore, Prompt, PushMessage, PushOutcome, PushSender,
+    SmtpCodeSender,
+};
 
 use crate::attachments::build_attachment_path;
 use crate::chat::build_chat_request;
 use crate::harness::sample_shop::{CUSTOMER_ID, PDF_BYTES, RECEIPT_ATTACHMENT_ID, SampleShop};
 use crate::harness::{TestApp, wait_until};
+use crate::ledger::support::{self, TestShop};
 
 const HANGING_DESTINATION: &str = "hangs@example.com";
 
@@ -55,6 +59,13 @@ impl CodeSender for HangingService {
 #[async_trait]
 impl AiAnswerer for HangingService {
     async fn answer_prompt(&self, _: &Prompt) -> Result<String> {
+        self.hang().await
+    }
+}
+
+#[async_trait]
+impl PushSender for HangingService {
+    async fn send_push(&self, _: &PushMessage) -> Result<PushOutcome> {
         self.hang().await
     }
 }
@@ -120,19 +131,24 @@ async fn start_with_recovering_store() -> (TestApp, SampleShop, Arc<RecoveringFi
     (app, shop, store)
 }
 
-#[actix_web::test]
-async fn syncs_while_more_requests_hang_than_pool_has_connections() {
-    let call_count = Arc::new(AtomicUsize::new(0));
-    let app = TestApp::start_with(|_, services| {
+async fn start_with_hanging_services(call_count: &Arc<AtomicUsize>) -> TestApp {
+    TestApp::start_with(|_, services| {
         let service = Arc::new(HangingService {
             code_sender: services.code_sender.clone(),
             call_count: call_count.clone(),
         });
         services.code_sender = service.clone();
         services.file_store = service.clone();
+        services.push_sender = Some(service.clone());
         services.ai_answerer = Some(service);
     })
-    .await;
+    .await
+}
+
+#[actix_web::test]
+async fn syncs_while_more_requests_hang_than_pool_has_connections() {
+    let call_count = Arc::new(AtomicUsize::new(0));
+    let app = start_with_hanging_services(&call_count).await;
     let shop = SampleShop::create(&app).await;
     let path = build_attachment_path(RECEIPT_ATTACHMENT_ID);
     let pool_size = app.state.pool.options().get_max_connections() as usize;
@@ -165,6 +181,28 @@ async fn syncs_while_more_requests_hang_than_pool_has_connections() {
         response = sync => assert_eq!(response.status, 200),
         _ = hanging_requests => panic!("the requests must hang"),
     }
+}
+
+#[actix_web::test]
+async fn takes_payments_while_every_service_and_its_jobs_hang() {
+    let call_count = Arc::new(AtomicUsize::new(0));
+    let shop = TestShop::open_in(start_with_hanging_services(&call_count).await).await;
+    let customer = shop.sign_in(support::CUSTOMER_PHONE).await;
+    customer.register_push_token("customer-token", "en").await;
+    let photo = shop.customer.build_attachment("customer");
+    let deletion = support::target_record("attachment.delete", &photo);
+    shop.merchant.accept_all([&photo, &deletion]).await;
+    shop.pay("1").await;
+    wait_until("a push and a file deletion hang", async || {
+        call_count.load(Ordering::SeqCst) >= 2
+    })
+    .await;
+
+    for _ in 0..20 {
+        shop.pay("1").await;
+    }
+
+    assert_eq!(customer.list("notification").await.len(), 21);
 }
 
 #[actix_web::test]

@@ -38,8 +38,9 @@ pub async fn update_invoice(
     invoice.purchase_id = update.purchase_id.unwrap_or(invoice.purchase_id);
 
     if (invoice.cost, invoice.purchase_id) != (previous.cost, previous.purchase_id) {
+        // A resent update was accepted once, so the cancellation came after it.
         require(
-            invoice.cancellation.is_none(),
+            invoice.cancellation.is_none() || context.is_resend,
             RejectionCode::InvoiceCancelled,
             "id",
         )?;

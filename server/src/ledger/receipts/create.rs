@@ -10,7 +10,9 @@ use wafi_protocol::mutations::NewReceipt;
 use wafi_protocol::records::{Receipt, RejectedPayment, Void};
 
 use super::notices::build_receipt_notice;
-use super::rules::{check_balance, check_duplicate, check_shape, extract_facts, match_targets};
+use super::rules::{
+    check_balance, check_duplicate, check_payment_date, check_shape, extract_facts, match_targets,
+};
 use super::store::{AuthoredReceipt, find_receipt_ids, insert_receipts, load_pending_voids};
 use crate::ledger::checks::{check_past_date, require};
 use crate::ledger::context::{MutationContext, MutationOutcome, Scope, Submission, Verdict};
@@ -93,7 +95,7 @@ impl ReceiptRun {
     }
 
     /// `replaced` is the rejected payment that the receipt resolves. The merchant has reviewed that
-    /// one, so the receipt takes over its number and collector, and is no duplicate.
+    /// one, so the receipt takes over its number, date and collector, and is no duplicate.
     fn add(
         &mut self,
         input: &NewReceipt,
@@ -126,7 +128,7 @@ impl ReceiptRun {
         let lines = match_targets(&receipt, &self.targets, context)?;
         if receipt.void.is_none() {
             for (payment, target) in lines {
-                check_balance(receipt.kind, payment, target).map_err(|rejection| {
+                check_balance(receipt.kind, payment, target, context).map_err(|rejection| {
                     let is_readable = context.scope.includes_rep(target.rep_id);
                     if is_readable {
                         rejection
@@ -135,6 +137,7 @@ impl ReceiptRun {
                     }
                 })?;
                 if replaced.is_none() {
+                    check_payment_date(&receipt, target)?;
                     check_duplicate(&receipt, payment, target, &context.device_code)?;
                 }
             }

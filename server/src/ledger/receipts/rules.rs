@@ -102,9 +102,18 @@ pub fn match_targets<'a>(
     receipt.payments.iter().map(match_target).collect()
 }
 
-pub fn check_balance(kind: PaymentKind, payment: &Payment, target: &PaymentTarget) -> Verdict {
+pub fn check_balance(
+    kind: PaymentKind,
+    payment: &Payment,
+    target: &PaymentTarget,
+    context: &MutationContext,
+) -> Verdict {
     let reject = |code| Rejection::new(code).with_target(payment.target_id);
-    if target.is_closed {
+    // A resent payment was accepted once, so the cancellation came after it. A debt is voided only
+    // once its payments are, so there the payment waits for its own void.
+    let precedes_cancellation =
+        context.is_resend && payment.target_type == PaymentTargetType::Invoice;
+    if target.is_closed && !precedes_cancellation {
         return Err(reject(match payment.target_type {
             PaymentTargetType::Invoice => RejectionCode::InvoiceCancelled,
             PaymentTargetType::Debt => RejectionCode::RecordVoided,
@@ -121,6 +130,14 @@ pub fn check_balance(kind: PaymentKind, payment: &Payment, target: &PaymentTarge
             .with_amount(remaining_amount, target.currency));
     }
     Ok(())
+}
+
+pub fn check_payment_date(receipt: &Receipt, target: &PaymentTarget) -> Verdict {
+    require_valid(
+        receipt.date >= target.date,
+        "date",
+        "must not precede the date of a sale or debt that it pays",
+    )
 }
 
 /// A line that equals another device's, down to the balance after it, was made without seeing it.

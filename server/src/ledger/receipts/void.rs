@@ -23,7 +23,7 @@ pub async fn void_receipt(
         .await?
         .pop()
     else {
-        if !context.is_resend {
+        if !context.is_deferrable {
             return Err(Rejection::not_found("id").into());
         }
         // Deferring would deadlock when the payment that replaced this receipt is back first: the

@@ -90,7 +90,7 @@ fn sum_parts(input: &RejectedPaymentResolve) -> Decimal {
 }
 
 pub fn is_rebuilt(payment: &RejectedPayment) -> bool {
-    payment.rejection.code == RejectionCode::AlreadyResolved
+    payment.resolution.is_some() && payment.rejection.code == RejectionCode::AlreadyResolved
 }
 
 /// A rejected payment that a restore lost may never come back, as when its author was removed.
@@ -99,7 +99,7 @@ fn rebuild_after_restore(
     input: &RejectedPaymentResolve,
     context: &MutationContext,
 ) -> Option<RejectedPayment> {
-    let receipt = input.receipts.first().filter(|_| context.is_resend)?;
+    let receipt = input.receipts.first().filter(|_| context.is_deferrable)?;
     Some(RejectedPayment {
         id: input.id,
         amount: Amount(sum_parts(input)),

@@ -137,3 +137,19 @@ async fn holds_nothing_that_the_role_may_not_write() {
     );
     assert!(shop.merchant.list("held_mutation").await.is_empty());
 }
+
+#[actix_web::test]
+async fn keeps_payment_queued_on_other_phone_of_representative_who_deleted_the_account() {
+    let shop = TestShop::open().await;
+    let rep = shop.add_rep(REP_PHONE).await;
+    let receipt = rep.build_receipt(&shop.sale, "110");
+    let other_device = shop.sign_in(REP_PHONE).await;
+    other_device.user.delete("/account").await.expect_success();
+
+    rep.post_mutations("/sync/held", [&receipt])
+        .await
+        .expect_success();
+
+    let payment = shop.merchant.get("rejected_payment", &receipt).await;
+    assert_eq!(payment["amount"], "110");
+}

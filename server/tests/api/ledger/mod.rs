@@ -1,8 +1,9 @@
 //! Sync, the ledger's rules, scope and notifications.
 
-mod support;
+pub mod support;
 
 mod access_matrix;
+mod bad_values;
 mod books;
 mod customers;
 mod gorush;

@@ -256,3 +256,33 @@ async fn takes_payment_and_debt_of_a_blocked_customer() {
         ])
         .await;
 }
+
+#[actix_web::test]
+async fn rejects_payment_dated_before_its_sale_or_debt() {
+    let shop = TestShop::open().await;
+    let debt = shop.customer.build_debt();
+    shop.merchant.accept(&debt).await;
+
+    for target in [&shop.sale, &debt] {
+        let receipt = shop.merchant.build_receipt(target, "10");
+        let receipt = receipt.with(json!({ "date": "2026-03-14" }));
+
+        let rejection = shop.merchant.reject(&receipt, "invalid_payload").await;
+
+        assert_eq!(rejection["field"], "date");
+    }
+}
+
+#[actix_web::test]
+async fn records_rejected_payment_on_a_later_sale() {
+    let shop = TestShop::open().await;
+    let [rejected, replacement] = [(); 2].map(|()| {
+        let receipt = shop.merchant.build_receipt(&shop.sale, "110");
+        receipt.with(json!({ "date": "2026-03-14" }))
+    });
+    shop.merchant.reject(&rejected, "invalid_payload").await;
+
+    shop.merchant
+        .accept(&rejected.build_resolution(&[&replacement], "0"))
+        .await;
+}

@@ -169,22 +169,137 @@ async fn brings_back_rejected_payment_and_resolution_in_both_orders() {
     );
 }
 
+/// Leaves the shop as a backup from before its first receipt has it.
+async fn forget_receipts(shop: &TestShop) {
+    let sql = "DELETE FROM payments; DELETE FROM receipts; DELETE FROM rejected_payments;
+               DELETE FROM document_numbers; DELETE FROM mutation_results";
+    let pool = &shop.app.state.pool;
+    sqlx::raw_sql(sql).execute(pool).await.unwrap();
+    mark_restored(pool).await.unwrap();
+}
+
 #[actix_web::test]
 async fn brings_back_collection_after_its_customer_was_reassigned() {
     let shop = TestShop::open().await;
     let rep = shop.add_rep(REP_PHONE).await;
+    let receipt = rep.build_receipt(&shop.sale, "110");
+    let proof = rep.send(&receipt).await["proof"].take();
+    forget_receipts(&shop).await;
     shop.update_customer(json!({ "repId": null })).await;
-    let [receipt, overpayment] =
-        ["110", "5000"].map(|amount| rep.build_receipt(&shop.sale, amount).to_resend());
-    assert_eq!(rep.push([&receipt]).await, ["deferred"]);
 
+    rep.accept(&receipt.to_resend().with_envelope_field("proof", proof))
+        .await;
+}
+
+#[actix_web::test]
+async fn brings_back_rejection_of_representative() {
+    let shop = TestShop::open().await;
+    let rep = shop.add_rep(REP_PHONE).await;
+    let mistake = shop.pay("1100").await;
+    let receipt = rep.build_receipt(&shop.sale, "110");
+    let mut result = rep.send(&receipt).await;
+    forget_receipts(&shop).await;
+
+    let resend = (receipt.to_resend())
+        .with_envelope_field("originalRejection", result["rejection"].take())
+        .with_envelope_field("proof", result["proof"].take());
+
+    rep.reject(&resend, "overpayment").await;
+    shop.merchant.accept(&mistake.to_resend()).await;
+}
+
+#[actix_web::test]
+async fn ignores_resend_claim_that_representative_cannot_prove() {
+    let shop = TestShop::open().await;
+    let rep = shop.add_rep(REP_PHONE).await;
+    let other_proof = rep.send(&rep.build_receipt(&shop.sale, "10")).await["proof"].take();
     mark_restored(&shop.app.state.pool).await.unwrap();
+    shop.update_customer(json!({ "repId": null })).await;
+
+    let resend = rep.build_receipt(&shop.sale, "110").to_resend();
+
+    rep.reject(&resend, "not_found").await;
+    let resend = resend.to_retry().with_envelope_field("proof", other_proof);
+    rep.reject(&resend, "not_found").await;
+}
+
+#[actix_web::test]
+async fn ignores_rejection_that_representative_makes_up() {
+    let shop = TestShop::open().await;
+    let rep = shop.add_rep(REP_PHONE).await;
+
+    let receipt = (rep.build_receipt(&shop.sale, "110").to_resend())
+        .with_envelope_field("originalRejection", json!({ "code": "possible_duplicate" }));
 
     rep.accept(&receipt).await;
+}
+
+#[actix_web::test]
+async fn pushes_payment_notice_although_representative_claims_a_resend() {
+    let shop = TestShop::open().await;
+    let rep = shop.add_rep(REP_PHONE).await;
+    let customer = shop.sign_in(CUSTOMER_PHONE).await;
+    customer.register_push_token("customer-token", "en").await;
+
+    rep.accept(&rep.build_receipt(&shop.sale, "110").to_resend())
+        .await;
+
+    shop.wait_for_jobs().await;
+    assert_eq!(shop.app.messages.list_pushes().await.len(), 1);
+}
+
+#[actix_web::test]
+async fn defers_queued_mutation_only_for_a_missing_target() {
+    let shop = TestShop::open().await;
+    shop.update_customer(json!({ "isBlocked": true })).await;
+    let sale = shop.merchant.build_sale(&shop.customer);
+    let receipt = shop.merchant.build_receipt(&sale, "110");
+
+    let queue = [sale, receipt].map(|mutation| mutation.with_envelope_field("isDeferrable", true));
+
     assert_eq!(
-        rep.send(&overpayment).await["rejection"],
-        json!({ "code": "overpayment" })
+        shop.merchant.push(&queue).await,
+        ["customer_blocked", "deferred"]
     );
+}
+
+#[actix_web::test]
+async fn brings_back_payment_and_cost_after_a_cancellation() {
+    let shop = TestShop::open().await;
+    let cancellation = shop.sale.build_cancellation("0", "0");
+    shop.merchant.accept(&cancellation).await;
+
+    let resends = [
+        shop.merchant.build_receipt(&shop.sale, "110"),
+        target_record("invoice.update", &shop.sale).with(json!({ "cost": "800" })),
+        shop.merchant.build_receipt(&shop.sale, "1000"),
+    ];
+
+    assert_eq!(
+        shop.merchant
+            .push(&resends.map(|mutation| mutation.to_resend()))
+            .await,
+        ["accepted", "accepted", "deferred"]
+    );
+}
+
+#[actix_web::test]
+async fn gives_account_the_same_id_when_its_record_comes_back() {
+    let shop = TestShop::open().await;
+    let rep = create_record(
+        "representative.create",
+        json!({ "name": "Omar Nasser", "phone": REP_PHONE }),
+    );
+    shop.merchant.accept(&rep).await;
+    let expected_account = shop.app.sign_in(REP_PHONE).await.account;
+    let sql = "DELETE FROM accounts WHERE role = 'rep'; DELETE FROM representatives;
+               DELETE FROM mutation_results";
+    let pool = &shop.app.state.pool;
+    sqlx::raw_sql(sql).execute(pool).await.unwrap();
+
+    shop.merchant.accept(&rep.to_resend()).await;
+
+    assert_eq!(shop.app.sign_in(REP_PHONE).await.account, expected_account);
 }
 
 #[actix_web::test]
