@@ -39,7 +39,9 @@ describe.each(readdirSync(FORMATS_DIRECTORY))("format %s", (formatName) => {
     server = await startDevServer({ databaseUrl });
     const session = await signIn(server.url, TEST_LOGINS.merchant.phone);
     newDevice = await openSyncedDevice(server.url, session);
-    const connection = createSqlConnection(new Database(readFixture(FORMAT_FILE_NAMES.appDatabase)));
+    const connection = createSqlConnection(
+      new Database(readFixture(FORMAT_FILE_NAMES.appDatabase)),
+    );
     oldDevice = await openDevice(server.url, session, { connection });
   });
 

@@ -26,7 +26,9 @@ export interface ServerFixture {
   openShop(): Promise<TestShop>;
   openDevice(session: Session, options?: TestDeviceOptions): Promise<ShopDevice>;
   signInDevice(phone: string, options?: TestDeviceOptions): Promise<ShopDevice>;
-  addRepresentative(merchant: TestDevice): Promise<{ id: string; phone: string; device: ShopDevice }>;
+  addRepresentative(
+    merchant: TestDevice,
+  ): Promise<{ id: string; phone: string; device: ShopDevice }>;
 }
 
 /** Registers hooks that run one dev server for the file and close each test's devices. */
