@@ -1,5 +1,6 @@
 use std::net::{IpAddr, TcpListener};
 use std::path::PathBuf;
+use std::time::Duration;
 
 use actix_cors::Cors;
 use actix_web::HttpServer;
@@ -14,6 +15,10 @@ use wafi_server::http::{create_app, run_server};
 use wafi_server::state::AppState;
 use wafi_server::sync::mark_restored;
 use wafi_server::telemetry::init_tracing;
+
+/// A Node client whose event loop is busy with SQLite does not see an idle connection close, and
+/// fails its next request. The default of 5 seconds is shorter than the demo seed on a busy machine.
+const KEEP_ALIVE_TIMEOUT: Duration = Duration::from_secs(600);
 
 /// The Wafi server with stand-ins for mail, file storage, push and chat. Anyone who can reach it
 /// can read its sign-in codes.
@@ -71,6 +76,7 @@ async fn main() -> anyhow::Result<()> {
             .configure(routes::configure_routes)
             .wrap(create_cors())
     })
+    .keep_alive(KEEP_ALIVE_TIMEOUT)
     .shutdown_timeout(1)
     .listen(listener)?
     .run();
