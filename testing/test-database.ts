@@ -36,11 +36,6 @@ export async function queryDatabase<ResultRow extends object>(
   }
 }
 
-export async function createDatabase(databaseUrl: string): Promise<void> {
-  const name = escapeIdentifier(getDatabaseName(databaseUrl));
-  await queryDatabase(replaceDatabaseName(databaseUrl, "postgres"), `CREATE DATABASE ${name}`);
-}
-
 export async function dropDatabase(databaseUrl: string): Promise<void> {
   const name = escapeIdentifier(getDatabaseName(databaseUrl));
   const maintenanceUrl = replaceDatabaseName(databaseUrl, "postgres");
