@@ -6,6 +6,7 @@ import { addMonths } from "@/lib/ledger";
 import { addSale, toPlain } from "@/testing/ledger-scenario";
 
 import { expect, type Shop, test } from "./support/fixtures";
+import { openCustomerDevice, seedRoles } from "./support/roles";
 import { closeAcceptedReceipt, fillFields, getButton, seedInvoice } from "./support/sales";
 
 const PAID_ROW_COLOR = "rgb(220, 252, 231)";
@@ -20,8 +21,16 @@ async function getSyncedInvoice(shop: Shop, invoiceId: string) {
   return toPlain(await getInvoice(shop.ledger, invoiceId));
 }
 
-test("acceptance check 3: Partial then paid, in the ledger", async ({ page, shop, openApp }) => {
-  await openApp(shop.phone, (await seedInvoice(shop)).path);
+test("acceptance check 3: Partial then paid", async ({
+  page,
+  serverUrl,
+  shop,
+  openApp,
+  openOtherDevice,
+}) => {
+  const { path, customerPhone: phone } = await seedRoles(shop);
+  const customer = await openCustomerDevice(openOtherDevice, { serverUrl, phone });
+  await openApp(shop.phone, path);
   await getButton(page, "Record payment").click();
   await fillFields(page, { Amount: "150" });
   await getButton(page, "Save 150.00 USD").click();
@@ -31,6 +40,10 @@ test("acceptance check 3: Partial then paid, in the ledger", async ({ page, shop
   await expect(page.getByTestId("installment-1")).toHaveCSS("background-color", PAID_ROW_COLOR);
   await expect(page.getByTestId("installment-2")).toContainText("Partly paid · 40.00 paid");
   await expect(page.getByTestId("invoice-remaining")).toHaveText("950.00 USD");
+  await expect(customer.page.getByTestId("next-due")).toContainText(
+    /70\.00 USD.*installment 2 of 10/,
+  );
+  await customer.expectPaymentNotice("150.00", "950.00");
 });
 
 test("acceptance check 4: Overpayment", async ({ page, shop, openApp }) => {

@@ -6,6 +6,7 @@ import { readRecords } from "@/lib/db/records/read-records";
 import { addPayment, toPlain } from "@/testing/ledger-scenario";
 
 import { expect, type Shop, test } from "./support/fixtures";
+import { openCustomerDevice, seedRoles } from "./support/roles";
 import { getButton, seedInvoice } from "./support/sales";
 
 async function recordNextInstallment(page: Page) {
@@ -55,19 +56,30 @@ async function reloadWhenSuspended(page: Page) {
   await page.reload();
 }
 
-test("acceptance check 9: Offline sync, of the payment", async ({ page, shop, openApp }) => {
-  const { path } = await seedInvoice(shop);
-  await openApp(shop.phone);
+test("acceptance check 9: Offline sync", async ({
+  page,
+  serverUrl,
+  shop,
+  openApp,
+  openOtherDevice,
+}) => {
+  const { path, repPhone, customerPhone: phone } = await seedRoles(shop);
+  const customer = await openCustomerDevice(openOtherDevice, { serverUrl, phone });
+  const merchant = await openOtherDevice(shop.phone, path);
+  await openApp(repPhone);
   await goOffline(page, path);
   await recordNextInstallment(page);
   await expect(page.getByText("Saved on this phone")).toBeVisible();
   await returnHome(page);
   expect(await listSyncedReceipts(shop)).toEqual([]);
+  await expect(getButton(customer.page, "Notifications")).toBeVisible();
 
   await getButton(page, "Offline · 1. Go online").click();
 
   await expect(getButton(page, "Online. Go offline")).toBeVisible();
   expect(await listSyncedReceipts(shop)).toMatchObject([{ amount: "110" }]);
+  await expect(merchant.getByTestId("invoice-remaining")).toHaveText("990.00 USD");
+  await customer.expectPaymentNotice("110.00", "990.00");
 });
 
 test("a lost network is shown as such, and sync resumes by itself", async ({

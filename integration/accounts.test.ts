@@ -1,6 +1,9 @@
 import { updateCustomer } from "@/lib/db/customers";
+import { getReceipt } from "@/lib/db/receipts";
+import { getRepCollections } from "@/lib/db/reports";
 import { getValueOrThrow } from "@/lib/ledger/result";
-import { createPhone, signIn } from "@/testing/sign-in";
+import { addEntry, toPlain } from "@/testing/ledger-scenario";
+import { createPhone, signIn, verifyDestination } from "@/testing/sign-in";
 import { enqueueMutations } from "@/testing/test-ledger";
 import { waitUntil } from "@/testing/wait-until";
 
@@ -118,14 +121,19 @@ test("a removed representative's queued payment reaches review", async () => {
   expect(await listRecords(merchant, "rejected_payment")).toMatchObject([
     { id, amount: "110", repId: rep.id, rejection: { code: "session_revoked" } },
   ]);
+  expect(toPlain(await getRepCollections(merchant.ledger, { repId: rep.id }))).toMatchObject({
+    cashOnHand: { USD: "110" },
+    cashUnderReview: { USD: "110" },
+  });
 });
 
-test("reassigning a customer moves the history, and the old collector keeps their receipts", async () => {
+test("reassigning a customer moves the history, and the old collector keeps receipts and cash", async () => {
   const { merchant, rep, customerId, invoiceId } = await openShopWithRepresentative();
   const newRep = await fixture.addRepresentative(merchant);
   const ownReceiptId = await addPayment(rep.device, invoiceId, "50");
   await syncAll(rep.device, merchant);
   await addPayment(merchant, invoiceId, "20");
+  await addEntry(merchant.ledger, { kind: "handover", amount: "15", repId: rep.id });
   await updateCustomer(merchant.ledger, { id: customerId, repId: newRep.id });
 
   await syncAll(merchant, rep.device, newRep.device);
@@ -134,6 +142,17 @@ test("reassigning a customer moves the history, and the old collector keeps thei
   expect(await listRecords(rep.device, "customer")).toEqual([]);
   expect(await listRecords(rep.device, "invoice")).toEqual([]);
   expect(await listRecords(rep.device, "receipt")).toMatchObject([{ id: ownReceiptId }]);
+  expect(await listRecords(newRep.device, "receipt")).toHaveLength(2);
+  expect(toPlain(await getReceipt(rep.device.ledger, ownReceiptId))).toMatchObject({
+    amount: "50",
+    balanceAfter: "170",
+  });
+  const oldCollections = await getRepCollections(rep.device.ledger, { repId: rep.id });
+  const newCollections = await getRepCollections(newRep.device.ledger, { repId: newRep.id });
+  expect(toPlain([oldCollections.cashOnHand, newCollections.cashOnHand])).toEqual([
+    { USD: "35" },
+    {},
+  ]);
 });
 
 test("changing a customer's phone ends the old number's access", async () => {
@@ -142,11 +161,16 @@ test("changing a customer's phone ends the old number's access", async () => {
   const id = await addCustomer(first, { phone });
   await first.sync();
   const customerDevice = await fixture.signInDevice(phone);
+  const newPhone = createPhone();
 
-  await updateCustomer(first.ledger, { id, phone: createPhone() });
+  await updateCustomer(first.ledger, { id, phone: newPhone });
   await syncAll(first, customerDevice);
 
   expect(customerDevice.accountEnd).toBe("account_deleted");
+  expect((await verifyDestination(fixture.getServer().url, phone)).accounts).toEqual([]);
+  expect(await listRecords(await fixture.signInDevice(newPhone), "customer")).toMatchObject([
+    { id },
+  ]);
 });
 
 test("deleting the shop tells its other devices to erase it", async () => {

@@ -59,6 +59,22 @@ function createUnreachableApi(serverUrl: string, answers: Partial<AccountApi> = 
   return { ...Object.fromEntries(failingRoutes), liveUrl, getToken, setToken, ...answers };
 }
 
+export function createTestRuntime(
+  ledger: Ledger,
+  services: AppServices,
+  answers?: Partial<AccountApi>,
+): AccountRuntime {
+  const api = createUnreachableApi(services.serverUrl, answers);
+  const engine = createSyncEngine({
+    ledger,
+    api,
+    isOnline: true,
+    saveToken() {},
+    onAccountEnded() {},
+  });
+  return { account: ledger.account, ledger, api, engine };
+}
+
 function TestUiProvider({ children }: { children: ReactElement }): ReactElement {
   const areAmountsHidden = usePreferences((preferences) => preferences.areAmountsHidden);
   return <UiProvider {...{ colorScheme: "light", areAmountsHidden, children }} />;
@@ -72,15 +88,7 @@ async function renderApp(
   const ledger = options.ledger ?? (await createTestLedger());
   const { account } = ledger;
   const services = createTestServices(options.services);
-  const api = createUnreachableApi(services.serverUrl, options.api);
-  const engine = createSyncEngine({
-    ledger,
-    api,
-    isOnline: true,
-    saveToken() {},
-    onAccountEnded() {},
-  });
-  const runtime = { account, ledger, api, engine };
+  const runtime = createTestRuntime(ledger, services, options.api);
   const accountsStore = createAccountsStore(services);
   accountsStore.setState({ runtimes: [runtime], activeAccountId: account.id });
   const navigation = createNavigationContainerRef<RouteParamList>();

@@ -28,6 +28,7 @@ export function NextDueCard({ nextDue }: { nextDue: NextDue }): ReactElement {
 
   return (
     <HeroCard
+      testID="next-due"
       tone={daysOverdue > 0 ? "danger" : "primary"}
       label={getLabel()}
       caption={getCaption()}

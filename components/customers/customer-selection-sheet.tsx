@@ -36,9 +36,14 @@ export function CustomerSelectionSheet(props: CustomerSelectionSheetProps): Reac
   const [selectedIds, setSelectedIds] = useState(initialIds);
   const [search, setSearch] = useState("");
   const [repId, setRepId] = useState<RepresentativeScope>();
-  const query = useCustomers({ search, repId });
+  const { data, isError, refetch } = useCustomers({ search, repId });
+  // Ordered by the initial selection, so that no row moves when it is pressed.
+  const customers = data && [
+    ...data.filter(({ id }) => initialIds.has(id)),
+    ...data.filter(({ id }) => !initialIds.has(id)),
+  ];
   const representatives = useRepresentatives().data ?? [];
-  const shownIds = query.data?.map(({ id }) => id) ?? [];
+  const shownIds = data?.map(({ id }) => id) ?? [];
   const areAllSelected = shownIds.every((id) => selectedIds.has(id));
   const selection: CustomerSelection = {
     selectedIds: [...selectedIds],
@@ -65,10 +70,7 @@ export function CustomerSelectionSheet(props: CustomerSelectionSheetProps): Reac
       >
         <CardRow
           title={name}
-          subtitle={joinParts(
-            phone && formatPhone(phone),
-            repName && t("customers:detail.collectedBy", { name: repName }),
-          )}
+          subtitle={joinParts(phone && formatPhone(phone), repName)}
           leading={<Avatar name={name} />}
           highlighted={isSelected}
           value={
@@ -95,7 +97,7 @@ export function CustomerSelectionSheet(props: CustomerSelectionSheetProps): Reac
       }
     >
       <QueryList
-        query={query}
+        query={{ data: customers, isError, refetch }}
         search={{ value: search, onChangeText: setSearch, placeholder: t("customers:search") }}
         isFiltered={repId !== undefined}
         header={

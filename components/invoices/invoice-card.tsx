@@ -36,8 +36,11 @@ export function InvoiceCard({
   const { status, currency } = invoice;
   const { icon, tone } = INVOICE_STATUS_STYLES[status];
   const getStatusName = useStatusName();
+  const statusLabel = t(`status.${getStatusName(status)}`);
   const isOpen = isInvoiceOpen(invoice);
-  const caption = isOpen ? getCaption(invoice) : formatDate(invoice.saleDate);
+  // `action` takes the place of the status badge.
+  const closedCaption = action ? statusLabel : formatDate(invoice.saleDate);
+  const caption = isOpen ? getCaption(invoice) : closedCaption;
   const captionTone = status === "overdue" ? "danger" : "muted";
   return (
     <CardRow
@@ -51,7 +54,7 @@ export function InvoiceCard({
         isOpen ? (
           <Money amount={invoice.remainingAmount} currency={currency} />
         ) : (
-          !action && <Badge icon={icon} tone={tone} label={t(`status.${getStatusName(status)}`)} />
+          !action && <Badge icon={icon} tone={tone} label={statusLabel} />
         )
       }
       action={action}

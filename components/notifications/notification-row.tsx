@@ -33,7 +33,6 @@ export function NotificationRow({ item, onPress }: NotificationRowProps): ReactE
     <CardRow
       {...TYPE_STYLES[item.content.type]}
       title={title}
-      highlighted={isUnread}
       subtitle={
         <>
           <Text variant="caption" tone={isUnread ? "foreground" : "muted"} className="w-full">
@@ -42,7 +41,7 @@ export function NotificationRow({ item, onPress }: NotificationRowProps): ReactE
           <Text variant="small" weight="regular" tone="muted" className="me-1">
             {formatDateTime(item.createdAt)}
           </Text>
-          {isUnread && <Badge tone="primary" label={t("unread")} />}
+          {isUnread && <Badge tone="primary" icon="fiber-manual-record" label={t("unread")} />}
         </>
       }
       onPress={onPress}

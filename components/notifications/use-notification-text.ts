@@ -27,7 +27,7 @@ export function useNotificationText(): (item: InboxItem) => NotificationText {
           remaining: formatAmount(parameters.remainingAmount, parameters.currency),
         });
       case "clearance_issued":
-        return joinParts(subject, t(`bodies.${type}`, { number: parameters.number }));
+        return t(`bodies.${type}`, { number: parameters.number });
       case "reminder":
         return parameters.items
           .map(({ amount, currency, dueDate, isOverdue }) =>
@@ -46,5 +46,9 @@ export function useNotificationText(): (item: InboxItem) => NotificationText {
     }
   }
 
-  return (item) => ({ title: t(`titles.${item.content.type}`), body: buildBody(item) });
+  return (item) => {
+    const { type } = item.content;
+    const title = joinParts(t(`titles.${type}`), type !== "news_published" && item.subject);
+    return { title, body: buildBody(item) };
+  };
 }

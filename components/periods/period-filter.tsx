@@ -1,77 +1,58 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
-import { ChipGroup, Columns, DateInput, Field } from "@/components/ui";
+import { PeriodControls } from "@/components/reports/date-controls";
+import { ChipGroup } from "@/components/ui";
 import { getUnitRange, type DateRange } from "@/lib/ledger";
 import { useToday } from "@/lib/queries";
+import type { Period } from "@/lib/reports/periods";
 
-export type Period = "day" | "week" | "month" | "all" | "custom";
+const CHOICES = ["day", "week", "month", "all", "custom"] as const;
 
-const ALL_PERIODS: readonly Period[] = ["day", "week", "month", "all", "custom"];
+/** `day` is always today, and `all` has no dates. */
+export type PeriodValue = Period | { unit: "day" } | { unit: "all" };
+
+function createPeriodValue(unit: PeriodValue["unit"], today: string): PeriodValue {
+  if (unit === "day" || unit === "all") return { unit };
+  return unit === "custom"
+    ? { unit, startDate: getUnitRange(today, "month").startDate, endDate: today }
+    : { unit, ...getUnitRange(today, unit) };
+}
 
 export interface PeriodSelection {
-  period: Period;
-  /** Absent for the period `all`. */
+  value: PeriodValue;
+  onChange: (value: PeriodValue) => void;
+  /** Absent for `all`. */
   range?: DateRange;
-  setPeriod: (period: Period) => void;
-  setCustomRange: (range: DateRange) => void;
 }
 
-export function usePeriodSelection(initialPeriod: Period): PeriodSelection {
+/** Starts at the current month. */
+export function usePeriodSelection(): PeriodSelection {
   const today = useToday();
-  const [period, setPeriod] = useState(initialPeriod);
-  const [customRange, setCustomRange] = useState(() => ({
-    ...getUnitRange(today, "month"),
-    endDate: today,
-  }));
-  const range =
-    period === "all" ? undefined : period === "custom" ? customRange : getUnitRange(today, period);
-  return { period, range, setPeriod, setCustomRange };
+  const [chosenValue, onChange] = useState<PeriodValue>();
+  const value = chosenValue ?? createPeriodValue("month", today);
+  if (value.unit === "all") return { value, onChange };
+  const { startDate, endDate } = value.unit === "day" ? getUnitRange(today, "day") : value;
+  return { value, onChange, range: { startDate, endDate } };
 }
 
-interface PeriodFilterProps {
-  selection: PeriodSelection;
-  periods?: readonly Period[];
-}
-
-/** Chips for the usual periods, and two dates for any other. */
-export function PeriodFilter({
-  selection,
-  periods = ALL_PERIODS,
-}: PeriodFilterProps): ReactElement {
+/** Chips for the length of a period, over the controls that move it. */
+export function PeriodFilter({ value, onChange }: PeriodSelection): ReactElement {
   const { t } = useTranslation("periods");
   const today = useToday();
-  const { period, range, setPeriod, setCustomRange } = selection;
-
-  /** The other end follows a date that passes it, so that the range is never inverted. */
-  function changeDate(current: DateRange, end: keyof DateRange, date: string): void {
-    if (date === "") return;
-    const next = { ...current, [end]: date };
-    setCustomRange(next.startDate <= next.endDate ? next : { startDate: date, endDate: date });
-  }
-
   return (
     <>
-      <ChipGroup
+      <ChipGroup<PeriodValue["unit"]>
         label={t("label")}
-        options={periods.map((value) => ({ value, label: t(value) }))}
-        value={period}
-        onChange={setPeriod}
+        options={CHOICES.map((unit) => ({ value: unit, label: t(unit) }))}
+        value={value.unit}
+        onChange={(unit) => onChange(createPeriodValue(unit, today))}
       />
-      {period === "custom" && range && (
-        <Columns>
-          {(["startDate", "endDate"] as const).map((end) => (
-            <Field key={end} label={t(end)}>
-              <DateInput
-                label={t(end)}
-                value={range[end]}
-                today={today}
-                maximumDate={today}
-                onChange={(date) => changeDate(range, end, date)}
-              />
-            </Field>
-          ))}
-        </Columns>
+      {"startDate" in value && (
+        <View className="-my-2 items-center">
+          <PeriodControls value={value} onChange={onChange} />
+        </View>
       )}
     </>
   );

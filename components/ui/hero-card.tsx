@@ -21,6 +21,7 @@ interface HeroCardProps {
   progress?: number;
   caption?: string;
   endCaption?: string;
+  testID?: string;
 }
 
 export function HeroCard({
@@ -30,9 +31,13 @@ export function HeroCard({
   progress,
   caption,
   endCaption,
+  testID,
 }: HeroCardProps): ReactElement {
   return (
-    <View className={mergeClasses("gap-1 overflow-hidden rounded-2xl p-4", SOLID_CLASSES[tone])}>
+    <View
+      testID={testID}
+      className={mergeClasses("gap-1 overflow-hidden rounded-2xl p-4", SOLID_CLASSES[tone])}
+    >
       {/* The disc darkens the fill, because a lighter one would take white text below 4.5:1. */}
       <View className="absolute -end-10 -top-14 h-44 w-44 rounded-full bg-black/10" />
       <Text variant="caption" weight="medium" tone="inverse">

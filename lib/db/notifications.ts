@@ -9,7 +9,7 @@ import { NO_LIMIT } from "./select";
 import { writeLedger } from "./write-ledger";
 
 export interface InboxItem extends Notification {
-  /** The title of the news, or the item of the invoice, that the notification is about. */
+  /** The title of the news, or the item of the one invoice, that the notification is about. */
   subject?: string;
 }
 
@@ -33,19 +33,29 @@ function selectNotifications(ledger: Ledger) {
   return ledger.db.selectFrom("notifications").where("type", "in", KNOWN_TYPES);
 }
 
-/** Newest first. */
+/** The time-ordered id of the record that caused a notification. */
+const EVENT_ID = sql`coalesce(
+  content ->> '$.parameters.receiptId',
+  content ->> '$.parameters.newsId',
+  content ->> '$.parameters.rejectedPaymentId',
+  (SELECT id FROM clearances WHERE number = content ->> '$.parameters.number'))`;
+
+const SUBJECT = sql<string | null>`coalesce(
+  (SELECT title FROM news WHERE id = content ->> '$.parameters.newsId'),
+  (SELECT item FROM invoices WHERE id = coalesce(
+    content ->> '$.parameters.invoiceId',
+    (SELECT min(target_id) FROM payments WHERE receipt_id = content ->> '$.parameters.receiptId'
+      GROUP BY receipt_id HAVING count(*) = 1))))`;
+
+/** Newest first. The notifications of one sync request share a time, and their ids are hashes. */
 export async function listNotifications(
   ledger: Ledger,
   { id, limit = NO_LIMIT }: InboxOptions = {},
 ): Promise<InboxItem[]> {
   const query = selectNotifications(ledger)
     .selectAll()
-    .select(
-      sql<string | null>`coalesce(
-        (SELECT title FROM news WHERE id = content ->> '$.parameters.newsId'),
-        (SELECT item FROM invoices WHERE id = content ->> '$.parameters.invoiceId'))`.as("subject"),
-    )
-    .orderBy(sql`created_at DESC, id DESC`)
+    .select(SUBJECT.as("subject"))
+    .orderBy(sql`created_at DESC, ${EVENT_ID} DESC, type = 'payment_voided' DESC`)
     .limit(limit);
   const rows = await (id === undefined ? query : query.where("id", "=", id)).execute();
   return rows.map((row) => ({ ...decodeNotification(row), subject: row.subject ?? undefined }));

@@ -8,6 +8,4 @@ export const periods: Translation<typeof source> = {
   month: "الشهر",
   all: "الكل",
   custom: "تواريخ",
-  startDate: "من",
-  endDate: "إلى",
 };

@@ -55,6 +55,7 @@ export const representatives: Translation<typeof source> = {
   collected: "التحصيل",
   cashWithMe: "النقد معي",
   cashHeld: "النقد بحوزته",
+  cashUnderReview: "يشمل النقد {{amount}} من دفعات بانتظار المراجعة.",
   receiveCash: "استلام النقد",
   newCollection: "تحصيل جديد",
   reassignedCustomer: "عميل سابق",

@@ -5,6 +5,4 @@ export const periods = {
   month: "Month",
   all: "All",
   custom: "Dates",
-  startDate: "From",
-  endDate: "To",
 };

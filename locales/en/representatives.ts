@@ -48,6 +48,7 @@ export const representatives = {
   collected: "Collected",
   cashWithMe: "Cash with me",
   cashHeld: "Cash held",
+  cashUnderReview: "The cash includes {{amount}} from payments that are waiting for review.",
   receiveCash: "Receive cash",
   newCollection: "New collection",
   reassignedCustomer: "Former customer",

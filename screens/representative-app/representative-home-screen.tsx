@@ -5,16 +5,16 @@ import { View } from "react-native";
 import { ToCollectSection } from "@/components/collections/to-collect-section";
 import { AccountButton, HideAmountsButton } from "@/components/home/header-buttons";
 import { useGreeting } from "@/components/home/use-greeting";
-import { PeriodFilter, usePeriodSelection } from "@/components/periods/period-filter";
 import { CollectedTodaySection } from "@/components/representatives/collected-today-section";
 import { CollectionTiles } from "@/components/representatives/collection-tiles";
 import { CustomerSearchResults } from "@/components/representatives/customer-search-results";
 import { SyncNotices } from "@/components/sync/sync-notices";
 import { SyncPill } from "@/components/sync/sync-pill";
-import { QueryState, Screen, SearchField } from "@/components/ui";
+import { ChipGroup, QueryState, Screen, SearchField } from "@/components/ui";
 import { useAccountNames } from "@/hooks/use-account-names";
 import { useFormat } from "@/hooks/use-format";
 import { useSyncNow } from "@/hooks/use-sync-status";
+import { getUnitRange } from "@/lib/ledger";
 import { useLedger, useToday } from "@/lib/queries";
 import { useRepCollections } from "@/lib/queries/reports";
 import { useToCollect } from "@/lib/queries/to-collect";
@@ -26,14 +26,14 @@ const TO_COLLECT_ROW_COUNT = 8;
 export function RepresentativeHomeScreen({
   navigation,
 }: ScreenProps<"RepresentativeHome">): ReactElement {
-  const { t } = useTranslation("representatives");
+  const { t } = useTranslation(["representatives", "periods"]);
   const { formatDate, joinParts } = useFormat();
   const { displayName, shopName } = useAccountNames();
   const repId = useLedger().account.repId ?? "";
   const today = useToday();
   const syncNow = useSyncNow();
-  const selection = usePeriodSelection("day");
-  const collections = useRepCollections({ repId, range: selection.range });
+  const [period, setPeriod] = useState<(typeof PERIODS)[number]>("day");
+  const collections = useRepCollections({ repId, range: getUnitRange(today, period) });
   const toCollect = useToCollect({ limit: TO_COLLECT_ROW_COUNT });
   const name = collections.data?.name ?? displayName;
   const greeting = useGreeting(name);
@@ -53,7 +53,12 @@ export function RepresentativeHomeScreen({
       }
     >
       <View className="-my-1 flex-row flex-wrap items-center justify-between gap-x-2">
-        <PeriodFilter selection={selection} periods={PERIODS} />
+        <ChipGroup
+          label={t("periods:label")}
+          options={PERIODS.map((value) => ({ value, label: t(`periods:${value}`) }))}
+          value={period}
+          onChange={setPeriod}
+        />
         <SyncPill />
       </View>
       <SyncNotices />

@@ -17,6 +17,8 @@ export interface RepCollections extends RepresentativeSummary {
    * representative returned.
    */
   cashOnHand: CurrencyTotals;
+  /** The part of `cashOnHand` from unresolved rejected payments, which no receipt accounts for. */
+  cashUnderReview: CurrencyTotals;
 }
 
 function sumWeightedTotals(sums: MovementSum[], getWeight: GetWeight): CurrencyTotals {
@@ -36,9 +38,15 @@ export async function listRepCollections(
   if (representatives.length === 0) return [];
   const rangeSums = await sumMovements(ledger.db, range, { sources: REP_SOURCES });
   const allSums = await sumMovements(ledger.db, ALL_DATES, { sources: REP_SOURCES });
+  const rejectedPayments = await ledger.db
+    .selectFrom("rejected_payments")
+    .select(["rep_id", "currency", "amount"])
+    .where("resolved_at", "is", null)
+    .where("method", "=", "cash")
+    .execute();
 
   return representatives.map((representative) => {
-    const isOwn = (sum: MovementSum): boolean => sum.rep_id === representative.id;
+    const isOwn = (row: { rep_id: string | null }): boolean => row.rep_id === representative.id;
     const sums = rangeSums.filter(isOwn);
     return {
       ...representative,
@@ -46,6 +54,7 @@ export async function listRepCollections(
       paymentCount: countMovements(sums, "payment"),
       handedOver: sumWeightedTotals(sums, selectType("handover")),
       cashOnHand: sumWeightedTotals(allSums.filter(isOwn), getRepCashWeight),
+      cashUnderReview: sumMinorUnitsByCurrency(rejectedPayments.filter(isOwn)),
     };
   });
 }
