@@ -28,7 +28,9 @@ test("adds, blocks and deletes a customer", async ({ page, shop, openApp }) => {
   expect(await listSeriousViolations(page)).toEqual([]);
   await page.getByLabel("Name", { exact: true }).press("Enter");
 
-  await page.getByRole("switch", { name: "Block new sales" }).click();
+  const blockSwitch = page.getByRole("switch", { name: "Block new sales" });
+  expect(await blockSwitch.boundingBox()).toMatchObject({ width: 44, height: 44 });
+  await blockSwitch.click();
   await expect(page.getByTestId("customer-balance")).toContainText("Blocked");
   await page.getByRole("button", { name: "Delete customer" }).click();
   await page.getByRole("button", { name: "Delete", exact: true }).click();

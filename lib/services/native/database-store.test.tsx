@@ -18,7 +18,11 @@ function installDatabase(cipherVersionRow) {
 test("sets the key before any statement that reads the file", async () => {
   const calls = installDatabase({ cipher_version: "4.7.0 community" });
   await nativeDatabaseStore.open("shop", KEY);
-  expect(calls).toEqual([`PRAGMA key = "x'${KEY}'"`, "PRAGMA journal_mode = WAL"]);
+  expect(calls).toEqual([
+    `PRAGMA key = "x'${KEY}'"`,
+    "PRAGMA busy_timeout = 5000",
+    "PRAGMA journal_mode = WAL",
+  ]);
 });
 
 test("writes nothing to a SQLite without the cipher", async () => {

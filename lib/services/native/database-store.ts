@@ -6,6 +6,8 @@ import type { DatabaseStore } from "../storage";
 
 /** The name of expo-sqlite's default directory, inside the documents directory on both platforms. */
 const DIRECTORY_NAME = "SQLite";
+/** After the reload for a language change, the previous runtime's connection may still hold a lock. */
+const BUSY_TIMEOUT_MS = 5_000;
 
 function getFile(name: string, suffix = ""): File {
   return new File(new Directory(Paths.document, DIRECTORY_NAME), `${name}.db${suffix}`);
@@ -17,6 +19,7 @@ async function configureDatabase(database: SQLiteDatabase, key: string): Promise
   if (!(await database.getFirstAsync("PRAGMA cipher_version"))) {
     throw new Error("SQLite was built without SQLCipher; set useSQLCipher and rebuild the app");
   }
+  await database.execAsync(`PRAGMA busy_timeout = ${BUSY_TIMEOUT_MS}`);
   // This reads the file, so a wrong key fails here.
   await database.execAsync("PRAGMA journal_mode = WAL");
 }

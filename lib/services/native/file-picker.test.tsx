@@ -74,6 +74,19 @@ test("returns a denied camera permission as a value", async () => {
   });
 });
 
+test("returns a storage permission that the camera's launch was denied as a value", async () => {
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  ImagePicker.launchCameraAsync.mockRejectedValue(
+    Object.assign(new Error("User rejected permissions"), {
+      code: "ERR_USER_REJECTED_PERMISSIONS",
+    }),
+  );
+  expect((await nativeFilePicker.takePhoto({ maxDimension: 1600 })).error).toEqual({
+    code: "permission_denied",
+    canAskAgain: false,
+  });
+});
+
 test("rejects an oversize document and deletes its copy", async () => {
   mockCache.set("document", new Uint8Array(11));
   getDocumentAsync.mockResolvedValue({ assets: [{ uri: "document", name: "scan.pdf" }] });

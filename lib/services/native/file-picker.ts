@@ -5,6 +5,7 @@ import * as ImagePicker from "expo-image-picker";
 import { createFailure, createSuccess, type Result } from "@/lib/ledger/result";
 import type { FileContent, FilePicker, PhotoOptions, PickError } from "../files";
 import { encodeWithinLimit, fitWithin, getPhotoName, JPEG_QUALITY } from "../photo-scaling";
+import { hasErrorCode } from "./expo-error";
 import { deleteIfPresent } from "./temporary-files";
 
 type PickResult = Result<FileContent, PickError>;
@@ -61,7 +62,16 @@ export const nativeFilePicker: FilePicker = {
   async takePhoto(options) {
     const { granted, canAskAgain } = await ImagePicker.requestCameraPermissionsAsync();
     if (!granted) return createFailure({ code: "permission_denied", canAskAgain });
-    return readPhoto(await ImagePicker.launchCameraAsync({ mediaTypes: "images" }), options);
+    try {
+      return await readPhoto(
+        await ImagePicker.launchCameraAsync({ mediaTypes: "images" }),
+        options,
+      );
+    } catch (error) {
+      // Before Android 10 the launch also asks for storage. It does not say whether it can ask again.
+      if (!hasErrorCode(error, "ERR_USER_REJECTED_PERMISSIONS")) throw error;
+      return createFailure({ code: "permission_denied", canAskAgain: false });
+    }
   },
   // The system photo picker needs no permission.
   pickPhoto: async (options) =>

@@ -3,6 +3,7 @@ import { File } from "expo-file-system";
 import { printAsync, printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import type { HtmlDocument, PdfService } from "../files";
+import { hasErrorCode } from "./expo-error";
 import { withTemporaryFile } from "./temporary-files";
 
 /** In points; expo-print defaults to US Letter. */
@@ -17,9 +18,7 @@ export async function printPdfFile(uri: string): Promise<void> {
     await printAsync({ uri });
   } catch (error) {
     // iOS rejects when the user closes the dialog.
-    const isDismissal =
-      error instanceof Error && "code" in error && error.code === "ERR_PRINT_INCOMPLETE";
-    if (!isDismissal) throw error;
+    if (!hasErrorCode(error, "ERR_PRINT_INCOMPLETE")) throw error;
   }
 }
 
