@@ -54,7 +54,7 @@ export function PastImports({ onUndo }: { onUndo: ImportFlow["undo"] }): ReactEl
               size="sm"
               label={t("history.undo")}
               accessibilityLabel={t("history.undoLabel", { time })}
-              onPress={() => confirmUndo(batch)}
+              onPress={() => void confirmUndo(batch)}
             />
           )
         }

@@ -1,15 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import {
-  Card,
-  ChipGroup,
-  EmptyState,
-  HeroCard,
-  Money,
-  SegmentedControl,
-  Text,
-} from "@/components/ui";
+import { Card, ChipGroup, EmptyState, HeroCard, Money, Text } from "@/components/ui";
 import { useFormat } from "@/hooks/use-format";
 import type { PeriodFigures } from "@/lib/db/reports";
 import type { DateUnit } from "@/lib/ledger";
@@ -41,7 +33,7 @@ function PeriodChart({ figures, bucketUnit }: FiguresProps): ReactElement {
   const [metric, setMetric] = useState<(typeof METRICS)[number]>("collections");
   return (
     <Card>
-      <SegmentedControl
+      <ChipGroup
         label={t("period.metric")}
         options={METRICS.map((value) => ({ value, label: t(`period.metrics.${value}`) }))}
         value={metric}

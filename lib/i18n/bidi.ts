@@ -2,6 +2,7 @@ const FIRST_STRONG_ISOLATE = "\u2068";
 const POP_DIRECTIONAL_ISOLATE = "\u2069";
 const RIGHT_TO_LEFT_MARK = "\u200f";
 const LEFT_TO_RIGHT_MARK = "\u200e";
+const ISOLATED_TEXT = /^\u2068[^\u2066-\u2069]*\u2069$/;
 
 export type Direction = "ltr" | "rtl";
 
@@ -16,7 +17,9 @@ export function containsArabic(text: string): boolean {
 /** Keeps `text` from reordering the sentence around it. Text that cannot do so is unchanged. */
 export function isolateText(text: string, direction: Direction): string {
   const canReorder = direction === "rtl" ? !/^\d*$/.test(text) : containsArabic(text);
-  return canReorder ? `${FIRST_STRONG_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}` : text;
+  return canReorder && !ISOLATED_TEXT.test(text)
+    ? `${FIRST_STRONG_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}`
+    : text;
 }
 
 export type TextPart = string | number | false | null | undefined;

@@ -7,7 +7,9 @@ import { createI18n } from "./instance";
 
 function flattenMessages(node, prefix = "") {
   return Object.entries(node).flatMap(([key, value]) =>
-    typeof value === "string" ? [[`${prefix}${key}`, value]] : flattenMessages(value, `${prefix}${key}.`),
+    typeof value === "string"
+      ? [[`${prefix}${key}`, value]]
+      : flattenMessages(value, `${prefix}${key}.`),
   );
 }
 
@@ -22,14 +24,19 @@ const englishMessages = flattenMessages(en);
 it("has all six Arabic forms of every plural", () => {
   const missingKeys = englishMessages
     .filter(([key]) => key.endsWith("_other"))
-    .flatMap(([key]) => ["zero", "one", "two", "few", "many", "other"].map((form) => key.replace(/other$/, form)))
+    .flatMap(([key]) =>
+      ["zero", "one", "two", "few", "many", "other"].map((form) => key.replace(/other$/, form)),
+    )
     .filter((key) => !arabicMessages.has(key));
   expect(missingKeys).toEqual([]);
 });
 
 it("uses the same placeholders in both languages", () => {
   const mismatchedKeys = englishMessages
-    .filter(([key, message]) => listPlaceholders(message).join() !== listPlaceholders(arabicMessages.get(key)).join())
+    .filter(
+      ([key, message]) =>
+        listPlaceholders(message).join() !== listPlaceholders(arabicMessages.get(key)).join(),
+    )
     .map(([key]) => key);
   expect(mismatchedKeys).toEqual([]);
 });
@@ -45,7 +52,13 @@ it.each([
 });
 
 it("isolates an interpolated value in Arabic", () => {
-  expect(createI18n("ar").t("errors:overpayment", { amount: "50.00" })).toBe("المتبقي هو \u206850.00\u2069 فقط.");
+  expect(createI18n("ar").t("errors:overpayment", { amount: "50.00" })).toBe(
+    "المتبقي هو \u206850.00\u2069 فقط.",
+  );
+});
+
+it("isolates a value once", () => {
+  expect(joinTextParts(["\u2068سامي\u2069", 2], "rtl")).toBe("\u200f\u2068سامي\u2069 · 2");
 });
 
 it("keeps markup and translation syntax in a value as text", () => {

@@ -132,7 +132,7 @@ export const imports = {
     ignoredColumnsHint: "Use Adjust columns to import one of them.",
     skippedRows: "Rows skipped",
     skippedRowsHint: "They look like totals, headings or remarks.",
-    conflicts: "Details that differ between rows",
+    conflicts: "Conflicting details",
     conflictsHint: "A customer keeps the first value in the file.",
     conflict: "{{keptValue}} is kept, not {{ignoredValue}}",
     unmatchedReps: "Representatives not matched",

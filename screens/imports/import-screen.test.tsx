@@ -123,7 +123,7 @@ it("lists everything that it leaves out", async () => {
   expect(await screen.findByText("Columns not imported · 1")).toBeOnTheScreen();
   expect(screen.getByText("Rows skipped · 1")).toBeOnTheScreen();
   expect(screen.getByText("Representatives not matched · 1")).toBeOnTheScreen();
-  await pressControl(/^Details that differ/);
+  await pressControl(/^Conflicting details/);
   expect(await screen.findByText("Guarantor · Ali is kept, not Omar")).toBeOnTheScreen();
 });
 
