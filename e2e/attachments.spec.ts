@@ -37,6 +37,7 @@ test("a photo attached to a payment offline opens on another device", async ({
     "naturalWidth",
     1,
   );
+  await expect(otherPage.getByRole("heading", { name: "cheque.jpg" })).toBeInViewport();
 });
 
 test("an ID photo is checked by its content", async ({ page, shop, openApp }) => {

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useStatusName } from "@/components/invoices/invoice-status";
 import { Avatar, Badge, CardRow, IconTile, Money, Text } from "@/components/ui";
 import { useFormat } from "@/hooks/use-format";
 import type { DebtSummary } from "@/lib/db/debts";
@@ -18,6 +19,8 @@ export function DebtBadge({ debt }: { debt: DebtSummary }): ReactElement {
   const { t } = useTranslation(["debts", "common"]);
   const { formatDate } = useFormat();
   const { status, dueDate, daysOverdue } = debt;
+  const getStatusName = useStatusName();
+  if (getStatusName(status) !== status) return <Badge icon="check" label={t("closed")} />;
   if (status === "open" && !dueDate) return <Badge icon="event-busy" label={t("noDueDate")} />;
   return (
     <Badge

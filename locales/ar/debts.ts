@@ -26,6 +26,7 @@ export const debts: Translation<typeof source> = {
     written_off: "مشطوب",
     void: "محذوف",
   },
+  closed: "مغلق",
   statusLabel: "الحالة",
   dueDate: "تاريخ الاستحقاق",
   noDueDate: "بلا موعد",

@@ -23,6 +23,7 @@ export const debts = {
     written_off: "Written off",
     void: "Deleted",
   },
+  closed: "Closed",
   statusLabel: "Status",
   dueDate: "Due date",
   noDueDate: "No due date",

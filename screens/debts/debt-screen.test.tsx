@@ -1,8 +1,10 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import Decimal from "decimal.js";
 
 import { addAttachment } from "@/lib/db/attachments";
 import { getDebt } from "@/lib/db/debts";
 import { markUploadRefused } from "@/lib/db/outbox/attachment-uploads";
+import { recordPayment } from "@/lib/db/receipts";
 import { PDF_FILE, PNG_FILE } from "@/testing/book-scenario";
 import { addDebt } from "@/testing/ledger-scenario";
 import { renderScreen } from "@/testing/render-screen";
@@ -52,4 +54,16 @@ it("says why the server refused a file", async () => {
 it("offers a customer no action and no file", async () => {
   await renderDebt({ role: "customer" });
   expect(screen.queryByRole("button", { name: /Record payment|More actions|Attach/ })).toBeNull();
+});
+
+it("shows a customer a written-off debt as closed", async () => {
+  const ledger = await createTestLedger();
+  const id = await addDebt(ledger, { partyName: "Ali" });
+  const target = { type: "debt", id };
+  await recordPayment(ledger, { target, kind: "write_off", amount: new Decimal(50) });
+  await renderScreen("Debt", {
+    ledger: { ...ledger, account: { ...ledger.account, role: "customer" } },
+    params: { debtId: id },
+  });
+  expect(await screen.findByText("Closed")).toBeOnTheScreen();
 });
