@@ -1,10 +1,9 @@
-import { Image } from "expo-image";
 import { Fragment, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import appIcon from "@/assets/icon.png";
+import { AppMark } from "@/components/app-mark";
 import { Icon, Text, Touchable } from "@/components/ui";
 import { mergeClasses } from "@/components/ui/class-names";
 import { useAccountNames } from "@/hooks/use-account-names";
@@ -58,7 +57,7 @@ export function Sidebar({ groups, current, onOpen }: SidebarProps): ReactElement
       style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
     >
       <View className="h-16 flex-row items-center gap-2.5 px-4">
-        <Image source={appIcon} alt="" style={{ width: 32, height: 32, borderRadius: 9 }} />
+        <AppMark size={32} />
         <Text variant="subheading" numberOfLines={2} className="flex-1">
           {shopName}
         </Text>

@@ -1,10 +1,9 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { Image } from "expo-image";
 import { useCallback, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { BackHandler, Platform, View } from "react-native";
 
-import appIcon from "@/assets/icon.png";
+import { AppMark } from "@/components/app-mark";
 import { DestinationField } from "@/components/sign-in/destination-field";
 import { RequestButton } from "@/components/sign-in/request-button";
 import { StepHeading } from "@/components/sign-in/step-heading";
@@ -73,7 +72,7 @@ export function DestinationScreen({
         <RequestButton label={t("signIn.sendCode")} request={request} onPress={form.submit} />
       }
     >
-      <Image source={appIcon} alt="" style={{ width: 64, height: 64, borderRadius: 18 }} />
+      <AppMark size={64} />
       <StepHeading
         title={t(`signIn.${purpose}.title`)}
         message={t(`signIn.${purpose}.message`, { shopName: shopName ?? "" })}
