@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 
 import type { TextTone } from "@/constants/theme";
+import { useIsWideLayout } from "@/hooks/use-theme";
 
 import { mergeClasses } from "./class-names";
 import { Icon, type IconName } from "./icon";
@@ -64,8 +65,11 @@ export function Chip({
   );
 }
 
-/** A line of chips that scrolls sideways when it does not fit. */
+/** A line of chips that scrolls sideways when it does not fit. A mouse cannot, so a wide window wraps. */
 export function ChipRow({ children }: { children: ReactNode }): ReactElement {
+  if (useIsWideLayout()) {
+    return <View className="-my-1 flex-row flex-wrap items-center gap-x-1.5">{children}</View>;
+  }
   return (
     <ScrollView
       horizontal
@@ -87,9 +91,14 @@ export function ChipGroup<Value extends string>({
   value,
   onChange,
 }: OptionGroupProps<Value>): ReactElement {
+  const isWideLayout = useIsWideLayout();
   return (
     <ChipRow>
-      <View role="radiogroup" aria-label={label} className="flex-row gap-1.5">
+      <View
+        role="radiogroup"
+        aria-label={label}
+        className={mergeClasses("flex-row gap-x-1.5", isWideLayout && "shrink flex-wrap")}
+      >
         {options.map((option) => (
           <Chip
             key={option.value}
