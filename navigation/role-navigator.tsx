@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useIsFocused } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import type { ComponentType, ReactElement } from "react";
+import type { ComponentType, ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon, Text } from "@/components/ui";
@@ -23,6 +25,11 @@ function getComponent(route: AnyRoute): ComponentType<object> {
   return route.component as ComponentType<object>;
 }
 
+/** In a browser an inactive tab is only covered, so the Tab key would reach its controls. */
+function TabScene({ children }: { children: ReactNode }): ReactElement {
+  return <View className={useIsFocused() ? "flex-1" : "flex-1 web:invisible"}>{children}</View>;
+}
+
 function TabNavigator({ tabs }: Pick<RoleRoutes, "tabs">): ReactElement {
   const { t } = useTranslation("shell");
   const isWideLayout = useIsWideLayout();
@@ -30,6 +37,7 @@ function TabNavigator({ tabs }: Pick<RoleRoutes, "tabs">): ReactElement {
   return (
     <Tab.Navigator
       backBehavior={isWideLayout ? "fullHistory" : "history"}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       tabBar={isWideLayout ? () => null : undefined}
       screenOptions={{
         headerShown: false,
