@@ -25,8 +25,12 @@ let token = "";
 const errors: string[] = [];
 
 async function launchBrowser(): Promise<void> {
-  const { launchOptions } = test.info().project.use;
-  context = await chromium.launchPersistentContext(profileDirectory, { ...launchOptions, baseURL });
+  const { launchOptions, viewport } = test.info().project.use;
+  context = await chromium.launchPersistentContext(profileDirectory, {
+    ...launchOptions,
+    viewport,
+    baseURL,
+  });
   context.on("weberror", (webError) => errors.push(webError.error().message));
   context.on("console", (message) => {
     if (message.type() === "error") errors.push(`${message.text()} at ${message.location().url}`);
