@@ -50,3 +50,8 @@ export async function copyDatabase(sourceUrl: string, targetUrl: string): Promis
   const maintenanceUrl = replaceDatabaseName(targetUrl, "postgres");
   await queryDatabase(maintenanceUrl, `CREATE DATABASE ${targetName} TEMPLATE ${sourceName}`);
 }
+
+export async function createDatabase(databaseUrl: string): Promise<void> {
+  const name = escapeIdentifier(getDatabaseName(databaseUrl));
+  await queryDatabase(replaceDatabaseName(databaseUrl, "postgres"), `CREATE DATABASE ${name}`);
+}
