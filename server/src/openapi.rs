@@ -2,8 +2,9 @@
 
 use actix_web::App;
 use utoipa::OpenApi;
+use utoipa::openapi::schema::AnyOf;
 use utoipa::openapi::security::{Http, HttpAuthScheme, SecurityScheme};
-use utoipa::openapi::{Content, Ref, ResponseBuilder};
+use utoipa::openapi::{Content, Ref, RefOr, ResponseBuilder, Schema};
 use utoipa_actix_web::AppExt;
 use wafi_protocol::{chat, errors, sync};
 
@@ -32,7 +33,21 @@ pub fn describe_api() -> utoipa::openapi::OpenApi {
             SecurityScheme::Http(Http::new(HttpAuthScheme::Bearer)),
         );
     add_error_responses(&mut description);
+    allow_overlapping_records(&mut description);
     description
+}
+
+/// utoipa describes an untagged enum as `oneOf`, but a merchant's record also fits the narrower
+/// schemas of the other roles.
+fn allow_overlapping_records(description: &mut utoipa::openapi::OpenApi) {
+    let schemas = &mut description.components.get_or_insert_default().schemas;
+    if let Some(RefOr::T(schema)) = schemas.get_mut("ScopedRecord")
+        && let Schema::OneOf(one_of) = schema
+    {
+        let mut any_of = AnyOf::new();
+        any_of.items = std::mem::take(&mut one_of.items);
+        *schema = Schema::AnyOf(any_of);
+    }
 }
 
 fn add_error_responses(description: &mut utoipa::openapi::OpenApi) {
