@@ -28,18 +28,18 @@ export function useAppLock(appLock: AppLock): AppLockState {
   const backgroundTime = useRef<number>(null);
   const isAuthenticating = useRef(false);
 
-  async function requestUnlock(): Promise<void> {
-    if (isAuthenticating.current) return;
+  /** Removing a device's passcode takes that passcode, and must not lock the owner out for good. */
+  async function verifyOwner(): Promise<boolean> {
+    return !(await appLock.isAvailable()) || appLock.authenticate(t("lock.prompt"));
+  }
+
+  function requestUnlock(): Promise<void> {
+    if (isAuthenticating.current) return Promise.resolve();
     isAuthenticating.current = true;
-    try {
-      // Removing a device's passcode takes that passcode, and must not lock the owner out for good.
-      if (!(await appLock.isAvailable()) || (await appLock.authenticate(t("lock.prompt"))))
-        setIsLocked(false);
-    } catch (error) {
-      console.error("appLock threw", error);
-    } finally {
-      isAuthenticating.current = false;
-    }
+    return verifyOwner()
+      .then((isOwner) => setIsLocked(!isOwner))
+      .catch((error: unknown) => console.error("appLock threw", error))
+      .finally(() => (isAuthenticating.current = false));
   }
 
   const handleAppStateChange = useEffectEvent((appState: AppStateStatus) => {
