@@ -16,9 +16,11 @@ import { createPhone } from "@/testing/sign-in";
 import { expect, test } from "./support/fixtures";
 import { fillFields, getButton, seedInvoice } from "./support/sales";
 
-/** Noise, which no format compresses. */
+/** Noise, which no format compresses. It is opaque, because UPNG truncates a file larger than its RGBA input. */
 function createPng(sideLength: number): Buffer {
-  const pixels = new Uint8Array(randomBytes(sideLength * sideLength * 4));
+  const pixels = Uint8Array.from(randomBytes(sideLength * sideLength * 4), (value, index) =>
+    index % 4 === 3 ? 255 : value,
+  );
   return Buffer.from(UPNG.encode([pixels.buffer], sideLength, sideLength, 0));
 }
 
