@@ -25,9 +25,7 @@ export function useDocumentActions(): DocumentActions {
   const { startJob } = usePrintJob();
   const outputPdf = usePdfOutput();
   const isBusyRef = useRef(false);
-  const hasReceiptPaper =
-    ledger.account.role !== "customer" &&
-    (thermalPrinting !== undefined || pdf.paperFormats.length > 1);
+  const hasReceiptPaper = thermalPrinting !== undefined || pdf.paperFormats.length > 1;
 
   async function runAction(
     source: DocumentSource,

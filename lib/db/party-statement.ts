@@ -1,6 +1,14 @@
 import Decimal from "decimal.js";
 import type { LedgerEntryKind, PartyKind } from "@/lib/api/generated";
-import { convertFromMinorUnits, ENTRY_RULES, sumAmounts, ZERO, type Currency } from "@/lib/ledger";
+import {
+  convertFromMinorUnits,
+  ENTRY_RULES,
+  sumAmounts,
+  ZERO,
+  type Currency,
+  type DateRange,
+} from "@/lib/ledger";
+import { readEntryPeriod } from "./entries/list";
 import type { Ledger } from "./ledger";
 import { listActiveCurrencies } from "./reports/figures";
 import type { Row } from "./schema";
@@ -15,6 +23,8 @@ export interface PartyStatementLine {
   kind: PartyEntryKind;
   date: string;
   note?: string;
+  /** Of a profit distribution. */
+  period?: DateRange;
   isOpeningBalance: boolean;
   isVoid: boolean;
   /** As recorded, also when the line is void. */
@@ -63,6 +73,7 @@ function calculateAccount(entries: readonly PartyEntry[], currency: Currency): P
         kind: entry.kind,
         date: entry.date,
         note: entry.note ?? undefined,
+        period: readEntryPeriod(entry),
         isOpeningBalance: entry.is_opening_balance === 1,
         isVoid,
         amount,

@@ -23,6 +23,8 @@ export interface DocumentContext {
   formatFigure(amount: Decimal, currency: Currency): string;
   formatMoney(amount: Decimal, currency: Currency): string;
   formatDate(date: string): string;
+  /** The shop's calendar date at `instant`. */
+  formatInstantDate(instant: string): string;
   /** Adds the time of `createdAt`, unless the record was backdated. */
   formatRecordDate(date: string, createdAt: string): string;
   formatPhone(phone: string): string;
@@ -47,6 +49,8 @@ export async function loadDocumentContext(ledger: Ledger, i18n: I18n): Promise<D
   const utcOffsetMinutes = ledger.getDeviceState().utc_offset_minutes;
   const formatFigure = (amount: Decimal, currency: Currency): string =>
     isolateText(formatAmount(amount, currency), direction);
+  const getShopDate = (instant: string): string =>
+    getDateAtOffset(Date.parse(instant), utcOffsetMinutes);
   return {
     language,
     t,
@@ -57,8 +61,9 @@ export async function loadDocumentContext(ledger: Ledger, i18n: I18n): Promise<D
     formatMoney: (amount, currency) =>
       `${formatFigure(amount, currency)} ${t(`common:currency.${currency}`)}`,
     formatDate: (date) => formatDate(date, language),
+    formatInstantDate: (instant) => formatDate(getShopDate(instant), language),
     formatRecordDate: (date, createdAt) =>
-      getDateAtOffset(Date.parse(createdAt), utcOffsetMinutes) === date
+      getShopDate(createdAt) === date
         ? formatDateTime(createdAt, language, utcOffsetMinutes)
         : formatDate(date, language),
     formatPhone: (phone) => isolateText(formatPhone(phone), direction),

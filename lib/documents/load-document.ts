@@ -47,7 +47,8 @@ async function loadInvoiceDocument(
   const invoice = await getInvoice(ledger, invoiceId);
   if (!invoice) return NOT_FOUND;
   if (type === "downPayment") {
-    return invoice.downPayment.gt(0)
+    // An existing contract's down payment has no receipt.
+    return invoice.downPaymentReceiptNumber
       ? createSuccess(buildDownPaymentDocument(context, invoice))
       : NOT_FOUND;
   }

@@ -8,7 +8,10 @@ function listBlockLines(block: CompactBlock): (string | undefined)[] {
     case "amount":
       return [`${block.figure} ${block.currency}`, block.words];
     case "fields":
-      return [block.title, ...block.fields.map(({ label, value }) => `${label}: ${value}`)];
+      return [
+        block.title,
+        ...block.fields.map(({ label, value }) => (value ? `${label}: ${value}` : label)),
+      ];
     case "paragraph":
       return [block.text];
   }

@@ -63,6 +63,17 @@ it.each(["rep", "customer"] as const)("offers a %s no void", async (role) => {
   expect(screen.queryByText("Delete payment")).not.toBeOnTheScreen();
 });
 
+it("offers a customer only the PDF", async () => {
+  const { ledger, receiptId } = await createPayment();
+  await renderScreen("Receipt", {
+    ledger: await copyLedger(ledger, { role: "customer" }),
+    params: { receiptId },
+  });
+
+  expect(await screen.findByRole("button", { name: "Share PDF" })).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: /WhatsApp|Print/ })).not.toBeOnTheScreen();
+});
+
 it("points to Sync when the receipt is not in the ledger", async () => {
   await renderScreen("Receipt", { params: { receiptId: "rejected" } });
 

@@ -14,6 +14,7 @@ import {
 } from "@/lib/ledger";
 
 import type { Ledger } from "../ledger";
+import type { Row } from "../schema";
 import { NO_LIMIT } from "../select";
 
 export interface EntryScope {
@@ -63,6 +64,11 @@ function selectEntries({ db }: Ledger, { kinds, partyId, repId, currency, range 
   return query.where((eb) => eb.between("date", range.startDate, range.endDate));
 }
 
+export function readEntryPeriod(row: Row<"ledger_entries">): DateRange | undefined {
+  const { period_start: startDate, period_end: endDate } = row;
+  return startDate && endDate ? { startDate, endDate } : undefined;
+}
+
 /** Newest first, void ones included. */
 export async function listEntries(
   ledger: Ledger,
@@ -87,10 +93,7 @@ export async function listEntries(
     date: row.date,
     note: row.note ?? undefined,
     isOpeningBalance: row.is_opening_balance === 1,
-    period:
-      row.period_start && row.period_end
-        ? { startDate: row.period_start, endDate: row.period_end }
-        : undefined,
+    period: readEntryPeriod(row),
     isVoid: row.voided_at !== null,
     voidReason: row.void_reason ?? undefined,
   }));

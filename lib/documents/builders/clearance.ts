@@ -2,7 +2,7 @@ import type { ClearanceSummary, InvoiceDetail } from "@/lib/db/invoices";
 import type { DocumentContent } from "../content";
 import type { DocumentContext } from "../context";
 import { spellAmount } from "../words";
-import type { CustomerIdentity } from "./invoice";
+import { type CustomerIdentity, formatPaymentTotal, getCancellationStamp } from "./invoice";
 import { buildDocument, buildFieldsBlock, formatOwnerName } from "./parts";
 
 export function buildClearanceDocument(
@@ -16,11 +16,14 @@ export function buildClearanceDocument(
   const customer = formatText(invoice.customerName);
   const shop = formatText(context.shop.name);
   const amount = invoice.totalAmount.plus(invoice.downPayment);
+  // Payments can change after a revocation, so the discount at the time of issue is unknown.
+  const discount = !clearance.isRevoked && formatPaymentTotal(context, invoice, ["discount"]);
+  const totalInWords = spellAmount({ amount, currency }, context.language);
   return buildDocument(context, {
     title: t("titles.clearance"),
     number: t("serialNumber", { number: clearance.number }),
     dateLine: formatDate(clearance.date),
-    stamp: clearance.isRevoked ? t("stamps.revoked") : undefined,
+    stamp: clearance.isRevoked ? t("stamps.revoked") : getCancellationStamp(context, invoice),
     supportsSlip: false,
     recipientPhone: invoice.customerPhone,
     blocks: [
@@ -36,8 +39,9 @@ export function buildClearanceDocument(
         [t("labels.item"), formatText(invoice.item)],
         [t("labels.saleDate"), formatDate(invoice.saleDate)],
         [t("labels.saleTotal"), context.formatMoney(amount, currency), "emphasized"],
+        [t("labels.discount"), discount],
       ]),
-      { type: "paragraph", text: spellAmount({ amount, currency }, context.language) },
+      { type: "paragraph", text: `${t("labels.saleTotal")}: ${totalInWords}` },
       {
         type: "signatures",
         signers: [{ role: t("labels.seller"), name: formatOwnerName(context) ?? shop }],

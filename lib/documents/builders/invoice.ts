@@ -77,19 +77,25 @@ function buildScheduleBlock(context: DocumentContext, invoice: InvoiceDetail): T
   };
 }
 
+/** The sum of the invoice's non-void payments of `kinds`, or false when it is zero. */
+export function formatPaymentTotal(
+  { formatMoney }: DocumentContext,
+  { payments, currency }: InvoiceDetail,
+  kinds: readonly PaymentKind[],
+): string | false {
+  const countedPayments = payments.filter(({ isVoid, kind }) => !isVoid && kinds.includes(kind));
+  const total = sumAmounts(countedPayments.map(({ amount }) => amount));
+  return total.gt(0) && formatMoney(total, currency);
+}
+
 function buildStandingBlock(context: DocumentContext, invoice: InvoiceDetail): FieldsBlock {
   const { t, formatMoney } = context;
   const { currency, cancellation } = invoice;
-  function formatPayments(...kinds: PaymentKind[]): string | false {
-    const payments = invoice.payments.filter(({ isVoid, kind }) => !isVoid && kinds.includes(kind));
-    const total = sumAmounts(payments.map(({ amount }) => amount));
-    return total.gt(0) && formatMoney(total, currency);
-  }
   return buildFieldsBlock(
     [
-      [t("labels.paid"), formatPayments("payment", "opening_balance")],
-      [t("labels.discount"), formatPayments("discount")],
-      [t("labels.closed"), formatPayments("write_off", "closure")],
+      [t("labels.paid"), formatPaymentTotal(context, invoice, ["payment", "opening_balance"])],
+      [t("labels.discount"), formatPaymentTotal(context, invoice, ["discount"])],
+      [t("labels.closed"), formatPaymentTotal(context, invoice, ["write_off", "closure"])],
       [
         t("labels.refund"),
         cancellation?.refund.gt(0) && formatMoney(cancellation.refund, currency),
@@ -108,6 +114,7 @@ export function buildInvoiceDocument(
 ): DocumentContent {
   const { t, formatText } = context;
   const { currency, guarantorName } = invoice;
+  const rescheduledAt = invoice.scheduleHistory.at(-1)?.replacedAt;
   const totalInWords = spellAmount({ amount: invoice.totalAmount, currency }, context.language);
   return buildDocument(context, {
     title: t("titles.invoice"),
@@ -125,8 +132,13 @@ export function buildInvoiceDocument(
         type: "paragraph",
         text: `${t("labels.installmentTotal")}: ${totalInWords}`,
       },
+      rescheduledAt !== undefined && {
+        type: "paragraph",
+        text: t("rescheduledText", { date: context.formatInstantDate(rescheduledAt) }),
+      },
       buildScheduleBlock(context, invoice),
-      (invoice.paidTotal.gt(0) || invoice.status === "cancelled") &&
+      // This block dates the schedule's statuses, which an invoice with nothing paid or overdue lacks.
+      (invoice.paidTotal.gt(0) || invoice.status !== "active") &&
         buildStandingBlock(context, invoice),
       {
         type: "signatures",

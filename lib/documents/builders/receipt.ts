@@ -54,7 +54,10 @@ export function buildReceiptDocument(
     blocks: [
       buildAmountBlock(context, receipt),
       buildFieldsBlock([
-        [t("labels.customer"), receipt.payerName && formatText(receipt.payerName)],
+        [
+          t(receipt.customerId ? "labels.customer" : "common:fields.name"),
+          receipt.payerName && formatText(receipt.payerName),
+        ],
         ...(isSpread ? [] : lines.flatMap((line) => listTargetEntries(context, line))),
         [t("common:fields.method"), isMoneyReceived && t(`common:method.${receipt.method}`)],
         [t("labels.collector"), collectorName],

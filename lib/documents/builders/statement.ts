@@ -3,6 +3,7 @@ import type { PartyKind } from "@/lib/api/generated";
 import type { PartyStatement } from "@/lib/db/party-statement";
 import type { CustomerStatement, StatementLine } from "@/lib/db/reports";
 import type { Currency } from "@/lib/ledger";
+import { formatRange } from "@/lib/reports/periods";
 import type { Block, DocumentContent, TableRow } from "../content";
 import type { DocumentContext } from "../context";
 import { buildDocument, buildFieldsBlock, type FieldEntry } from "./parts";
@@ -170,6 +171,7 @@ export function buildPartyStatementDocument(
         ...line,
         details: [
           t(line.isOpeningBalance ? "titles.opening_balance" : `statement.lines.${line.kind}`),
+          line.period && formatRange(line.period, context.language),
           line.note && formatText(line.note),
         ],
       })),

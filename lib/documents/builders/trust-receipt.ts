@@ -34,7 +34,10 @@ export function buildTrustReceiptDocument(
         [t("labels.depositor"), depositor],
         [t("common:fields.phone"), phone && context.formatPhone(phone)],
         [t("labels.purpose"), formatText(receipt.purpose)],
-        [t("common:fields.method"), t(`common:method.${receipt.method}`)],
+        [
+          t("common:fields.method"),
+          !receipt.isOpeningBalance && t(`common:method.${receipt.method}`),
+        ],
       ]),
       stamp === undefined && { type: "paragraph", text: t("trustText") },
       {
