@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { OpeningBalanceSheet } from "@/components/payments/opening-balance-sheet";
 import { SettlementSheet } from "@/components/payments/settlement-sheet";
 import { WriteOffSheet } from "@/components/payments/write-off-sheet";
 import { ActionMenuButton, type Action, type IconName } from "@/components/ui";
@@ -14,10 +15,12 @@ import { EditInvoiceSheet } from "./edit-invoice-sheet";
 import { isInvoiceOpen } from "./invoice-status";
 import { RescheduleSheet } from "./reschedule-sheet";
 
-type ChangeName = "edit" | "reschedule" | "settle" | "writeOff" | "cancel" | "delete";
+type ChangeName =
+  "edit" | "openingBalance" | "reschedule" | "settle" | "writeOff" | "cancel" | "delete";
 
 const CHANGE_STYLES: Record<ChangeName, { icon: IconName; tone?: "danger" }> = {
   edit: { icon: "edit" },
+  openingBalance: { icon: "history" },
   reschedule: { icon: "event-repeat" },
   settle: { icon: "sell" },
   writeOff: { icon: "money-off", tone: "danger" },
@@ -28,6 +31,7 @@ const CHANGE_STYLES: Record<ChangeName, { icon: IconName; tone?: "danger" }> = {
 function listChanges(invoice: InvoiceDetail): ChangeName[] {
   if (invoice.status === "cancelled") return [];
   const changes: ChangeName[] = ["edit"];
+  if (isInvoiceOpen(invoice) && invoice.isExistingContract) changes.push("openingBalance");
   if (isInvoiceOpen(invoice)) changes.push("reschedule", "settle", "writeOff");
   changes.push("cancel");
   if (invoice.canDelete) changes.push("delete");
@@ -67,6 +71,7 @@ export function InvoiceMenu({ invoice, onDeleted }: InvoiceMenuProps): ReactElem
     <>
       <ActionMenuButton title={invoice.item} subtitle={invoice.number} actions={actions} />
       {change === "edit" && <EditInvoiceSheet invoice={invoice} onClose={onClose} />}
+      {change === "openingBalance" && <OpeningBalanceSheet target={target} onClose={onClose} />}
       {change === "reschedule" && <RescheduleSheet invoice={invoice} onClose={onClose} />}
       {change === "settle" && <SettlementSheet target={target} onClose={onClose} />}
       {change === "writeOff" && <WriteOffSheet target={target} onClose={onClose} />}

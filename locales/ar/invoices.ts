@@ -92,6 +92,7 @@ export const invoices: Translation<typeof source> = {
   menu: {
     customer: "فتح صفحة العميل",
     edit: "تعديل السلعة أو التكلفة أو الملاحظات",
+    openingBalance: "إضافة مبلغ مدفوع سابقاً",
     reschedule: "تأجيل أو إعادة جدولة",
     settle: "سداد مبكر مع خصم",
     writeOff: "شطب المتبقي",

@@ -49,6 +49,8 @@ export const payments: Translation<typeof source> = {
     amountDue: "يدفع العميل الآن",
     confirm: "تسجيل السداد",
   },
+  openingBalanceHint:
+    "ما دُفع قبل استخدامك وافي ولم يُسجَّل على هذه الفاتورة. يُخصم من المتبقي ولا يغيّر رصيد الصندوق.",
   writeOff: {
     title: "شطب المتبقي؟",
     invoice: "لن يُحصَّل مبلغ {{amount}} وسيُخصم من ربحك، ولن تصدر للفاتورة براءة ذمة.",

@@ -77,6 +77,7 @@ export const invoices = {
   menu: {
     customer: "Open customer",
     edit: "Edit item, cost or notes",
+    openingBalance: "Add an amount paid earlier",
     reschedule: "Postpone or reschedule",
     settle: "Settle early with a discount",
     writeOff: "Write off",

@@ -46,6 +46,8 @@ export const payments = {
     amountDue: "Customer pays now",
     confirm: "Record and settle",
   },
+  openingBalanceHint:
+    "Paid before you used Wafi and not yet on this invoice. It lowers the balance, and the drawer does not change.",
   writeOff: {
     title: "Write off the remainder?",
     invoice:

@@ -7,8 +7,8 @@ import { chooseOption, createSaleScenario, fillFields } from "@/testing/sale-ste
 import { pressControl } from "@/testing/user-actions";
 
 /** Opens the menu of an invoice of 1,100 USD with a down payment of 200. */
-async function openMenu({ paidAmount = 150 } = {}) {
-  const { ledger, invoiceId } = await createSaleScenario();
+async function openMenu({ paidAmount = 150, isExistingContract = false } = {}) {
+  const { ledger, invoiceId } = await createSaleScenario({ isExistingContract });
   if (paidAmount > 0) await addPayment(ledger, invoiceId, paidAmount);
   const { navigation } = await renderScreen("Invoice", { ledger, params: { invoiceId } });
   await pressControl("More actions");
@@ -25,6 +25,27 @@ it("edits the item and the cost, and keeps notes that changed meanwhile", async 
 
   await screen.findByRole("heading", { name: "LG fridge" });
   expect(await readInvoice()).toMatchObject({ cost: "950", notes: "Deliver on Friday" });
+});
+
+it("adds an opening balance to an existing contract, dated at the sale", async () => {
+  const { readInvoice } = await openMenu({ isExistingContract: true });
+  await pressControl(/Add an amount paid earlier/);
+  await fillFields({ Amount: "330" });
+  await pressControl("Save");
+
+  await waitFor(async () =>
+    expect(await readInvoice()).toMatchObject({
+      remainingAmount: "620",
+      payments: [{ amount: "150" }, { kind: "opening_balance", amount: "330", date: "2026-01-10" }],
+    }),
+  );
+});
+
+it("offers no opening balance on a sale made in the app", async () => {
+  await openMenu();
+
+  expect(await screen.findByText("Cancel invoice")).toBeOnTheScreen();
+  expect(screen.queryByText("Add an amount paid earlier")).not.toBeOnTheScreen();
 });
 
 it("postpones the unpaid installments and keeps the reason in the history", async () => {
