@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { showToast } from "@/components/ui";
+import { showToast, type Action } from "@/components/ui";
 import { useFormat } from "@/hooks/use-format";
 import { useServices } from "@/hooks/use-services";
 import { listTotals, type CurrencyTotals } from "@/lib/ledger";
@@ -49,4 +49,25 @@ export function useContactActions(): ContactActions {
     sendReminder: (phone, reminder) =>
       void links.openWhatsApp(phone ?? null, buildReminderText(reminder)).catch(showFailure),
   };
+}
+
+/** Returns a function that builds Call and Remind. Remind is disabled without a `reminder`. */
+export function useContactGridActions(): (phone?: string, reminder?: Reminder) => Action[] {
+  const { t } = useTranslation(["toCollect", "common"]);
+  const { callPhone, sendReminder } = useContactActions();
+  return (phone, reminder) => [
+    {
+      label: t("common:actions.call"),
+      icon: "call",
+      disabled: !phone,
+      onPress: () => phone && callPhone(phone),
+    },
+    {
+      label: t("remind"),
+      icon: "chat",
+      tone: "success",
+      disabled: !reminder,
+      onPress: () => reminder && sendReminder(phone, reminder),
+    },
+  ];
 }

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useContactActions } from "@/components/collections/use-contact-actions";
+import { useContactGridActions } from "@/components/collections/use-contact-actions";
 import { ContactNoteSheet } from "@/components/collections/contact-note-sheet";
 import { DocumentRow } from "@/components/documents";
 import { ActionGrid } from "@/components/ui";
@@ -11,31 +11,20 @@ import type { CustomerDetail } from "@/lib/db/customers";
 import { useAmountsDue } from "@/lib/queries/amounts-due";
 
 export function CustomerActions({ customer }: { customer: CustomerDetail }): ReactElement {
-  const { t } = useTranslation(["customers", "toCollect", "documents", "common"]);
+  const { t } = useTranslation(["customers", "toCollect", "documents"]);
   const navigation = useNavigation();
-  const { callPhone, sendReminder } = useContactActions();
+  const buildContactActions = useContactGridActions();
   const canCreateSale = usePermission("createSale");
   const canAddNote = usePermission("addContactNote");
   const amounts = useAmountsDue(customer.id).data;
   const [isAddingNote, setIsAddingNote] = useState(false);
   const { id, name, phone, nextDueDate } = customer;
+  const reminder = amounts && { name, amounts, dueDate: nextDueDate };
   return (
     <>
       <ActionGrid
         actions={[
-          {
-            label: t("common:actions.call"),
-            icon: "call",
-            disabled: !phone,
-            onPress: () => phone && callPhone(phone),
-          },
-          {
-            label: t("toCollect:remind"),
-            icon: "chat",
-            tone: "success",
-            disabled: customer.isPaidUp || !amounts,
-            onPress: () => amounts && sendReminder(phone, { name, amounts, dueDate: nextDueDate }),
-          },
+          ...buildContactActions(phone, customer.isPaidUp ? undefined : reminder),
           canAddNote && {
             label: t("toCollect:note"),
             icon: "edit-note",

@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ReceiptRow } from "@/components/payments/receipt-row";
-import { Badge, Card, EmptyState, ListGroup, ListRow, Money } from "@/components/ui";
+import { UnderReviewRow } from "@/components/payments/under-review-row";
+import { Card, EmptyState, ListGroup, ListRow, Money } from "@/components/ui";
 import { useFormat } from "@/hooks/use-format";
-import { usePermission } from "@/hooks/use-permission";
 import type { InvoiceDetail } from "@/lib/db/invoices";
 import type { PaymentUnderReview } from "@/lib/db/receipts/under-review";
 
@@ -17,10 +17,9 @@ interface InvoicePaymentsProps {
 /** Payments under review, then the receipts from the newest, then the down payment. */
 export function InvoicePayments(props: InvoicePaymentsProps): ReactElement {
   const { invoice, paymentsUnderReview } = props;
-  const { t } = useTranslation(["invoices", "payments", "common"]);
+  const { t } = useTranslation(["invoices", "common"]);
   const { formatDate, joinParts } = useFormat();
   const navigation = useNavigation();
-  const canViewSync = usePermission("viewSync");
   const { id, currency, payments, downPayment, downPaymentReceiptNumber } = invoice;
 
   if (payments.length + paymentsUnderReview.length === 0 && downPayment.isZero()) {
@@ -38,15 +37,7 @@ export function InvoicePayments(props: InvoicePaymentsProps): ReactElement {
   return (
     <ListGroup>
       {paymentsUnderReview.map((payment) => (
-        <ListRow
-          key={payment.id}
-          icon="report"
-          iconTone="warning"
-          title={joinParts(formatDate(payment.date), payment.number)}
-          subtitle={<Badge tone="warning" icon="schedule" label={t("payments:review.badge")} />}
-          value={<Money amount={payment.amount} currency={currency} tone="muted" />}
-          onPress={canViewSync ? () => navigation.navigate("Sync") : undefined}
-        />
+        <UnderReviewRow key={payment.id} {...{ payment, currency }} />
       ))}
       {payments.map((receipt) => (
         <ReceiptRow key={receipt.id} receipt={receipt} />

@@ -8,7 +8,7 @@ import { recordPayment } from "@/lib/db/receipts";
 import { PDF_FILE, PNG_FILE } from "@/testing/book-scenario";
 import { addDebt } from "@/testing/ledger-scenario";
 import { renderScreen } from "@/testing/render-screen";
-import { createTestLedger } from "@/testing/test-ledger";
+import { createTestLedger, receiveRecords, TEST_NOW } from "@/testing/test-ledger";
 import { expectText, pressControl, typeText } from "@/testing/user-actions";
 
 async function renderDebt({ file = PNG_FILE, errorCode, role = "merchant" } = {}) {
@@ -32,6 +32,30 @@ it("records a payment on the debt", async () => {
   await waitFor(async () =>
     expect((await getDebt(ledger, debtId)).remainingAmount.toFixed()).toBe("30"),
   );
+});
+
+it("lists a payment under review without deducting it", async () => {
+  const ledger = await createTestLedger();
+  const debtId = await addDebt(ledger, { partyName: "Ali" });
+  const data = {
+    id: ledger.createId(),
+    source: "receipt",
+    number: "B-0077",
+    currency: "USD",
+    amount: "60",
+    method: "cash",
+    date: "2026-03-14",
+    payments: [
+      { targetType: "debt", targetId: debtId, amount: "60", balanceAfter: "0", scheduleVersion: 0 },
+    ],
+    rejection: { code: "overpayment" },
+    createdAt: TEST_NOW,
+  };
+  await receiveRecords(ledger, [{ type: "rejected_payment", data }]);
+  await renderScreen("Debt", { ledger, params: { debtId } });
+
+  expect(await screen.findByRole("button", { name: /B-0077/ })).toHaveTextContent(/Under review/);
+  await expectText("debt-remaining", "50.00 USD");
 });
 
 it("shows a waiting image without a connection", async () => {

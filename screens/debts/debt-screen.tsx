@@ -2,12 +2,13 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AttachmentSection } from "@/components/attachments/attachment-section";
-import { useContactActions } from "@/components/collections/use-contact-actions";
+import { useContactGridActions } from "@/components/collections/use-contact-actions";
 import { DebtMenu } from "@/components/debts/debt-menu";
 import { DebtBadge } from "@/components/debts/debt-row";
 import { MissingRecordScreen } from "@/components/entries/missing-record-screen";
 import { PaymentSheet } from "@/components/payments/payment-sheet";
 import { ReceiptRow } from "@/components/payments/receipt-row";
+import { UnderReviewRow } from "@/components/payments/under-review-row";
 import {
   ActionGrid,
   Button,
@@ -28,6 +29,7 @@ import { usePermission } from "@/hooks/use-permission";
 import { useSyncNow } from "@/hooks/use-sync-status";
 import { calculateRatio } from "@/lib/ledger";
 import { useDebt } from "@/lib/queries/debts";
+import { usePaymentsUnderReview } from "@/lib/queries/payments-under-review";
 import { useReceipts } from "@/lib/queries/receipts";
 import type { ScreenProps } from "@/navigation/route";
 
@@ -41,20 +43,22 @@ const HERO_TONES = {
 
 export function DebtScreen({ route, navigation }: ScreenProps<"Debt">): ReactElement {
   const { debtId: id } = route.params;
-  const { t } = useTranslation(["debts", "common", "toCollect"]);
+  const { t } = useTranslation(["debts", "common"]);
   const { formatDate, formatPhone, formatPrivateAmount, joinParts } = useFormat();
-  const { callPhone, sendReminder } = useContactActions();
+  const buildContactActions = useContactGridActions();
   const canManage = usePermission("manageBooks");
   const canCollect = usePermission("recordPayment");
   const syncNow = useSyncNow();
   const query = useDebt(id);
   const receipts = useReceipts({ targetId: id });
+  const paymentsUnderReview = usePaymentsUnderReview(id).data ?? [];
   const [isPaying, setIsPaying] = useState(false);
   const debt = query.data;
   if (!debt) return <MissingRecordScreen query={query} />;
 
   const { name, phone, customerId, currency, amount, remainingAmount, dueDate, status } = debt;
   const isOpen = remainingAmount.gt(0);
+  const reminder = { name, dueDate, amounts: { [currency]: remainingAmount } };
   const isUncollected = status === "written_off" || status === "void";
   return (
     <Screen
@@ -95,20 +99,7 @@ export function DebtScreen({ route, navigation }: ScreenProps<"Debt">): ReactEle
       {canCollect && (
         <ActionGrid
           actions={[
-            {
-              label: t("common:actions.call"),
-              icon: "call",
-              disabled: !phone,
-              onPress: () => phone && callPhone(phone),
-            },
-            {
-              label: t("toCollect:remind"),
-              icon: "chat",
-              tone: "success",
-              disabled: !isOpen,
-              onPress: () =>
-                sendReminder(phone, { name, dueDate, amounts: { [currency]: remainingAmount } }),
-            },
+            ...buildContactActions(phone, isOpen ? reminder : undefined),
             customerId !== undefined && {
               label: t("openCustomer"),
               icon: "person",
@@ -138,10 +129,15 @@ export function DebtScreen({ route, navigation }: ScreenProps<"Debt">): ReactEle
         <QueryState query={receipts}>
           {(rows) => (
             <ListGroup>
+              {paymentsUnderReview.map((payment) => (
+                <UnderReviewRow key={payment.id} {...{ payment, currency }} />
+              ))}
               {rows.map((receipt) => (
                 <ReceiptRow key={receipt.id} receipt={receipt} />
               ))}
-              {rows.length === 0 && <EmptyState compact icon="payments" title={t("noPayments")} />}
+              {rows.length + paymentsUnderReview.length === 0 && (
+                <EmptyState compact icon="payments" title={t("noPayments")} />
+              )}
             </ListGroup>
           )}
         </QueryState>

@@ -1,5 +1,7 @@
 import Decimal from "decimal.js";
 
+import type { RejectedPayment } from "@/lib/api/generated";
+
 import type { Ledger } from "../ledger";
 import { readRecords } from "../records/read-records";
 
@@ -11,18 +13,22 @@ export interface PaymentUnderReview {
   amount: Decimal;
 }
 
-/** The unresolved rejected payments on an invoice or a debt. They count in none of its totals. */
-export async function listPaymentsUnderReview(
-  { db }: Ledger,
-  targetId: string,
-): Promise<PaymentUnderReview[]> {
+export async function listUnresolvedPayments({ db }: Ledger): Promise<RejectedPayment[]> {
   const rows = await db
     .selectFrom("rejected_payments")
     .select("id")
     .where("resolved_at", "is", null)
     .execute();
   const ids = rows.map(({ id }) => id);
-  const rejectedPayments = await readRecords(db, "rejected_payment", ids);
+  return readRecords(db, "rejected_payment", ids);
+}
+
+/** The unresolved rejected payments on an invoice or a debt. They count in none of its totals. */
+export async function listPaymentsUnderReview(
+  ledger: Ledger,
+  targetId: string,
+): Promise<PaymentUnderReview[]> {
+  const rejectedPayments = await listUnresolvedPayments(ledger);
   return rejectedPayments.flatMap(({ id, number, date, payments }) =>
     payments
       .filter((line) => line.targetId === targetId)

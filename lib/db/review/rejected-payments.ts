@@ -14,7 +14,8 @@ import {
 
 import type { Ledger } from "../ledger";
 import { getPayable, type PayableItem, type PaymentTarget } from "../receipts/payable";
-import { readRecord, readRecords } from "../records/read-records";
+import { listUnresolvedPayments } from "../receipts/under-review";
+import { readRecord } from "../records/read-records";
 import type { LedgerWriter } from "../write-ledger";
 import { writeAsMerchant } from "../write-rules";
 
@@ -79,16 +80,7 @@ async function buildReview(ledger: Ledger, payment: RejectedPayment): Promise<Pa
 
 /** The rejected payments that nobody has resolved yet, oldest first. */
 export async function listPaymentReviews(ledger: Ledger): Promise<PaymentReview[]> {
-  const rows = await ledger.db
-    .selectFrom("rejected_payments")
-    .select("id")
-    .where("resolved_at", "is", null)
-    .execute();
-  const payments = await readRecords(
-    ledger.db,
-    "rejected_payment",
-    rows.map((row) => row.id),
-  );
+  const payments = await listUnresolvedPayments(ledger);
   return Promise.all(payments.map((payment) => buildReview(ledger, payment)));
 }
 
