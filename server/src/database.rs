@@ -12,6 +12,8 @@ pub static MIGRATOR: Migrator = sqlx::migrate!();
 
 const CONNECT_TIMEOUT: Duration = Duration::from_secs(10);
 const IDLE_TIMEOUT: Duration = Duration::from_secs(30);
+/// The pool pings a connection when it is released, so one that is reused at once needs no other.
+const MAX_UNTESTED_IDLE_DURATION: Duration = Duration::from_millis(10);
 const UNKNOWN_DATABASE_SQLSTATE: &str = "3D000";
 
 /// Returns a pool on the migrated database at `url`, which is created when it does not exist.
@@ -36,6 +38,15 @@ pub async fn open_database(url: &str, max_connection_count: u32) -> anyhow::Resu
         .max_connections(max_connection_count)
         .acquire_timeout(CONNECT_TIMEOUT)
         .idle_timeout(IDLE_TIMEOUT)
+        .test_before_acquire(false)
+        .before_acquire(|connection, metadata| {
+            Box::pin(async move {
+                if metadata.idle_for >= MAX_UNTESTED_IDLE_DURATION {
+                    connection.ping().await?;
+                }
+                Ok(true)
+            })
+        })
         .connect_lazy_with(options);
     PostgresStorage::setup(&pool)
         .await

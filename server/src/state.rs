@@ -13,7 +13,7 @@ use crate::accounts::TokenSigner;
 use crate::crypto::{Keyring, SecretKey};
 use crate::database::open_database;
 use crate::export::MAX_CONCURRENT_EXPORT_COUNT;
-use crate::live::LiveHub;
+use crate::live::{LiveHub, SignalPublisher};
 use crate::rate_limit::RateLimits;
 use crate::services::Services;
 
@@ -36,6 +36,7 @@ pub struct AppState {
     pub services: Services,
     pub live: LiveHub,
     pub export_permits: Semaphore,
+    pub signals: SignalPublisher,
     pub rate_limits: RateLimits,
     pub trusted_proxies: Vec<IpAddr>,
     pub web_directory: Option<PathBuf>,
@@ -48,6 +49,7 @@ impl AppState {
         let keyring = Keyring::new(&settings.master_key);
         check_master_key(&pool, &keyring).await?;
         Ok(Self {
+            signals: SignalPublisher::start(pool.clone()),
             pool,
             keyring,
             tokens: TokenSigner::new(&settings.token_secret)?,

@@ -38,6 +38,9 @@ struct Arguments {
     /// An exported web app to serve.
     #[arg(long, env = "WAFI_WEB_DIRECTORY")]
     web_directory: Option<PathBuf>,
+    /// The most connections to PostgreSQL.
+    #[arg(long, env = "WAFI_DATABASE_POOL_SIZE")]
+    pool_size: Option<u32>,
     #[command(subcommand)]
     command: Option<Command>,
 }
@@ -56,6 +59,7 @@ async fn main() -> anyhow::Result<()> {
     let services = create_services(message_log.clone().into_inner(), arguments.file_directory);
     let mut settings = create_settings(arguments.database_url);
     settings.web_directory = arguments.web_directory;
+    settings.max_connection_count = arguments.pool_size.unwrap_or(settings.max_connection_count);
     let state = Data::new(AppState::connect(settings, services).await?);
     if let Some(Command::MarkRestored) = arguments.command {
         mark_restored(&state.pool).await?;

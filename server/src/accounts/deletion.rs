@@ -12,7 +12,7 @@ use super::ledger_events::set_signed_in_at;
 use crate::attachments::FileDeletion;
 use crate::error::ApiError;
 use crate::jobs::{delete_shop_jobs, enqueue_jobs};
-use crate::live::{ChangeSignal, publish_signal};
+use crate::live::ChangeSignal;
 use crate::state::AppState;
 
 /// Deletes the caller's account. A merchant's takes the whole shop with it; a representative's or
@@ -42,7 +42,7 @@ pub async fn delete_account(
         Role::Merchant => ChangeSignal::for_everyone(caller.shop_id),
         Role::Rep | Role::Customer => ChangeSignal::for_staff(caller.shop_id),
     };
-    publish_signal(&state.pool, &signal).await;
+    state.signals.publish(signal);
     Ok(HttpResponse::NoContent().finish())
 }
 

@@ -8,7 +8,7 @@ use wafi_protocol::records::RecordType;
 
 use crate::error::ApiError;
 use crate::ledger::transaction::{Audience, Change, store_versions};
-use crate::live::{ChangeSignal, send_signal};
+use crate::live::{ChangeSignal, send_signals};
 
 pub async fn record_shop_opened(
     connection: &mut PgConnection,
@@ -62,7 +62,7 @@ pub async fn set_signed_in_at(
             is_deleted: false,
         }];
         store_versions(connection, shop_id, &changes).await?;
-        send_signal(connection, &ChangeSignal::for_staff(shop_id)).await?;
+        send_signals(connection, &[ChangeSignal::for_staff(shop_id)]).await?;
     }
     Ok(())
 }

@@ -10,7 +10,7 @@ use wafi_protocol::values::Language;
 use super::Caller;
 use super::caller::KnownSession;
 use crate::error::ApiError;
-use crate::live::{ChangeSignal, publish_signal};
+use crate::live::ChangeSignal;
 use crate::state::AppState;
 
 /// Ends the caller's session, also when it is expired or revoked.
@@ -93,7 +93,9 @@ pub async fn revoke_session(
     .fetch_optional(&state.pool)
     .await?
     .ok_or(ApiError::NotFound)?;
-    publish_signal(&state.pool, &ChangeSignal::for_staff(caller.shop_id)).await;
+    state
+        .signals
+        .publish(ChangeSignal::for_staff(caller.shop_id));
     Ok(HttpResponse::NoContent().finish())
 }
 

@@ -14,7 +14,7 @@ use super::rows::{ShopReader, collect_column};
 use super::shop::parse_time_zone;
 use crate::accounts::{RecordAccount, link_record_accounts};
 use crate::crypto::ShopCipher;
-use crate::live::{self, ChangeSignal};
+use crate::live::ChangeSignal;
 use crate::notifications::inbox::{self, Notice};
 use crate::state::AppState;
 
@@ -211,7 +211,7 @@ impl<'a> ShopTransaction<'a> {
         // A NOTIFY inside the transaction would hold a cluster-wide lock during the commit's disk
         // write, which serializes the commits of all shops.
         if let Some(signal) = self.signal {
-            live::publish_signal(&self.state.pool, &signal).await;
+            self.state.signals.publish(signal);
         }
         Ok(())
     }

@@ -6,5 +6,5 @@ mod signal;
 mod socket;
 
 pub use hub::{LiveHub, run_listener};
-pub use signal::{ChangeSignal, publish_signal, send_signal};
+pub use signal::{ChangeSignal, SignalPublisher, send_signals};
 pub use socket::open_socket;

@@ -5,14 +5,17 @@ use std::collections::BTreeSet;
 use serde::{Deserialize, Serialize};
 use sqlx::types::Json;
 use sqlx::{PgExecutor, PgPool};
+use tokio::sync::mpsc;
 use uuid::Uuid;
 use wafi_protocol::records::RecordType;
 
+use crate::ledger::rows::collect_column;
 use crate::ledger::transaction::Change;
 
 pub const CHANNEL: &str = "ledger_changes";
 /// Keeps the payload below the 8,000 bytes that `NOTIFY` allows.
 const MAX_CUSTOMER_COUNT: usize = 150;
+const MAX_QUEUE_LENGTH: usize = 10_000;
 
 /// It always concerns the shop's staff.
 #[derive(Debug, Serialize, Deserialize)]
@@ -62,19 +65,42 @@ impl ChangeSignal {
     }
 }
 
-/// Inside a transaction, the signal is delivered on commit.
-pub async fn send_signal(executor: impl PgExecutor<'_>, signal: &ChangeSignal) -> sqlx::Result<()> {
-    sqlx::query("SELECT pg_notify($1, $2::text)")
+/// Inside a transaction, the signals are delivered on commit.
+pub async fn send_signals(
+    executor: impl PgExecutor<'_>,
+    signals: &[ChangeSignal],
+) -> sqlx::Result<()> {
+    sqlx::query("SELECT pg_notify($1, payload::text) FROM UNNEST($2) AS payload")
         .bind(CHANNEL)
-        .bind(Json(signal))
+        .bind(collect_column(signals, Json))
         .execute(executor)
         .await?;
     Ok(())
 }
 
-/// For a change that is committed already. A lost signal only delays a device until its next sync.
-pub async fn publish_signal(pool: &PgPool, signal: &ChangeSignal) {
-    if let Err(error) = send_signal(pool, signal).await {
-        tracing::warn!(%error, "change signal was not sent");
+/// Sends the signals of changes that are committed already, with one statement for all that wait.
+/// A lost signal only delays a device until its next sync.
+pub struct SignalPublisher(mpsc::Sender<ChangeSignal>);
+
+impl SignalPublisher {
+    /// Starts a task that ends when the publisher is dropped.
+    pub fn start(pool: PgPool) -> Self {
+        let (sender, mut receiver) = mpsc::channel(MAX_QUEUE_LENGTH);
+        tokio::spawn(async move {
+            let mut signals = Vec::new();
+            while receiver.recv_many(&mut signals, MAX_QUEUE_LENGTH).await > 0 {
+                if let Err(error) = send_signals(&pool, &signals).await {
+                    tracing::warn!(%error, "change signals were not sent");
+                }
+                signals.clear();
+            }
+        });
+        Self(sender)
+    }
+
+    pub fn publish(&self, signal: ChangeSignal) {
+        if let Err(error) = self.0.try_send(signal) {
+            tracing::warn!(%error, "change signal was not queued");
+        }
     }
 }

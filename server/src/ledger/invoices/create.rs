@@ -75,7 +75,11 @@ impl InvoiceRun {
         Ok(Self {
             today,
             used_ids: find_invoice_ids(reader, &ids).await?,
-            used_receipt_ids: receipts::find_receipt_ids(reader, &receipt_ids).await?,
+            used_receipt_ids: HashSet::from_iter(
+                receipts::find_known_ids(reader, &receipt_ids)
+                    .await?
+                    .receipt_ids,
+            ),
             used_import_keys: find_import_keys(reader, &collect_ids(|input| input.import_key))
                 .await?,
             blocked_flags: load_blocked_flags(

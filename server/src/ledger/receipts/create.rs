@@ -13,7 +13,7 @@ use super::notices::build_receipt_notice;
 use super::rules::{
     check_balance, check_duplicate, check_payment_date, check_shape, extract_facts, match_targets,
 };
-use super::store::{AuthoredReceipt, find_receipt_ids, insert_receipts, load_pending_voids};
+use super::store::{AuthoredReceipt, find_known_ids, insert_receipts, load_pending_voids};
 use crate::ledger::checks::{check_past_date, require};
 use crate::ledger::context::{MutationContext, MutationOutcome, Scope, Submission, Verdict};
 use crate::ledger::numbers::{NumberRegistry, Sequence};
@@ -81,14 +81,15 @@ impl ReceiptRun {
         let numbers = NumberRegistry::load(transaction, Sequence::Receipt, numbers).await?;
         let today = transaction.today;
         let reader = &mut transaction.reader();
+        let known_ids = find_known_ids(reader, &ids).await?;
         Ok(Self {
             today,
-            used_ids: find_receipt_ids(reader, &ids).await?,
+            used_ids: HashSet::from_iter(known_ids.receipt_ids),
             rep_ids: find_rep_ids(reader, &rep_ids).await?,
-            pending_voids: load_pending_voids(reader, &ids).await?,
+            pending_voids: load_pending_voids(reader, &known_ids.pending_void_ids).await?,
             numbers,
             targets: load_payment_targets(reader, &target_ids).await?,
-            retries: Retries::load(reader, &ids).await?,
+            retries: Retries::load(reader, &known_ids.rejected_payment_ids).await?,
             receipts: Vec::new(),
             notices: Vec::new(),
         })

@@ -1,6 +1,6 @@
 //! The `receipts`, `payments` and `pending_voids` tables.
 
-use std::collections::{HashMap, HashSet};
+use std::collections::HashMap;
 
 use anyhow::{Context, Result};
 use uuid::Uuid;
@@ -55,14 +55,29 @@ pub async fn load_invoice_receipts(
     load_receipts(reader, &receipt_ids).await
 }
 
-pub async fn find_receipt_ids(reader: &mut ShopReader<'_>, ids: &[Uuid]) -> Result<HashSet<Uuid>> {
-    let sql = "SELECT receipt.id FROM UNNEST($2) AS requested (id),
-               LATERAL (SELECT id FROM receipts WHERE shop_id = $1 AND id = requested.id LIMIT 1) AS receipt";
-    Ok(HashSet::from_iter(
-        reader
-            .fetch_by_ids(sql, ids, |row| row.get::<Uuid>("id"))
-            .await?,
-    ))
+/// Those of a run's receipt ids that the shop has met before, which is usually none.
+#[derive(sqlx::FromRow)]
+pub struct KnownIds {
+    pub receipt_ids: Vec<Uuid>,
+    pub pending_void_ids: Vec<Uuid>,
+    pub rejected_payment_ids: Vec<Uuid>,
+}
+
+pub async fn find_known_ids(reader: &mut ShopReader<'_>, ids: &[Uuid]) -> Result<KnownIds> {
+    Ok(sqlx::query_as(
+        "SELECT ARRAY(
+                    SELECT receipt.id FROM UNNEST($2) AS requested (id),
+                    LATERAL (SELECT id FROM receipts WHERE shop_id = $1 AND id = requested.id LIMIT 1) AS receipt
+                ) AS receipt_ids,
+                ARRAY(SELECT receipt_id FROM pending_voids WHERE shop_id = $1 AND receipt_id = ANY($2))
+                    AS pending_void_ids,
+                ARRAY(SELECT id FROM rejected_payments WHERE shop_id = $1 AND id = ANY($2))
+                    AS rejected_payment_ids",
+    )
+    .bind(reader.shop_id)
+    .bind(ids)
+    .fetch_one(&mut *reader.connection)
+    .await?)
 }
 
 pub async fn insert_receipts(
