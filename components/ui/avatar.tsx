@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { AVATAR_COLORS } from "@/constants/theme";
@@ -30,7 +30,11 @@ interface AvatarProps {
   isOwn?: boolean;
 }
 
-export function Avatar({ name, size = 40, isOwn = false }: AvatarProps): ReactElement {
+export const Avatar = memo(function Avatar({
+  name,
+  size = 40,
+  isOwn = false,
+}: AvatarProps): ReactElement {
   const backgroundColor = isOwn ? AVATAR_COLORS[0] : getAvatarColor(name);
   return (
     <View
@@ -48,4 +52,4 @@ export function Avatar({ name, size = 40, isOwn = false }: AvatarProps): ReactEl
       </Text>
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import type { Tone } from "@/constants/theme";
@@ -14,7 +14,12 @@ export interface BadgeProps {
   className?: string;
 }
 
-export function Badge({ label, tone = "neutral", icon, className }: BadgeProps): ReactElement {
+export const Badge = memo(function Badge({
+  label,
+  tone = "neutral",
+  icon,
+  className,
+}: BadgeProps): ReactElement {
   return (
     <View
       className={mergeClasses(
@@ -29,4 +34,4 @@ export function Badge({ label, tone = "neutral", icon, className }: BadgeProps):
       </Text>
     </View>
   );
-}
+});

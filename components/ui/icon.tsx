@@ -1,5 +1,5 @@
 import MaterialIcons from "@expo/vector-icons/MaterialIcons";
-import type { ComponentProps, ReactElement } from "react";
+import { memo, type ComponentProps, type ReactElement } from "react";
 import { View } from "react-native";
 
 import type { TextTone, Tone } from "@/constants/theme";
@@ -19,7 +19,11 @@ interface IconProps {
 }
 
 /** A decorative icon: the control or text beside it carries the label. */
-export function Icon({ name, size = 20, tone = "muted" }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  tone = "muted",
+}: IconProps): ReactElement {
   const colors = useThemeColors();
   const isMirrored = useDirection() === "rtl" && DIRECTIONAL_ICON_PATTERN.test(name);
   return (
@@ -31,7 +35,7 @@ export function Icon({ name, size = 20, tone = "muted" }: IconProps): ReactEleme
       style={isMirrored ? { transform: [{ scaleX: -1 }] } : undefined}
     />
   );
-}
+});
 
 const TILE_SIZES = {
   md: { className: "h-9 w-9 rounded-[10px]", iconSize: 20 },
@@ -46,7 +50,7 @@ interface IconTileProps {
   className?: string;
 }
 
-export function IconTile({
+export const IconTile = memo(function IconTile({
   icon,
   tone = "primary",
   size = "md",
@@ -65,4 +69,4 @@ export function IconTile({
       <Icon name={icon} size={tile.iconSize} tone={tone} />
     </View>
   );
-}
+});

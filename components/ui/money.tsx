@@ -1,5 +1,5 @@
 import Decimal from "decimal.js";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -39,7 +39,7 @@ export interface MoneyProps extends MoneyStyleProps {
   testID?: string;
 }
 
-export function Money({
+export const Money = memo(function Money({
   amount,
   currency,
   size = "md",
@@ -87,7 +87,7 @@ export function Money({
       )}
     </Text>
   );
-}
+});
 
 export interface MoneyTotalsProps extends MoneyStyleProps {
   totals: CurrencyTotals;

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { Platform, Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 
 import {
@@ -32,7 +32,8 @@ export function useTextAlign(align: TextAlignment): "left" | "center" | "right" 
 
 const ALIGN_CLASSES = { left: "text-left", center: "text-center", right: "text-right" };
 
-export function Text({
+/** Memoized like the other leaves, since a keystroke renders a whole list or form again. */
+export const Text = memo(function Text({
   variant = "body",
   tone = "foreground",
   weight = TEXT_VARIANTS[variant].weight,
@@ -61,4 +62,4 @@ export function Text({
       {...props}
     />
   );
-}
+});
