@@ -5,6 +5,7 @@ import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
 import { FullScreenNotice } from "@/components/full-screen-notice";
 import { useServices } from "@/hooks/use-services";
 import type { AppLock } from "@/lib/services/app-services";
+import { setScreenCovered } from "@/store/screen-cover";
 
 import { useAppLock } from "./use-app-lock";
 
@@ -37,6 +38,7 @@ function LockableContent({
   children: ReactNode;
 }): ReactElement {
   const { isLocked, isCovered, requestUnlock } = useAppLock(appLock);
+  useEffect(() => setScreenCovered(isCovered), [isCovered]);
   return (
     <>
       {/* The screens stay mounted, so that a half-filled form survives the lock. */}

@@ -5,6 +5,7 @@ import { UiProvider } from "@/components/ui";
 import { ServicesContext } from "@/hooks/use-services";
 import { i18n } from "@/lib/i18n";
 import { usePreferences } from "@/store/preferences";
+import { waitUntilUncovered } from "@/store/screen-cover";
 import { renderScreen } from "@/testing/render-screen";
 import { createTestServices } from "@/testing/test-services";
 import { pressControl } from "@/testing/user-actions";
@@ -110,6 +111,22 @@ test("does not lock again when its own prompt sends the app to the background", 
 
   expect(isLedgerShown()).toBe(true);
   expect(appLock.authenticate).toHaveBeenCalledTimes(1);
+});
+
+test("keeps a caller of waitUntilUncovered waiting from the background until the unlock", async () => {
+  const appLock = createAppLock();
+  await launchApp(appLock, { appLockDelay: "immediately" });
+  appLock.authenticate.mockResolvedValue(false);
+  const onUncovered = jest.fn();
+
+  await changeAppState("background");
+  void waitUntilUncovered().then(onUncovered);
+  await changeAppState("active");
+  expect(onUncovered).not.toHaveBeenCalled();
+  appLock.authenticate.mockResolvedValue(true);
+  await pressControl("Unlock");
+
+  expect(onUncovered).toHaveBeenCalledTimes(1);
 });
 
 test("opens on a device whose passcode was removed", async () => {

@@ -4,6 +4,7 @@ import { useAccount } from "@/hooks/use-account";
 import { useServices } from "@/hooks/use-services";
 import { buildExportRequest, type ExportOptions } from "@/lib/api/export-request";
 import { getUnsyncedCounts } from "@/lib/db/outbox/outbox-items";
+import { waitUntilUncovered } from "@/store/screen-cover";
 
 export type ExportState =
   | { phase: "idle" | "syncing" | "sync_failed" | "download_failed" }
@@ -41,7 +42,12 @@ export function useExport(): DataExport {
       if (!signal.aborted) setState({ phase: "downloading", byteCount });
     }
     reportProgress(0);
-    const result = await fileSharing.download({ ...request, signal, onProgress: reportProgress });
+    const result = await fileSharing.download({
+      ...request,
+      signal,
+      onProgress: reportProgress,
+      waitUntilShareable: waitUntilUncovered,
+    });
     if (!result.ok) return { phase: "download_failed" };
     const omittedCount =
       waitingCount + failedCount + (options.includesAttachments ? uploadCount : 0);

@@ -47,6 +47,8 @@ export interface DownloadRequest {
   /** `totalByteCount` is null when the response has no Content-Length. */
   onProgress?(receivedByteCount: number, totalByteCount: number | null): void;
   signal?: AbortSignal;
+  /** Awaited on a phone between the end of the download and the share sheet. */
+  waitUntilShareable?(): Promise<void>;
 }
 
 export type DownloadError = { code: "canceled" } | { code: "download_failed" };

@@ -21,7 +21,7 @@ export const nativeFileSharing: FileSharing = {
     withWrittenFile(content, (uri) => shareAsync(uri, { mimeType: content.mimeType })),
   // The print preview shows every page inside the app on both platforms, with no PDF reader installed.
   viewPdf: (content) => withWrittenFile(content, printPdfFile),
-  download: ({ url, headers, name, mimeType, onProgress, signal }) =>
+  download: ({ url, headers, name, mimeType, onProgress, signal, waitUntilShareable }) =>
     withTemporaryFile(name, async (file) => {
       try {
         await File.downloadFileAsync(url, file, {
@@ -33,6 +33,8 @@ export const nativeFileSharing: FileSharing = {
       } catch {
         return createFailure({ code: signal?.aborted ? "canceled" : "download_failed" });
       }
+      await waitUntilShareable?.();
+      if (signal?.aborted) return createFailure({ code: "canceled" });
       await shareAsync(file.uri, { mimeType });
       return createSuccess(undefined);
     }),
