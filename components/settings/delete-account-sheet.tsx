@@ -9,6 +9,7 @@ import { useApiRequest } from "@/hooks/use-api-request";
 import type { ApiResult } from "@/lib/api/http-client";
 import { getUnsyncedCounts } from "@/lib/db/outbox/outbox-items";
 import { createSuccess, normalizeSearchText } from "@/lib/ledger";
+import { useUnsyncedCounts } from "@/lib/queries/sync";
 
 /** The last question before `DELETE /account`. A merchant types a word, since the whole shop goes. */
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactElement {
@@ -20,6 +21,12 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
   const [typedWord, setTypedWord] = useState("");
   const [problem, setProblem] = useState<{ unsyncedPaymentCount: number } | "wrong_word">();
   const isMerchant = account.role === "merchant";
+  const counts = useUnsyncedCounts().data;
+  // An unsynced payment blocks the deletion instead.
+  const hasUnsentWork =
+    account.role === "rep" &&
+    counts !== undefined &&
+    counts.waitingCount - counts.paymentCount + counts.uploadCount > 0;
   const word = t("deletion.word");
   const wordLabel = t("deletion.typeWord", { word });
 
@@ -66,6 +73,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
       }
     >
       <Text tone="muted">{t("deletion.final")}</Text>
+      {hasUnsentWork && <Banner tone="warning" message={t("deletion.unsentWork")} />}
       {isMerchant && (
         <Field
           label={wordLabel}

@@ -67,8 +67,8 @@ export const privacy = {
         text: "Your representatives and customers can no longer sign in to your shop.",
       },
       access: {
-        title: "You can no longer sign in",
-        text: "Notices stop too. To come back, ask the shop to save your details again.",
+        title: "You are signed out everywhere",
+        text: "Notifications stop. While the shop has your phone number, you can sign in with it again.",
       },
       devices: {
         title: "Devices erase their copy",
@@ -96,6 +96,8 @@ export const privacy = {
       "{{count}} payment has not reached the shop. Sync it before you delete your account.",
     unsynced_other:
       "{{count}} payments have not reached the shop. Sync them before you delete your account.",
+    unsentWork:
+      "Some notes or attachments have not reached the shop yet. Deleting your account now loses them.",
     confirm: "Delete for good",
     done: "Your account was deleted",
   },

@@ -1,6 +1,9 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import { createContactNote } from "@/lib/db/contact-notes";
+import { getInvoice } from "@/lib/db/invoices";
 import { createFailure, createSuccess } from "@/lib/ledger";
+import { waitUntilUncovered } from "@/store/screen-cover";
 import { addPayment } from "@/testing/ledger-scenario";
 import { renderScreen } from "@/testing/render-screen";
 import { createReviewScenario, REP_ID } from "@/testing/review-scenario";
@@ -35,7 +38,7 @@ describe("Export", () => {
 
     expect(await screen.findByText("Your export is ready")).toBeOnTheScreen();
     expect(services.log.downloads).toMatchObject([
-      { url: `https://wafi.test/export?${query}`, name },
+      { url: `https://wafi.test/export?${query}`, name, waitUntilShareable: waitUntilUncovered },
     ]);
   });
 
@@ -134,6 +137,29 @@ describe("Delete account", () => {
 
     expect(await screen.findByText(/^1 payment has not reached the shop/)).toBeOnTheScreen();
     expect(deleteAccount).not.toHaveBeenCalled();
+  });
+
+  test("warns a representative that an unsynced note would be lost", async () => {
+    const { ledger, ovenId } = await createReviewScenario(
+      {},
+      { account: { role: "rep", repId: REP_ID } },
+    );
+    const { customerId } = await getInvoice(ledger, ovenId);
+    await createContactNote(ledger, { customerId, text: "Back on Sunday" });
+
+    await openConfirmation({ ledger });
+
+    expect(
+      await screen.findByText(/^Some notes or attachments have not reached/),
+    ).toBeOnTheScreen();
+  });
+
+  test("tells a customer that the saved phone can sign in again", async () => {
+    const ledger = await createTestLedger({ account: { role: "customer" } });
+
+    await renderScreen("DeleteAccount", { ledger });
+
+    expect(screen.getByText(/you can sign in with it again/)).toBeOnTheScreen();
   });
 
   test("needs a connection", async () => {
