@@ -24,10 +24,11 @@ export function useOpenNotification(): (notification: Notification) => void {
           return navigation.navigate("Sync");
         case "reminder": {
           const [first, ...others] = parameters.items;
-          return first?.targetType === "invoice" &&
-            others.every(({ targetId }) => targetId === first.targetId)
+          if (!first || others.some(({ targetId }) => targetId !== first.targetId))
+            return navigation.navigate("CustomerHome");
+          return first.targetType === "invoice"
             ? navigation.navigate("Invoice", { invoiceId: first.targetId })
-            : navigation.navigate("CustomerHome");
+            : navigation.navigate("Debt", { debtId: first.targetId });
         }
       }
     },

@@ -7,6 +7,14 @@ import { createTestLedger } from "@/testing/test-ledger";
 import { pressControl } from "@/testing/user-actions";
 
 const PAYMENT = { receiptId: "receipt", currency: "USD", amount: "150", remainingAmount: "950" };
+const DEBT_DUE = {
+  targetType: "debt",
+  targetId: "debt",
+  currency: "USD",
+  amount: "40",
+  dueDate: "2026-03-20",
+  isOverdue: false,
+};
 
 function buildReminder(targetId) {
   const item = { targetType: "invoice", targetId, currency: "USD", amount: "110" };
@@ -32,6 +40,13 @@ it.each([
     (invoiceId) => buildReminder(invoiceId).parameters,
     /110\.00 USD was due on 10 Mar 2026\.\s110\.00 USD is due on 10 Apr 2026/,
     "Invoice",
+  ],
+  ["reminder", () => ({ items: [DEBT_DUE] }), /40\.00 USD is due on 20 Mar 2026/, "Debt"],
+  [
+    "reminder",
+    (invoiceId) => ({ items: [DEBT_DUE, ...buildReminder(invoiceId).parameters.items] }),
+    /40\.00 USD is due on 20 Mar 2026/,
+    "CustomerHome",
   ],
 ])("words %s, and a tap reads and opens it", async (type, buildParameters, text, routeName) => {
   const { ledger, invoiceId } = await createCustomerScenario();
