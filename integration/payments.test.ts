@@ -1,6 +1,6 @@
 import { discardFailedItem, retryFailedItem } from "@/lib/db/outbox/failed-items";
-import { isRecordUnsynced, listFailedItems } from "@/lib/db/outbox/outbox-items";
-import { voidReceipt } from "@/lib/db/receipts";
+import { listFailedItems } from "@/lib/db/outbox/outbox-items";
+import { getReceipt, voidReceipt } from "@/lib/db/receipts";
 import { enqueueMutations } from "@/testing/test-ledger";
 
 import {
@@ -41,11 +41,11 @@ function buildReturn(device, id) {
 test("a payment is only on this phone until the server accepts it", async () => {
   const { first, invoiceId } = await openShopWithInvoice();
   const receiptId = await addPayment(first, invoiceId, "110");
-  expect(await isRecordUnsynced(first.ledger, receiptId)).toBe(true);
+  expect((await getReceipt(first.ledger, receiptId)).isPending).toBe(true);
 
   await first.sync();
 
-  expect(await isRecordUnsynced(first.ledger, receiptId)).toBe(false);
+  expect((await getReceipt(first.ledger, receiptId)).isPending).toBe(false);
   expect(first.engine.getStatus()).toMatchObject({ waitingCount: 0, failedCount: 0 });
 });
 

@@ -55,8 +55,3 @@ export function filterTotals(totals: CurrencyTotals, currency?: Currency): Curre
 export function addTotals(...totalsList: readonly CurrencyTotals[]): CurrencyTotals {
   return sumByCurrency(totalsList.flatMap(listTotals));
 }
-
-export function subtractTotals(left: CurrencyTotals, right: CurrencyTotals): CurrencyTotals {
-  const negated = listTotals(right).map((money) => ({ ...money, amount: money.amount.negated() }));
-  return sumByCurrency([...listTotals(left), ...negated]);
-}

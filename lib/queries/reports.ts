@@ -1,21 +1,17 @@
 import type { UseQueryResult } from "@tanstack/react-query";
-import type Decimal from "decimal.js";
 
 import {
   type ActivityItem,
   type ActivityOptions,
   type AgingCustomerOptions,
   type AgingReport,
-  type CustomerStatement,
   type DailyReport,
   type DayCollections,
   type Drawer,
   type Figures,
   type ForecastReport,
   getAgingReport,
-  getCustomerStatement,
   getDailyReport,
-  getDrawerBalances,
   getDrawers,
   getForecastReport,
   getPeriodFigures,
@@ -27,7 +23,6 @@ import {
   listRepCollections,
   type PeriodReport,
   type RepCollections,
-  type StatementOptions,
 } from "@/lib/db/reports";
 import type { CollectionItem } from "@/lib/db/to-collect";
 import type { Currency, DateRange } from "@/lib/ledger";
@@ -40,10 +35,6 @@ export function useDailyReport(date: string): UseQueryResult<DailyReport> {
     (ledger) => getDailyReport(ledger, date),
     LIST_QUERY_OPTIONS,
   );
-}
-
-export function useDrawerBalances(date?: string): UseQueryResult<Record<Currency, Decimal>> {
-  return useLedgerQuery(["drawerBalances", date], (ledger) => getDrawerBalances(ledger, date));
 }
 
 export function useDrawers(date: string): UseQueryResult<Record<Currency, Drawer>> {
@@ -101,12 +92,6 @@ export function useRepCollections(options: {
     (ledger) => getRepCollections(ledger, options),
     LIST_QUERY_OPTIONS,
   );
-}
-
-export function useCustomerStatement(
-  options: StatementOptions,
-): UseQueryResult<CustomerStatement | null> {
-  return useLedgerQuery(["statement", options], (ledger) => getCustomerStatement(ledger, options));
 }
 
 export function useActivity(options: ActivityOptions = {}): UseQueryResult<ActivityItem[]> {

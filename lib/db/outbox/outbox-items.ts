@@ -1,4 +1,4 @@
-/** The reads behind the Sync screen and "Saved on this phone". */
+/** The reads behind the Sync screen and the sign-out warning. */
 import { sql } from "kysely";
 
 import type { Mutation, Rejection } from "@/lib/api/generated";
@@ -104,17 +104,4 @@ export async function getUnsyncedCounts(ledger: Ledger): Promise<UnsyncedCounts>
     ])
     .executeTakeFirstOrThrow();
   return { ...counts, ...(await getOutboxCounts(ledger)) };
-}
-
-/** Whether the record has a change that the server has not accepted yet. */
-export async function isRecordUnsynced(ledger: Ledger, recordId: string): Promise<boolean> {
-  const row = await ledger.db
-    .selectFrom("outbox_records")
-    .innerJoin("outbox", "outbox.sequence", "outbox_records.sequence")
-    .select("outbox.id")
-    .where("outbox_records.record_id", "=", recordId)
-    .where(IS_WAITING)
-    .limit(1)
-    .executeTakeFirst();
-  return row !== undefined;
 }
