@@ -48,7 +48,6 @@ export const customers: Translation<typeof source> = {
     invoices: "الفواتير",
     noInvoices: "لا فواتير بعد",
     contactNotes: "ملاحظات التواصل",
-    addNote: "إضافة ملاحظة",
     showOlderNotes: "عرض الملاحظات الأقدم",
     details: "البيانات",
     callGuarantor: "الاتصال بالكفيل",

@@ -41,7 +41,6 @@ export const customers = {
     invoices: "Invoices",
     noInvoices: "No invoices yet",
     contactNotes: "Contact notes",
-    addNote: "Add note",
     showOlderNotes: "Show older notes",
     details: "Details",
     callGuarantor: "Call the guarantor",
