@@ -1,11 +1,13 @@
 import { cva } from "class-variance-authority";
 import { useRef, useState, type ReactElement } from "react";
+import type { GestureResponderEvent } from "react-native";
 import { ActivityIndicator } from "react-native-paper";
 
 import type { TextTone } from "@/constants/theme";
 import { useThemeColors } from "@/hooks/use-theme";
 
 import { mergeClasses } from "./class-names";
+import { detectRepeatedTap } from "./double-tap";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
@@ -66,8 +68,9 @@ export function Button({
   const tone = LABEL_TONES[variant];
   const isBusy = loading || isPending;
 
-  async function handlePress(): Promise<void> {
-    if (isPendingRef.current || loading) return;
+  async function handlePress(event: GestureResponderEvent): Promise<void> {
+    // The first tap can put a button that saves in the same position, before its content is read.
+    if (detectRepeatedTap(event) || isPendingRef.current || loading) return;
     const result = onPress();
     if (!(result instanceof Promise)) return;
     isPendingRef.current = true;
@@ -85,7 +88,7 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={disabled}
-      onPress={() => void handlePress()}
+      onPress={(event) => void handlePress(event)}
       testID={testID}
       className={mergeClasses(
         getButtonClasses({ variant, size }),

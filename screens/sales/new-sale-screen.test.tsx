@@ -159,6 +159,24 @@ it("sets a capital of 0 from the alert and keeps the sale", async () => {
   expect(toPlain(await getCapital(ledger))).toMatchObject({ USD: { remainingCapital: "4000" } });
 });
 
+it("stays on the schedule when the second tap of a double tap lands on Save sale", async () => {
+  const ledger = await createShop();
+  await openSale(ledger);
+  await fillFields(TERMS);
+  async function tapButton(name: string, timestamp: number) {
+    const button = await screen.findByRole("button", { name });
+    await act(async () => fireEvent.press(button, { nativeEvent: { timestamp } }));
+  }
+
+  await tapButton("Preview schedule", 1000);
+  await tapButton("Save sale", 1200);
+
+  expect(screen.getByRole("button", { name: "Save sale" })).not.toBeBusy();
+  expect(await listInvoices(ledger)).toEqual([]);
+  await tapButton("Save sale", 3000);
+  expect(await findSavedInvoice(ledger)).toMatchObject({ totalAmount: "1100" });
+});
+
 it("saves once on a double tap", async () => {
   const ledger = await createShop();
   await openSale(ledger);
