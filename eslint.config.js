@@ -108,7 +108,9 @@ module.exports = defineConfig([
   },
   {
     files: ["**/*.js"],
-    languageOptions: { globals: { __dirname: "readonly", jest: "readonly" } },
+    languageOptions: {
+      globals: { __dirname: "readonly", __filename: "readonly", jest: "readonly" },
+    },
   },
   {
     files: ["**/*.{ts,tsx}"],

@@ -1,3 +1,4 @@
 const { createMetroConfig } = require("./scripts/metro-config");
+const { withServerUrlCheck } = require("./scripts/server-url-check");
 
-module.exports = createMetroConfig(__dirname);
+module.exports = withServerUrlCheck(createMetroConfig(__dirname));

@@ -28,6 +28,8 @@ async function listProblems(outputDirectory: string, platform: string): Promise<
 }
 
 async function checkBundles(): Promise<void> {
+  // A release bundle requires a server URL. These bundles are never run, so any valid one serves.
+  process.env.WAFI_SERVER_URL ??= "https://wafi.example.com";
   const outputDirectory = await exportProject(ROOT_PROJECT, "native", PLATFORMS, ["--source-maps"]);
   const problems = await Promise.all(
     PLATFORMS.map((platform) => listProblems(outputDirectory, platform)),
