@@ -3,6 +3,7 @@ import Decimal from "decimal.js";
 import { addCustomer, addDebt, addPayment, addSale, toPlain } from "@/testing/ledger-scenario";
 import { createTestLedger } from "@/testing/test-ledger";
 
+import { rescheduleInvoice } from "../invoices";
 import {
   claimCustomerPhone,
   countCustomers,
@@ -152,5 +153,18 @@ test("the payment record counts late and unpaid installments, but no opening bal
     installmentCount: 3,
     onTimeCount: 1,
     worstDelayDays: 12,
+  });
+});
+
+test("postponing an overdue invoice keeps its delay in the payment record", async () => {
+  const id = await addCustomer(ledger);
+  const invoiceId = await addSale(ledger, id, { firstDueDate: "2026-02-10" });
+
+  const plan = { mode: "postpone", monthCount: 3 };
+  await rescheduleInvoice(ledger, { id: invoiceId, plan, reason: "Lost his job" });
+
+  expect(await getPaymentRecord(ledger, id)).toMatchObject({
+    installmentCount: 0,
+    worstDelayDays: 33,
   });
 });

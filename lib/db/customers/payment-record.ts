@@ -2,12 +2,13 @@ import {
   convertFromMinorUnits,
   type CurrencyTotals,
   findCompletingPayments,
+  getDateAtOffset,
   getDaysOverdue,
   type Installment,
 } from "@/lib/ledger";
 
 import { toSqlList } from "../bulk";
-import { readInstallments } from "../invoices/installments";
+import { readInstallments, readScheduleHistory } from "../invoices/installments";
 import type { Ledger } from "../ledger";
 import type { Row } from "../schema";
 import { mapCustomerSummary } from "./list";
@@ -18,7 +19,7 @@ export interface PaymentRecord {
   /** Installments that are paid or overdue. */
   installmentCount: number;
   onTimeCount: number;
-  /** The longest that an installment was, or still is, overdue. */
+  /** The longest that an installment was, or still is, overdue, in replaced schedules too. */
   worstDelayDays: number;
   hasWriteOff: boolean;
 }
@@ -42,6 +43,20 @@ function listDelays(installments: Installment[], rows: PaymentRow[], today: stri
   });
 }
 
+/** The delays under each replaced schedule, as they stood on the day that it was replaced. */
+function listReplacedDelays(
+  ledger: Ledger,
+  invoice: Pick<Row<"invoices">, "schedule_history">,
+  rows: PaymentRow[],
+): number[] {
+  const offsetMinutes = ledger.getDeviceState().utc_offset_minutes;
+  return readScheduleHistory(invoice).flatMap(({ installments, replacedAt }) => {
+    const replacedDate = getDateAtOffset(Date.parse(replacedAt), offsetMinutes);
+    const earlierRows = rows.filter(({ date }) => date <= replacedDate);
+    return listDelays(installments, earlierRows, replacedDate);
+  });
+}
+
 /** How the customer has paid the invoices that are not cancelled. */
 export async function getPaymentRecord(
   ledger: Ledger,
@@ -57,7 +72,7 @@ export async function getPaymentRecord(
 
   const invoices = await db
     .selectFrom("invoices")
-    .select(["id", "currency", "status", "installments"])
+    .select(["id", "currency", "status", "installments", "schedule_history"])
     .where("customer_id", "=", customerId)
     .where("status", "!=", "cancelled")
     .execute();
@@ -69,18 +84,19 @@ export async function getPaymentRecord(
     .orderBy("created_at")
     .execute();
   const today = ledger.getToday();
+  const selectPayments = (id: string): PaymentRow[] =>
+    payments.filter((payment) => payment.target_id === id);
   const delays = invoices.flatMap((invoice) =>
-    listDelays(
-      readInstallments(invoice),
-      payments.filter((payment) => payment.target_id === invoice.id),
-      today,
-    ),
+    listDelays(readInstallments(invoice), selectPayments(invoice.id), today),
+  );
+  const replacedDelays = invoices.flatMap((invoice) =>
+    listReplacedDelays(ledger, invoice, selectPayments(invoice.id)),
   );
   return {
     balances: mapCustomerSummary(customer, today).balances,
     installmentCount: delays.length,
     onTimeCount: delays.filter((delay) => delay === 0).length,
-    worstDelayDays: Math.max(0, ...delays),
+    worstDelayDays: Math.max(0, ...delays, ...replacedDelays),
     hasWriteOff: invoices.some(({ status }) => status === "written_off"),
   };
 }
