@@ -75,7 +75,12 @@ export function CorrectionSheet({ item, correction, onClose }: CorrectionSheetPr
     >
       <Banner tone="warning" message={getRejectionMessage(item.rejection)} />
       {correction.type === "amount" && (
-        <AmountField {...field} label={t("common:fields.amount")} currency={correction.currency} />
+        <AmountField
+          {...field}
+          label={t("common:fields.amount")}
+          hint={item.mutation.type === "receipt.create" ? t("failed.amountHint") : undefined}
+          currency={correction.currency}
+        />
       )}
       {correction.type === "date" && <DateField {...field} label={t("common:fields.date")} />}
       {correction.type === "phone" && <PhoneField {...field} label={t("common:fields.phone")} />}

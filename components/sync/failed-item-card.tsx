@@ -69,6 +69,11 @@ export function FailedItemCard({ item }: { item: FailedItem }): ReactElement {
       header={<OutboxRow item={item} icon="error" iconTone="danger" />}
       message={getRejectionMessage(item.rejection)}
     >
+      {item.rejection.code === "invoice_changed" && (
+        <Text variant="caption" tone="muted">
+          {t("failed.invoiceChangedHint")}
+        </Text>
+      )}
       {item.dependents.length > 0 && (
         <>
           <Text variant="caption" tone="muted">

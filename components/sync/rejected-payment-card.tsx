@@ -22,8 +22,7 @@ interface RejectedPaymentCardProps {
 function listModes({ payment, ownItems, otherItems }: PaymentReview): ResolutionMode[] {
   const modes: ResolutionMode[] = [
     ...(ownItems.length > 0 ? (["record"] as const) : []),
-    ...(otherItems.length > 0 ? (["move"] as const) : []),
-    "returned",
+    ...(otherItems.length > 0 ? (["move", "returned"] as const) : (["returned", "move"] as const)),
   ];
   const isLikelyDuplicate = ["possible_duplicate", "duplicate_number"].includes(
     payment.rejection.code,
@@ -48,7 +47,10 @@ export function RejectedPaymentCard({
     ownItems.map((item) => item.id),
   );
 
+  const isTargetMissing = rejection.code === "not_found" && rejection.field === "payments";
+
   function describeCause(): string {
+    if (isTargetMissing) return t("payment.targetMissing");
     if (rejection.code !== "overpayment" || excessAmount.isZero())
       return getRejectionMessage(rejection);
     if (recordedAmount.isZero()) return t("payment.nothingLeft");
@@ -82,7 +84,7 @@ export function RejectedPaymentCard({
       }
       message={`${origin} ${describeCause()}`}
     >
-      {payment.source === "down_payment" && (
+      {(payment.source === "down_payment" || isTargetMissing) && (
         <Text variant="caption" tone="muted">
           {t("payment.saleHint")}
         </Text>

@@ -2,23 +2,31 @@ import type Decimal from "decimal.js";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { CustomerPicker } from "@/components/customers/customer-picker";
 import {
+  Banner,
   Button,
   Card,
   Field,
   KeyValue,
-  ListGroup,
   Money,
   SegmentedControl,
   Sheet,
-  SwitchRow,
   Text,
 } from "@/components/ui";
 import { useFormat } from "@/hooks/use-format";
 import { useWriteFeedback } from "@/hooks/use-write-feedback";
 import type { PaymentMethod } from "@/lib/api/generated";
-import { planResolution, type PaymentReview, type ResolutionInput } from "@/lib/db/review";
+import {
+  addReviewTargets,
+  planResolution,
+  type PaymentReview,
+  type ResolutionInput,
+} from "@/lib/db/review";
+import { usePayable } from "@/lib/queries/receipts";
 import { useResolveRejectedPayment } from "@/lib/queries/sync";
+
+import { ResolutionTargets } from "./resolution-targets";
 
 export type ResolutionMode = "record" | "move" | "returned" | "duplicate";
 
@@ -52,14 +60,26 @@ export function ResolutionSheet({
   onClose,
 }: ResolutionSheetProps): ReactElement {
   const { t } = useTranslation(["sync", "common"]);
-  const { formatMoney, joinParts } = useFormat();
+  const { joinParts } = useFormat();
   const resolve = useResolveRejectedPayment();
   const reportWrite = useWriteFeedback();
   const { payment, collectorName } = review;
   const [targetIds, setTargetIds] = useState(() => getInitialTargetIds(review, mode));
   const [returnMethod, setReturnMethod] = useState(payment.method);
-  const [returner, setReturner] = useState<"collector" | "shop">("collector");
-  const { lines, recordedAmount, excessAmount } = planResolution(review, targetIds);
+  const [returner, setReturner] = useState<"collector" | "shop">(
+    collectorName === undefined ? "shop" : "collector",
+  );
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [otherCustomerId, setOtherCustomerId] = useState<string>();
+  const otherPayable = usePayable(
+    otherCustomerId
+      ? { type: "customer", id: otherCustomerId, currency: payment.currency }
+      : undefined,
+  ).data;
+  const { lines, recordedAmount, excessAmount } = planResolution(
+    addReviewTargets(review, otherPayable),
+    targetIds,
+  );
   const isReturned = mode !== "duplicate" && excessAmount.gt(0);
 
   async function saveResolution(): Promise<void> {
@@ -68,7 +88,13 @@ export function ResolutionSheet({
       mode === "duplicate"
         ? { type: "duplicate" }
         : { type: "returned", method: returnMethod, byRepId };
-    const write = resolve.mutateAsync({ id: payment.id, targetIds, recordedAmount, excess });
+    const write = resolve.mutateAsync({
+      id: payment.id,
+      targetIds,
+      otherCustomerId,
+      recordedAmount,
+      excess,
+    });
     if (await reportWrite(write, t("payment.resolved"))) onClose();
   }
 
@@ -95,32 +121,34 @@ export function ResolutionSheet({
       }
     >
       {mode === "move" && (
-        <Field label={t("payment.targets")}>
-          <ListGroup>
-            {[...review.ownItems, ...review.otherItems].map(
-              ({ id, label, invoiceNumber, remainingAmount }) => (
-                <SwitchRow
-                  key={id}
-                  title={label ?? t("payment.debt")}
-                  subtitle={joinParts(
-                    invoiceNumber,
-                    t("payment.remaining", {
-                      amount: formatMoney(remainingAmount, payment.currency),
-                    }),
-                  )}
-                  value={targetIds.includes(id)}
-                  onChange={(isChosen) =>
-                    setTargetIds(
-                      isChosen
-                        ? [...targetIds, id]
-                        : targetIds.filter((targetId) => targetId !== id),
-                    )
-                  }
-                />
-              ),
-            )}
-          </ListGroup>
-        </Field>
+        <>
+          <ResolutionTargets
+            label={t("payment.targets")}
+            items={[...review.ownItems, ...review.otherItems]}
+            targetIds={targetIds}
+            onChange={setTargetIds}
+          />
+          {otherPayable && (
+            <ResolutionTargets
+              label={otherPayable.payerName}
+              items={otherPayable.items}
+              targetIds={targetIds}
+              onChange={setTargetIds}
+            />
+          )}
+          {otherPayable?.items.length === 0 && (
+            <Banner
+              tone="warning"
+              message={t("payment.noTargets", { name: otherPayable.payerName })}
+            />
+          )}
+          <Button
+            variant="soft"
+            icon="person-search"
+            label={t("payment.otherCustomer")}
+            onPress={() => setIsPickerOpen(true)}
+          />
+        </>
       )}
       {mode === "duplicate" && <Text tone="muted">{t("payment.duplicateMessage")}</Text>}
       <Card tone="primary">
@@ -160,6 +188,13 @@ export function ResolutionSheet({
             onChange={setReturner}
           />
         </Field>
+      )}
+      {isPickerOpen && (
+        <CustomerPicker
+          filter="owing"
+          onSelect={(id) => setOtherCustomerId(id === payment.customerId ? undefined : id)}
+          onClose={() => setIsPickerOpen(false)}
+        />
       )}
     </Sheet>
   );

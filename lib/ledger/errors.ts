@@ -31,7 +31,9 @@ export type InputErrorCode =
   | "text_too_long"
   | "invalid_phone"
   | "invalid_email"
-  | "invalid_document_number";
+  | "invalid_document_number"
+  /** A paper receipt's number has this device's code. */
+  | "own_device_number";
 
 /** Rules that the server also checks, under the same codes and with the same figures. */
 export type RuleErrorCode =

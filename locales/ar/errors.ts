@@ -18,6 +18,7 @@ export const errors: Translation<typeof source> = {
   text_too_long: "النص طويل. أقصى عدد للحروف هو {{limit}}.",
   invalid_phone: "اكتب رقم هاتف كاملاً، مثل 0790123456.",
   invalid_email: "اكتب بريداً إلكترونياً كاملاً، مثل name@example.com.",
+  own_device_number: "يحمل هذا الرقم حرف هذا الجهاز نفسه، فهو ليس من هاتف مفقود.",
   invalid_document_number: "انسخ الرقم كما هو مطبوع، مثل B-0077.",
   invalid_payload: "بعض البيانات غير صحيحة. راجعها وحاول مرة أخرى.",
   forbidden: "ليس لحسابك صلاحية القيام بهذا.",

@@ -17,6 +17,7 @@ export const errors = {
   text_too_long: "This is too long. Use at most {{limit}} characters.",
   invalid_phone: "Enter a full phone number, such as 079 012 3456.",
   invalid_email: "Enter a full e-mail address, such as name@example.com.",
+  own_device_number: "This number has this device's own letter, so it is not from a lost phone.",
   invalid_document_number: "Copy the number as it is printed, such as B-0077.",
   invalid_payload: "Some of these details are not valid. Check them and try again.",
   forbidden: "Your account is not allowed to do this.",

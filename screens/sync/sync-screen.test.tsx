@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { createFailure, createSuccess } from "@/lib/ledger";
 import { addCustomer, addPayment, addSale } from "@/testing/ledger-scenario";
@@ -125,6 +125,50 @@ test("records part of a rejected payment and returns the rest", async () => {
   const [{ payload }] = await listQueuedMutations(ledger);
   expect(payload.returnedAmount).toBe("60");
   expect(payload.returnedByRepId).toBeUndefined();
+});
+
+describe("a rejected payment whose invoice and customer no longer exist", () => {
+  async function openReview(fields = {}) {
+    const { ledger } = await createReviewScenario({
+      customerId: "deleted-customer",
+      payments: [{ targetType: "invoice", targetId: "deleted-invoice", amount: "110" }],
+      rejection: { code: "not_found", field: "payments" },
+      ...fields,
+    });
+    await renderScreen("Sync", { ledger });
+    await screen.findByText(/The sale or debt that it was for was not in your books/);
+    return ledger;
+  }
+
+  async function confirmResolution(ledger) {
+    await pressControl("Confirm");
+    await screen.findByText("1 change is waiting to sync");
+    return (await listQueuedMutations(ledger))[0].payload;
+  }
+
+  test("moves to another customer's invoice", async () => {
+    const ledger = await openReview();
+
+    await pressControl("Move to another invoice");
+    await pressControl("Choose another customer");
+    await pressControl(/Tariq/);
+    fireEvent(await screen.findByLabelText("Oven"), "valueChange", true);
+
+    expect(await confirmResolution(ledger)).toMatchObject({
+      returnedAmount: "0",
+      receipts: [{ payments: [{ amount: "110", balanceAfter: "220" }] }],
+    });
+  });
+
+  test("is returned by the shop when its collector does not exist either", async () => {
+    const ledger = await openReview({ repId: "unknown-representative" });
+
+    await pressControl("Money was returned");
+
+    const payload = await confirmResolution(ledger);
+    expect(payload).toMatchObject({ receipts: [], returnedAmount: "110" });
+    expect(payload.returnedByRepId).toBeUndefined();
+  });
 });
 
 test("shows a representative the payment under review, without the merchant's choices", async () => {

@@ -54,7 +54,7 @@ test.each([
   [10, { date: "2026-03-16" }, { code: "future_date", field: "date" }],
   [10, { date: "2026-01-09" }, { code: "date_too_early", date: "2026-01-10" }],
   [10, { kind: "write_off" }, { code: "incomplete_write_off", amount: "1100" }],
-  [10, { originalNumber: "A-0099" }, { code: "duplicate_number", field: "originalNumber" }],
+  [10, { originalNumber: "A-0099" }, { code: "own_device_number", field: "originalNumber" }],
 ])("rejects %s with %j and stores nothing", async (amount, fields, expected) => {
   expect(toPlain((await pay(amount, fields)).error)).toMatchObject(expected);
   expect(await listReceipts(ledger)).toEqual([]);

@@ -82,6 +82,7 @@ function validateLines(
     : undefined;
 }
 
+/** A rejected payment keeps its number: its money is counted, under review or by its resolution. */
 async function isNumberTaken({ db }: Ledger, number: string): Promise<boolean> {
   const row = await db
     .selectFrom("payments")
@@ -90,6 +91,7 @@ async function isNumberTaken({ db }: Ledger, number: string): Promise<boolean> {
     .unionAll(
       db.selectFrom("invoices").select("number").where("down_payment_receipt_number", "=", number),
     )
+    .unionAll(db.selectFrom("rejected_payments").select("number").where("number", "=", number))
     .executeTakeFirst();
   return row !== undefined;
 }
@@ -102,11 +104,11 @@ async function resolveNumber(
   const field = "originalNumber";
   const number = parseDocumentNumber(originalNumber);
   if (!number.ok) return createFailure({ ...number.error, field });
+  if (await isNumberTaken(writer, number.value))
+    return createFailure({ code: "duplicate_number", field });
   // This device will reach every number under its own code.
   const isOwnNumber = number.value.startsWith(`${writer.getDeviceState().device_code}-`);
-  return isOwnNumber || (await isNumberTaken(writer, number.value))
-    ? createFailure({ code: "duplicate_number", field })
-    : number;
+  return isOwnNumber ? createFailure({ code: "own_device_number", field }) : number;
 }
 
 export function buildPaymentLine(line: PaymentPreviewLine, installmentIndex?: number): Payment {

@@ -1,9 +1,10 @@
 import Decimal from "decimal.js";
 
-import { addPayment, toPlain } from "@/testing/ledger-scenario";
+import { addCustomer, addPayment, addSale, toPlain } from "@/testing/ledger-scenario";
 import { createReviewScenario, listQueuedMutations, REP_ID } from "@/testing/review-scenario";
 
 import { getInvoice } from "../invoices";
+import { recordPayment } from "../receipts";
 import { listPaymentReviews, resolveRejectedPayment } from "./rejected-payments";
 
 const RETURNED_BY_REP = { type: "returned", method: "cash", byRepId: REP_ID };
@@ -57,6 +58,46 @@ test("fills the original invoice before moving the excess to another", async () 
 
   expect(toPlain(await getInvoice(ledger, fridgeId))).toMatchObject({ remainingAmount: "0" });
   expect(toPlain(await getInvoice(ledger, ovenId))).toMatchObject({ remainingAmount: "270" });
+});
+
+test("moves the excess to another customer under a receipt of their own", async () => {
+  const { ledger, paymentId, fridgeId } = await createReviewScenario();
+  const otherCustomerId = await addCustomer(ledger);
+  const invoiceId = await addSale(ledger, otherCustomerId);
+
+  await resolveRejectedPayment(ledger, {
+    id: paymentId,
+    targetIds: [fridgeId, invoiceId],
+    otherCustomerId,
+    recordedAmount: new Decimal(110),
+    excess: RETURNED_BY_REP,
+  });
+
+  expect((await listQueuedMutations(ledger)).at(-1).payload).toMatchObject({
+    returnedAmount: "0",
+    receipts: [
+      { payments: [{ targetId: fridgeId, amount: "50" }] },
+      {
+        customerId: otherCustomerId,
+        payments: [{ targetId: invoiceId, amount: "60", balanceAfter: "1040" }],
+      },
+    ],
+  });
+});
+
+test("does not take a rejected payment's paper receipt again, in review or resolved", async () => {
+  const scenario = await createReviewScenario();
+  const enterPaperReceipt = () =>
+    recordPayment(scenario.ledger, {
+      target: { type: "invoice", id: scenario.ovenId },
+      amount: new Decimal(110),
+      originalNumber: "B-0077",
+    });
+  const expected = { error: { code: "duplicate_number", field: "originalNumber" } };
+
+  expect(await enterPaperReceipt()).toMatchObject(expected);
+  await resolvePayment(scenario, [scenario.ovenId], 110);
+  expect(await enterPaperReceipt()).toMatchObject(expected);
 });
 
 test("records and returns nothing for a duplicate", async () => {

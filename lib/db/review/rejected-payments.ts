@@ -13,7 +13,12 @@ import {
 } from "@/lib/ledger";
 
 import type { Ledger } from "../ledger";
-import { getPayable, type PayableItem, type PaymentTarget } from "../receipts/payable";
+import {
+  getPayable,
+  type Payable,
+  type PayableItem,
+  type PaymentTarget,
+} from "../receipts/payable";
 import { listUnresolvedPayments } from "../receipts/under-review";
 import { readRecord } from "../records/read-records";
 import type { LedgerWriter } from "../write-ledger";
@@ -42,6 +47,8 @@ export interface ResolutionInput {
   id: string;
   /** The invoices and debts that take as much of the payment as they can. */
   targetIds: readonly string[];
+  /** A customer other than the payer whose invoices and debts `targetIds` can name. */
+  otherCustomerId?: string;
   /** The total that the merchant saw for them; the write fails if the balances have changed. */
   recordedAmount: Decimal;
   excess: { type: "duplicate" } | { type: "returned"; method: PaymentMethod; byRepId?: string };
@@ -84,6 +91,16 @@ export async function listPaymentReviews(ledger: Ledger): Promise<PaymentReview[
   return Promise.all(payments.map((payment) => buildReview(ledger, payment)));
 }
 
+/** Adds the open items of `payable`, which is another customer's, to those that can take the payment. */
+export function addReviewTargets(
+  review: PaymentReview,
+  payable: Payable | null | undefined,
+): PaymentReview {
+  const knownIds = [...review.ownItems, ...review.otherItems].map((item) => item.id);
+  const addedItems = (payable?.items ?? []).filter((item) => !knownIds.includes(item.id));
+  return { ...review, otherItems: [...review.otherItems, ...addedItems] };
+}
+
 /** Fills the chosen items that the payment was made for, then the other chosen ones. */
 export function planResolution(
   review: PaymentReview,
@@ -104,27 +121,36 @@ export function planResolution(
   return { lines, recordedAmount: review.amount.minus(excessAmount), excessAmount };
 }
 
-/** The note keeps the number on the paper receipt that the customer holds. */
-async function buildReceipt(
+/**
+ * One receipt for each customer, since a receipt's lines share their customer. The note keeps the
+ * number on the paper receipt that the payer holds.
+ */
+async function buildReceipts(
   writer: LedgerWriter,
   payment: RejectedPayment,
-  plan: ResolutionPlan,
-): Promise<NewReceipt> {
-  const { customerId, currency, method, date, repId } = payment;
-  return {
-    id: writer.createId(),
-    number: await writer.takeNumber("receipt"),
-    kind: "payment",
-    note: payment.number,
-    ...{ customerId, currency, method, date, repId },
-    payments: plan.lines.map(({ target, amount }) => ({
-      targetType: target.type,
-      targetId: target.id,
-      amount: serializeDecimal(amount),
-      balanceAfter: serializeDecimal(target.remainingAmount.minus(amount)),
-      scheduleVersion: target.scheduleVersion,
-    })),
-  };
+  { lines }: ResolutionPlan,
+): Promise<NewReceipt[]> {
+  const { currency, method, date, repId } = payment;
+  const receipts: NewReceipt[] = [];
+  for (const customerId of new Set(lines.map(({ target }) => target.customerId))) {
+    receipts.push({
+      id: writer.createId(),
+      number: await writer.takeNumber("receipt"),
+      kind: "payment",
+      note: payment.number,
+      ...{ customerId, currency, method, date, repId },
+      payments: lines
+        .filter(({ target }) => target.customerId === customerId)
+        .map(({ target, amount }) => ({
+          targetType: target.type,
+          targetId: target.id,
+          amount: serializeDecimal(amount),
+          balanceAfter: serializeDecimal(target.remainingAmount.minus(amount)),
+          scheduleVersion: target.scheduleVersion,
+        })),
+    });
+  }
+  return receipts;
 }
 
 export function resolveRejectedPayment(
@@ -136,7 +162,16 @@ export function resolveRejectedPayment(
     if (!payment) return createFailure({ code: "not_found" });
     if (payment.resolution) return createFailure({ code: "already_resolved" });
 
-    const plan = planResolution(await buildReview(writer, payment), input.targetIds);
+    const { otherCustomerId } = input;
+    const otherPayable = otherCustomerId
+      ? await getPayable(writer, {
+          type: "customer",
+          id: otherCustomerId,
+          currency: payment.currency,
+        })
+      : null;
+    const review = addReviewTargets(await buildReview(writer, payment), otherPayable);
+    const plan = planResolution(review, input.targetIds);
     if (!plan.recordedAmount.eq(input.recordedAmount))
       return createFailure({ code: "invoice_changed" });
 
@@ -146,7 +181,7 @@ export function resolveRejectedPayment(
       payload: {
         id: payment.id,
         date: writer.getToday(),
-        receipts: plan.lines.length > 0 ? [await buildReceipt(writer, payment, plan)] : [],
+        receipts: await buildReceipts(writer, payment, plan),
         returnedAmount: serializeDecimal(refund ? plan.excessAmount : ZERO),
         returnMethod: refund?.method ?? payment.method,
         returnedByRepId: refund?.byRepId,
