@@ -101,6 +101,26 @@ test("signing out erases that account alone and ends its session", async () => {
   await waitUntil("the token is refused", async () => !(await second.api.listSessions()).ok);
 });
 
+test.each([
+  ["the network returns", (app) => app.setNetworkReachable(true)],
+  ["the app is launched again", (app) => launchApp(app.services)],
+])("a sign-out with no network ends the session once %s", async (_, reconnect) => {
+  const app = await launchApp();
+  const { account, phone } = await addShop(app);
+  const { api } = await openOtherDevice(phone);
+  app.setNetworkReachable(false);
+  await app.signOut(account.id);
+  expect((await api.listSessions()).value).toHaveLength(2);
+
+  await reconnect(app);
+
+  await waitUntil(
+    "the token is deleted",
+    async () => (await app.services.secrets.get("pendingSignOuts")) === null,
+  );
+  expect((await api.listSessions()).value).toMatchObject([{ isCurrent: true }]);
+});
+
 test("refuses a third account", async () => {
   const app = await launchApp();
   await addShop(app);

@@ -16,6 +16,7 @@ import {
   saveSession,
   type StoredSession,
 } from "./account-storage";
+import { addPendingSignOut, removePendingSignOuts, sendPendingSignOuts } from "./pending-sign-outs";
 
 const MAX_ACCOUNT_COUNT = 2;
 
@@ -55,6 +56,8 @@ export function createAccountsStore(
 ): AccountsStore {
   let isOnline = true;
   let isNetworkReachable = true;
+  /** False while another browser tab may own the stored secrets. */
+  let areAccountsOpen = false;
   let lastOperation: Promise<unknown> = Promise.resolve();
 
   /** Operations change files and secrets in several steps, so they run one at a time. */
@@ -62,6 +65,17 @@ export function createAccountsStore(
     const result = lastOperation.then(operation);
     lastOperation = result.catch(() => undefined);
     return result;
+  }
+
+  /** Runs in the background, since signing out has to work with no network. */
+  function flushPendingSignOuts(): void {
+    if (!areAccountsOpen || !isNetworkReachable) return;
+    sendPendingSignOuts(services)
+      .then(async (tokens) => {
+        if (tokens.length > 0)
+          await enqueueOperation(() => removePendingSignOuts(services, tokens));
+      })
+      .catch(console.error);
   }
 
   return createStore<AccountsState>((set, get) => {
@@ -93,6 +107,7 @@ export function createAccountsStore(
 
     async function closeRuntimes(): Promise<void> {
       const { runtimes } = get();
+      areAccountsOpen = false;
       set({ runtimes: [], activeAccountId: null });
       await Promise.all(runtimes.map(closeAccountRuntime));
     }
@@ -105,9 +120,9 @@ export function createAccountsStore(
         get().runtimes.filter((other) => other !== runtime),
       );
       await closeAccountRuntime(runtime);
+      await addPendingSignOut(services, runtime.api.getToken());
       await eraseAccount(services, accountId);
-      // Not awaited: signing out has to work with no network.
-      void runtime.api.signOut();
+      flushPendingSignOuts();
       options.onAccountErased?.(runtime.account, reason);
     }
 
@@ -119,8 +134,9 @@ export function createAccountsStore(
       await saveSession(services, session);
       if (runtime) {
         // Otherwise the replaced session would stay in the shop's list of devices.
-        void runtime.api.signOut();
+        await addPendingSignOut(services, runtime.api.getToken());
         runtime.engine.setToken(session.token);
+        flushPendingSignOuts();
       } else {
         await startRuntime(session);
       }
@@ -139,6 +155,8 @@ export function createAccountsStore(
           const { sessions, activeAccountId } = await loadSessions(services);
           for (const session of sessions) await startRuntime(session);
           activateAccount(activeAccountId);
+          areAccountsOpen = true;
+          flushPendingSignOuts();
         }),
       closeAccounts: () => enqueueOperation(closeRuntimes),
       addSession: (session) => enqueueOperation(() => addSession(session)),
@@ -156,6 +174,7 @@ export function createAccountsStore(
       setNetworkReachable(value) {
         isNetworkReachable = value;
         get().runtimes.forEach(({ engine }) => engine.setNetworkReachable(value));
+        flushPendingSignOuts();
       },
     };
   });

@@ -1,10 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ConfirmDialog, showToast } from "@/components/ui";
+import { getConnectionState } from "@/components/sync/connection-state";
+import { Banner, ConfirmDialog, showToast } from "@/components/ui";
 import { useAccount } from "@/hooks/use-account";
 import { useAccountNames } from "@/hooks/use-account-names";
 import { useAccounts } from "@/hooks/use-accounts";
+import { useSyncValue } from "@/hooks/use-sync-status";
 import { useUnsyncedCounts } from "@/lib/queries/sync";
 import { setPreferences } from "@/store/preferences";
 
@@ -15,16 +17,23 @@ interface SignOutDialogProps {
 
 /** Signs out the account of the nearest `AccountProvider`, after saying what would be lost. */
 export function SignOutDialog({ onSignedOut, onClose }: SignOutDialogProps): ReactElement | null {
-  const { t } = useTranslation("accounts");
+  const { t } = useTranslation(["accounts", "sync"]);
   const { account, engine } = useAccount();
   const { shopName } = useAccountNames();
-  const signOut = useAccounts((state) => state.signOut);
+  const { signOut, switchAccount, setSignInPurpose } = useAccounts((state) => state);
+  const connectionState = useSyncValue(getConnectionState);
   const counts = useUnsyncedCounts().data;
   if (!counts) return null;
 
   async function syncNow(): Promise<void> {
     await setPreferences({ isOnline: true });
     await engine.syncNow();
+  }
+
+  async function renewSession(): Promise<void> {
+    await switchAccount(account.id);
+    setSignInPurpose("renew");
+    onClose();
   }
 
   async function signOutAccount(): Promise<void> {
@@ -39,16 +48,21 @@ export function SignOutDialog({ onSignedOut, onClose }: SignOutDialogProps): Rea
 
   // The cash is in the representative's hand, and the outbox holds the only record of it.
   if (account.role === "rep" && counts.paymentCount > 0) {
+    const isExpired = connectionState === "expired";
     return (
       <ConfirmDialog
         tone="warning"
         icon="cloud-upload"
         title={t("signOut.blockedTitle")}
         message={t("signOut.blockedMessage", { count: counts.paymentCount })}
-        confirmLabel={t("signOut.syncNow")}
-        onConfirm={syncNow}
+        confirmLabel={t(isExpired ? "sync:signInAgain" : "signOut.syncNow")}
+        onConfirm={isExpired ? renewSession : syncNow}
         onCancel={onClose}
-      />
+      >
+        {connectionState !== "online" && (
+          <Banner tone="warning" message={t(`sync:stateMessages.${connectionState}`)} />
+        )}
+      </ConfirmDialog>
     );
   }
   const unsyncedCount = counts.waitingCount + counts.failedCount + counts.uploadCount;

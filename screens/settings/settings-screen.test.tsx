@@ -62,6 +62,23 @@ describe("Settings", () => {
     expect(await screen.findByText("Sync your collections first")).toBeOnTheScreen();
     expect(screen.queryByText("Sign out and lose changes")).toBeNull();
   });
+
+  test("sends a representative whose token has expired to sign in, so the payment can sync", async () => {
+    const { ledger, ovenId } = await createReviewScenario(
+      {},
+      { account: { role: "rep", repId: REP_ID } },
+    );
+    await addPayment(ledger, ovenId, 110);
+    const refuseToken = async () => createFailure({ code: "token_expired" });
+    const api = { pushMutations: refuseToken, pullChanges: refuseToken };
+    const { accountsStore } = await renderScreen("Settings", { ledger, api });
+    await pressControl(/Sign out$/);
+
+    await pressControl("Sync now");
+    await pressControl("Sign in again");
+
+    await waitFor(() => expect(accountsStore.getState().signInPurpose).toBe("renew"));
+  });
 });
 
 describe("Signed-in devices", () => {
