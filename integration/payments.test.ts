@@ -1,6 +1,11 @@
+import Decimal from "decimal.js";
+
+import { deleteCustomer } from "@/lib/db/customers";
+import { deleteInvoice } from "@/lib/db/invoices";
 import { discardFailedItem, retryFailedItem } from "@/lib/db/outbox/failed-items";
 import { listFailedItems } from "@/lib/db/outbox/outbox-items";
 import { getReceipt, voidReceipt } from "@/lib/db/receipts";
+import { resolveRejectedPayment } from "@/lib/db/review";
 import { enqueueMutations } from "@/testing/test-ledger";
 
 import {
@@ -110,6 +115,33 @@ test("the second entry of the same collection is in review", async () => {
   expect(await listRecords(first, "rejected_payment")).toMatchObject([
     { id: duplicateId, rejection: { code: "possible_duplicate" } },
   ]);
+});
+
+test("a payment whose invoice and customer were deleted moves to another customer", async () => {
+  const { first, second, invoiceId } = await openShopWithInvoice();
+  const [deletedCustomer] = await listRecords(first, "customer");
+  await deleteInvoice(first.ledger, invoiceId);
+  await deleteCustomer(first.ledger, deletedCustomer.id);
+  const otherCustomerId = await addCustomer(first);
+  const otherInvoiceId = await addSale(first, otherCustomerId);
+  const id = await addPayment(second, invoiceId, "110");
+  await syncAll(first, second);
+  expect(await listRecords(first, "rejected_payment")).toMatchObject([
+    { id, rejection: { code: "not_found", field: "payments" } },
+  ]);
+
+  await resolveRejectedPayment(first.ledger, {
+    id,
+    targetIds: [otherInvoiceId],
+    otherCustomerId,
+    recordedAmount: new Decimal(110),
+    excess: { type: "returned", method: "cash" },
+  });
+  await syncAll(first, second);
+
+  expect(await getRemainingAmount(second, otherInvoiceId)).toBe("110");
+  expect(await listFailureCodes(first)).toEqual([]);
+  expect(await listFailureCodes(second)).toEqual([]);
 });
 
 describe("a rejected payment that one device resolves and another retries", () => {
