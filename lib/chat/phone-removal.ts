@@ -12,6 +12,7 @@ const PHONE_PATTERNS = [
   String.raw`(?:\+ ?|\b00 ?|\b)962${SEPARATOR}(?:0${SEPARATOR})?${NATIONAL_NUMBER}\b`,
   String.raw`\b0[ )-]{0,3}${NATIONAL_NUMBER}\b`,
   String.raw`\b7[789](?:[ -]?\d){7}\b`,
+  String.raw`\b07[789](?:,?\d){7}\b`,
   String.raw`\+?\d{10,}`,
   String.raw`(?:\+ ?\(?|\b00 ?)[1-9](?:[ ()-]{0,3}\d){7,14}\b`,
   String.raw`(?:\+|\b00)[1-9]${DIGIT}{9,14}\b`,
@@ -19,11 +20,13 @@ const PHONE_PATTERNS = [
   String.raw`\(?\b\d{3}[ ).-]{1,2}\d{3}[.-]\d{4}\b`,
 ];
 
-/** Group 1 is a phone. A date or an amount is consumed whole, so that no phone starts inside it. */
+/** Each group is a phone. A date or an amount is consumed whole, so that no phone starts inside it. */
 const NUMBER_PATTERN = new RegExp(
   [
     String.raw`\b\d{1,2}[/.-]\d{1,2}[/.-](?:19|20)\d{2}\b`,
     `(${PHONE_PATTERNS.join("|")})`,
+    // Without this, the prefix of the phone would be read as the amount's last group.
+    String.raw`(?:\d+[.,])+(07[789][ -]\d{3}[ -]?\d{4})\b`,
     String.raw`(?:19|20)\d{2}[/.-]\d{1,2}[/.-]\d{1,2}\b`,
     String.raw`\d+(?:[.,]\d{1,3}\b)*`,
   ].join("|"),
@@ -57,9 +60,11 @@ export function removePhoneNumbers(text: string): string {
   let result = "";
   let index = 0;
   for (const match of characters.map(mapToAscii).join("").matchAll(NUMBER_PATTERN)) {
-    if (match[1] === undefined) continue;
-    result += characters.slice(index, match.index).join("") + PHONE_PLACEHOLDER;
-    index = match.index + match[1].length;
+    const phone = match[1] ?? match[2];
+    if (phone === undefined) continue;
+    const endIndex = match.index + match[0].length;
+    result += characters.slice(index, endIndex - phone.length).join("") + PHONE_PLACEHOLDER;
+    index = endIndex;
   }
   return result + characters.slice(index).join("");
 }

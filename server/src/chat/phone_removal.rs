@@ -20,12 +20,15 @@ static NUMBER_PATTERN: LazyLock<Regex> = LazyLock::new(|| {
             (?:\+\ ?|\b00\ ?|\b)962{separator}(?:0{separator})?{national_number}\b
             | \b0[\ )-]{{0,3}}{national_number}\b
             | \b7[789](?:[\ -]?[0-9]){{7}}\b
+            | \b07[789](?:,?[0-9]){{7}}\b
             | \+?[0-9]{{10,}}
             | (?:\+\ ?\(?|\b00\ ?)[1-9](?:[\ ()-]{{0,3}}[0-9]){{7,14}}\b
             | (?:\+|\b00)[1-9]{digit}{{9,14}}\b
             | \b0[1-9]{digit}{{7,10}}\b
             | \(?\b[0-9]{{3}}[\ ).-]{{1,2}}[0-9]{{3}}[.-][0-9]{{4}}\b
         )
+        # Without this, the prefix of the phone would be read as the amount's last group.
+        | (?:[0-9]+[.,])+(?<phone_after_amount>07[789][\ -][0-9]{{3}}[\ -]?[0-9]{{4}})\b
         | (?:19|20)[0-9]{{2}}[/.-][0-9]{{1,2}}[/.-][0-9]{{1,2}}\b
         | [0-9]+(?:[.,][0-9]{{1,3}}\b)*"
     );
@@ -45,7 +48,7 @@ pub fn remove_phone_numbers(text: &str) -> String {
     let mut index = 0;
     for phone in NUMBER_PATTERN
         .captures_iter(&ascii_text)
-        .filter_map(|groups| groups.name("phone"))
+        .filter_map(|groups| groups.name("phone").or(groups.name("phone_after_amount")))
     {
         result.extend(&characters[index..phone.start()]);
         result.push_str(REPLACEMENT);
