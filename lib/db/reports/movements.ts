@@ -19,7 +19,7 @@ export const ALL_DATES: DateRange = { startDate: "0000-01-01", endDate: "9999-12
 /** Movements that agree in every column but `amount`, which is in minor units. */
 export interface MovementSum {
   type: MovementType;
-  /** The first one, unless the sums are by date. */
+  /** The earliest one. */
   date: string;
   currency: Currency;
   method: PaymentMethod | null;
@@ -60,7 +60,16 @@ interface TransactionRow extends Omit<MovementSum, "count"> {
   rep_name: string | null;
 }
 
+export type BucketUnit = "day" | "month" | "year";
+
+interface SumOptions {
+  /** Keeps the movements of each calendar day, month or year apart. */
+  bucketUnit?: BucketUnit;
+  sources?: readonly MovementSource[];
+}
+
 const NULL = sql`NULL`;
+const DATE_PREFIX_LENGTHS: Record<BucketUnit, number> = { day: 10, month: 7, year: 4 };
 
 function selectColumns(source: MovementSource): RawBuilder<unknown> {
   return sql`${source.type} AS type, ${source.date} AS date, currency,
@@ -75,7 +84,7 @@ function selectFrom(source: MovementSource, range: DateRange): RawBuilder<unknow
 export async function sumMovements(
   db: Database,
   range: DateRange,
-  { isByDate = false, sources = MOVEMENT_SOURCES } = {},
+  { bucketUnit, sources = MOVEMENT_SOURCES }: SumOptions = {},
 ): Promise<MovementSum[]> {
   const selects = sources.map(
     (source) => sql`
@@ -86,7 +95,8 @@ export async function sumMovements(
     SELECT type, min(date) AS date, currency, method, rep_id, sum(amount) AS amount,
       sum(count) AS count
     FROM (${sql.join(selects, sql` UNION ALL `)})
-    GROUP BY type, currency, method, rep_id ${isByDate ? sql`, date` : sql``}
+    GROUP BY type, currency, method, rep_id
+      ${bucketUnit ? sql`, substr(date, 1, ${DATE_PREFIX_LENGTHS[bucketUnit]})` : sql``}
   `.execute(db);
   return rows;
 }

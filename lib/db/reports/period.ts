@@ -15,7 +15,7 @@ import {
 
 import type { Ledger } from "../ledger";
 import { calculateFigures, type Figures, listActiveCurrencies } from "./figures";
-import { type MovementSum, sumMovements } from "./movements";
+import { type BucketUnit, type MovementSum, sumMovements } from "./movements";
 
 export type PeriodBucket = DateRange &
   Pick<Figures, "sales" | "collections" | "expenses" | "netProfit">;
@@ -42,7 +42,7 @@ export interface DayCollections {
 const MAX_DAY_BUCKET_COUNT = 31;
 const MAX_DAYS_IN_MONTH_BUCKETS = 2 * 366;
 
-function chooseBucketUnit({ startDate, endDate }: DateRange): DateUnit {
+function chooseBucketUnit({ startDate, endDate }: DateRange): BucketUnit {
   const dayCount = countDaysBetween(startDate, endDate) + 1;
   if (dayCount <= MAX_DAY_BUCKET_COUNT) return "day";
   return dayCount <= MAX_DAYS_IN_MONTH_BUCKETS ? "month" : "year";
@@ -76,9 +76,9 @@ export async function getPeriodFigures(
 }
 
 export async function getPeriodReport(ledger: Ledger, range: DateRange): Promise<PeriodReport> {
-  const sums = await sumMovements(ledger.db, range, { isByDate: true });
-  const uncollectedAmounts = await getUncollectedAmounts(ledger, range);
   const bucketUnit = chooseBucketUnit(range);
+  const sums = await sumMovements(ledger.db, range, { bucketUnit });
+  const uncollectedAmounts = await getUncollectedAmounts(ledger, range);
   return {
     range,
     bucketUnit,
