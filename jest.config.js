@@ -61,7 +61,9 @@ function createPhoneProject(displayName, { watchPlugins: _watchPlugins, ...prese
 }
 
 module.exports = {
-  testTimeout: 120_000,
+  // The first component test of a cold run also transforms React Native.
+  testTimeout: 300_000,
+  maxWorkers: "100%",
   projects: [
     createNodeProject(
       "node",

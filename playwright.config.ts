@@ -8,7 +8,7 @@ export default defineConfig({
   globalSetup: "./e2e/support/global-setup.ts",
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
-  workers: "50%",
+  workers: process.env.CI ? "100%" : "50%",
   reporter: "list",
   timeout: 180_000,
   expect: { timeout: 30_000 },

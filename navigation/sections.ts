@@ -1,6 +1,12 @@
 import type { ComponentType } from "react";
 
-import { DebtsSummary, ShareholdersSummary, SuppliersSummary, TreasurySummary, TrustReceiptsSummary } from "@/components/more/book-summaries";
+import {
+  DebtsSummary,
+  ShareholdersSummary,
+  SuppliersSummary,
+  TreasurySummary,
+  TrustReceiptsSummary,
+} from "@/components/more/book-summaries";
 import {
   CustomerAccessSummary,
   InboxSummary,
@@ -37,12 +43,47 @@ export interface AppSection {
 
 /** The merchant's sections, in the order in which More and Home's grid show them. */
 export const SECTIONS: AppSection[] = [
-{ name: "treasury", route: "Treasury", group: "money", icon: "account-balance", tone: "accent", Summary: TreasurySummary },
-{ name: "debts", route: "Debts", group: "money", icon: "request-quote", tone: "warning", Summary: DebtsSummary },
-{ name: "suppliers", route: "Suppliers", group: "money", icon: "local-shipping", tone: "danger", Summary: SuppliersSummary },
-{ name: "trustReceipts", route: "TrustReceipts", group: "money", icon: "lock", tone: "success", Summary: TrustReceiptsSummary },
-{ name: "shareholders", route: "Shareholders", group: "money", icon: "pie-chart", tone: "primary", Summary: ShareholdersSummary },
-{ name: "cashBook", route: "CashBook", group: "money", icon: "menu-book", tone: "success" },
+  {
+    name: "treasury",
+    route: "Treasury",
+    group: "money",
+    icon: "account-balance",
+    tone: "accent",
+    Summary: TreasurySummary,
+  },
+  {
+    name: "debts",
+    route: "Debts",
+    group: "money",
+    icon: "request-quote",
+    tone: "warning",
+    Summary: DebtsSummary,
+  },
+  {
+    name: "suppliers",
+    route: "Suppliers",
+    group: "money",
+    icon: "local-shipping",
+    tone: "danger",
+    Summary: SuppliersSummary,
+  },
+  {
+    name: "trustReceipts",
+    route: "TrustReceipts",
+    group: "money",
+    icon: "lock",
+    tone: "success",
+    Summary: TrustReceiptsSummary,
+  },
+  {
+    name: "shareholders",
+    route: "Shareholders",
+    group: "money",
+    icon: "pie-chart",
+    tone: "primary",
+    Summary: ShareholdersSummary,
+  },
+  { name: "cashBook", route: "CashBook", group: "money", icon: "menu-book", tone: "success" },
   {
     name: "toCollect",
     route: "ToCollect",

@@ -11,6 +11,8 @@ import { createDatabaseUrl, dropDatabase } from "./test-database";
 export const SERVER_DIRECTORY = path.join(__dirname, "..", "server");
 const MAX_LOG_LENGTH = 20_000;
 
+type BuildProfile = "debug" | "release";
+
 export interface DevServerOptions {
   /** By default a new database beside `DATABASE_URL`. The server creates it; `stop` drops it. */
   databaseUrl?: string;
@@ -34,16 +36,19 @@ export interface DevServer {
   stop(): Promise<void>;
 }
 
-/** The binary in `WAFI_DEV_SERVER_BINARY`, or else one built with cargo. */
-export async function getDevServerBinary(profile: "debug" | "release" = "debug"): Promise<string> {
-  if (process.env.WAFI_DEV_SERVER_BINARY) return process.env.WAFI_DEV_SERVER_BINARY;
+/** Builds one of the server's binaries and returns its path. */
+export async function buildBinary(name: string, profile: BuildProfile = "debug"): Promise<string> {
   // `--all-targets` resolves the same features as `cargo test`, so the two share one build.
-  const buildArguments =
-    profile === "release" ? ["--release", "-p", "wafi-dev"] : ["--all-targets"];
+  const buildArguments = profile === "release" ? ["--release", "-p", name] : ["--all-targets"];
   await promisify(execFile)("cargo", ["build", "--quiet", ...buildArguments], {
     cwd: SERVER_DIRECTORY,
   });
-  return path.join(SERVER_DIRECTORY, "target", profile, "wafi-dev");
+  return path.join(SERVER_DIRECTORY, "target", profile, name);
+}
+
+/** The binary in `WAFI_DEV_SERVER_BINARY`, or else one built with cargo. */
+export async function getDevServerBinary(profile: BuildProfile = "debug"): Promise<string> {
+  return process.env.WAFI_DEV_SERVER_BINARY ?? buildBinary("wafi-dev", profile);
 }
 
 /** Starts the dev server on a free loopback port, with a database and a file directory of its own. */

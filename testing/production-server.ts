@@ -1,14 +1,11 @@
-import { execFile, spawn } from "node:child_process";
+import { spawn } from "node:child_process";
 import { randomBytes } from "node:crypto";
 import { once } from "node:events";
-import path from "node:path";
-import { promisify } from "node:util";
 
+import { buildBinary } from "./dev-server";
 import { findFreePort } from "./free-port";
 import { createDatabase, createDatabaseUrl, dropDatabase } from "./test-database";
 import { waitUntilResponding } from "./wait-until";
-
-const SERVER_DIRECTORY = path.join(__dirname, "..", "server");
 
 export interface ProductionServer {
   url: string;
@@ -16,21 +13,12 @@ export interface ProductionServer {
   stop(): Promise<void>;
 }
 
-/** The binary in `WAFI_SERVER_BINARY`, or else one built with cargo. */
-async function getServerBinary(): Promise<string> {
-  if (process.env.WAFI_SERVER_BINARY) return process.env.WAFI_SERVER_BINARY;
-  await promisify(execFile)("cargo", ["build", "--quiet", "--bin", "wafi-server"], {
-    cwd: SERVER_DIRECTORY,
-  });
-  return path.join(SERVER_DIRECTORY, "target", "debug", "wafi-server");
-}
-
 /** Runs `wafi-server serve` on loopback with a new database and no reachable S3 server. */
 export async function startProductionServer(options: {
   webDirectory: string;
   smtpUrl: string;
 }): Promise<ProductionServer> {
-  const binaryPath = await getServerBinary();
+  const binaryPath = process.env.WAFI_SERVER_BINARY ?? (await buildBinary("wafi-server"));
   const databaseUrl = createDatabaseUrl();
   await createDatabase(databaseUrl);
   const port = await findFreePort();

@@ -10,7 +10,10 @@ interface RenderUiOptions {
 }
 
 /** Renders a part that needs the design system but no account or navigator. */
-export async function renderUi(element: ReactElement, { language = "en", areAmountsHidden }: RenderUiOptions = {}): Promise<RenderResult> {
+export async function renderUi(
+  element: ReactElement,
+  { language = "en", areAmountsHidden }: RenderUiOptions = {},
+): Promise<RenderResult> {
   await i18n.changeLanguage(language);
   return render(
     <UiProvider colorScheme="light" areAmountsHidden={areAmountsHidden}>

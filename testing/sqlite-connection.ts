@@ -4,7 +4,8 @@ import type { SqlConnection, SqlValue } from "@/lib/db/sql-connection";
 
 const MAX_CACHED_STATEMENT_COUNT = 500;
 
-type Statement = Database.Statement<(SqlValue | bigint)[], Record<string, SqlValue>>;
+type BoundValues = (SqlValue | bigint)[];
+type ResultRow = Record<string, SqlValue>;
 
 /** better-sqlite3 binds every `number` as a float, whereas the phone binds integers as integers. */
 function bindParameter(value: SqlValue): SqlValue | bigint {
@@ -12,11 +13,11 @@ function bindParameter(value: SqlValue): SqlValue | bigint {
 }
 
 export function createSqlConnection(database: Database.Database): SqlConnection {
-  const statements = new Map<string, Statement>();
+  const statements = new Map<string, Database.Statement<BoundValues, ResultRow>>();
   return {
     async execute(sql, parameters) {
       if (statements.size >= MAX_CACHED_STATEMENT_COUNT) statements.clear();
-      const statement: Statement = statements.get(sql) ?? database.prepare(sql);
+      const statement = statements.get(sql) ?? database.prepare<BoundValues, ResultRow>(sql);
       // SQLite runs some pragmas when it prepares them.
       if (!sql.startsWith("PRAGMA")) statements.set(sql, statement);
       const values = parameters.map(bindParameter);

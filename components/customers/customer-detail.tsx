@@ -103,7 +103,7 @@ export function CustomerDetail({
             <CustomerDebts customerId={customerId} debts={customer.debts} />
             <ContactNotes customerId={customerId} />
             <CustomerProfile customer={customer} />
-{canManage && <AttachmentSection owner={{ type: "customer", id: customerId }} />}
+            {canManage && <AttachmentSection owner={{ type: "customer", id: customerId }} />}
             {canManage && <CustomerManagement customer={customer} onDeleted={onClose} />}
             {openSheet === "form" && <CustomerFormSheet customer={customer} onClose={closeSheet} />}
             {openSheet === "payment" && (
