@@ -64,10 +64,10 @@ export function InvoiceCard({
       {isOpen && <ProgressBar progress={invoice.paidRatio} label={caption} />}
       {showsCustomer && (
         <View className="-mt-1 flex-row justify-between gap-3">
-          <Text variant="caption" tone={captionTone} className="shrink">
+          <Text variant="caption" tone={captionTone} className="min-w-0 flex-1">
             {caption}
           </Text>
-          <Text variant="caption" tone="muted">
+          <Text variant="caption" tone="muted" className="shrink-0">
             {invoice.number}
           </Text>
         </View>

@@ -85,7 +85,7 @@ export function DistributionSheet(props: DistributionSheetProps): ReactElement {
       )}
       onClose={onClose}
     >
-      <Columns>
+      <Columns hasDate>
         <DateField
           form={form}
           name="startDate"

@@ -53,7 +53,7 @@ export function SaleFields({ form }: SaleFieldsProps): ReactElement {
         label={t("existing.label")}
         hint={t("existing.hint")}
       />
-      <Columns>
+      <Columns hasDate>
         <DateField
           form={form}
           name="saleDate"

@@ -47,7 +47,7 @@ export function TermsFields<Output>({ form, children }: TermsFieldsProps<Output>
         label={t("mode.label")}
         options={PLAN_MODES.map((value) => ({ value, label: t(`mode.${value}`) }))}
       />
-      <Columns>
+      <Columns hasDate={children !== undefined}>
         {mode === "months" ? (
           <CountField form={form} name="monthCount" label={t("monthCount")} />
         ) : (

@@ -2,6 +2,7 @@ import { Children, Fragment, isValidElement, type ReactElement, type ReactNode }
 import { View, type ViewProps } from "react-native";
 
 import type { Tone } from "@/constants/theme";
+import { useDirection } from "@/hooks/use-theme";
 
 import { mergeClasses, SOFT_CLASSES } from "./class-names";
 import { Touchable } from "./touchable";
@@ -55,18 +56,28 @@ export function Divider({ dashed = false }: { dashed?: boolean }): ReactElement 
   );
 }
 
-/** Lays its children side by side at equal widths, as for two fields or two buttons. */
-export function Columns({
-  children,
-  className,
-}: {
+interface ColumnsProps {
   children: ReactNode;
+  /** Stacks the children where a column would be too narrow for a date on one line. */
+  hasDate?: boolean;
   className?: string;
-}): ReactElement {
+}
+
+/** The width of a date field with the longest month name of each language. */
+const DATE_COLUMN_WIDTHS = { ltr: 150, rtl: 185 };
+
+/** Lays its children side by side at equal widths, as for two fields or two buttons. */
+export function Columns({ children, hasDate = false, className }: ColumnsProps): ReactElement {
+  const direction = useDirection();
+  const style = {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: hasDate ? DATE_COLUMN_WIDTHS[direction] : 0,
+  };
   return (
-    <View className={mergeClasses("flex-row gap-2.5", className)}>
+    <View className={mergeClasses("flex-row gap-2.5", hasDate && "flex-wrap", className)}>
       {Children.toArray(children).map((child, index) => (
-        <View key={isValidElement(child) ? child.key : index} className="min-w-0 flex-1">
+        <View key={isValidElement(child) ? child.key : index} className="min-w-0" style={style}>
           {child}
         </View>
       ))}

@@ -71,7 +71,11 @@ async function populateShop(
   }
 }
 
-async function seedShop(serverUrl: string, login: TestLogin, populate: Populate): Promise<void> {
+export async function seedShop(
+  serverUrl: string,
+  login: TestLogin,
+  populate: Populate,
+): Promise<void> {
   if (await hasShop(serverUrl, login)) return;
   const fields = { name: login.shopName, ownerName: login.name };
   await populateShop(serverUrl, await openShop(serverUrl, login.phone, fields), populate);
