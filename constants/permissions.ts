@@ -13,6 +13,8 @@ export const PERMISSIONS = {
   /** Edit, reschedule, discount, write off, cancel and delete. */
   manageInvoices: ["merchant"],
   issueClearance: ["merchant"],
+  /** The server sends no clearance to a representative. */
+  viewClearance: ["merchant", "customer"],
   viewProfit: ["merchant"],
   /** Others read "Closed", since a write-off does not tell the customer that the debt is forgiven. */
   viewWriteOffs: ["merchant", "rep"],

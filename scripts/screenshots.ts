@@ -15,7 +15,12 @@ import { type Browser, chromium, type Page } from "@playwright/test";
 
 import { CATALOGUE } from "@/dev/screenshots/catalogue";
 import { LOGINS, seedScreenshotShops } from "@/dev/screenshots/logins";
-import { navigateToPath, openUrl, runStep } from "@/dev/screenshots/page-actions";
+import {
+  navigateToPath,
+  openUrl,
+  runStep,
+  saveStableScreenshot,
+} from "@/dev/screenshots/page-actions";
 import {
   createRecordPlaceholders,
   createSignInPlaceholders,
@@ -109,7 +114,7 @@ async function captureTargets(
       }
       completedParts = parts;
       const filePath = path.join(OUTPUT_DIRECTORY, variant, `${name}.png`);
-      await page.screenshot({ path: filePath });
+      await saveStableScreenshot(page, filePath);
       console.log(filePath);
     } catch (error) {
       console.error(`Target ${name} failed in variant ${variant}: ${String(error)}`);

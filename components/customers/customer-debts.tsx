@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { DebtFormSheet } from "@/components/debts/debt-form-sheet";
 import { DebtRow } from "@/components/debts/debt-row";
-import { Section } from "@/components/ui";
+import { Card, Section, Text } from "@/components/ui";
 import { usePermission } from "@/hooks/use-permission";
 import type { DebtSummary } from "@/lib/db/debts";
 import { useDefaultCurrency } from "@/lib/queries/shop";
@@ -29,6 +29,13 @@ export function CustomerDebts({ customerId, debts }: CustomerDebtsProps): ReactE
       {debts.map((debt) => (
         <DebtRow hidesName key={debt.id} debt={debt} />
       ))}
+      {debts.length === 0 && (
+        <Card>
+          <Text variant="caption" tone="muted" align="center">
+            {t("emptyTitle")}
+          </Text>
+        </Card>
+      )}
       {isAdding && (
         <DebtFormSheet {...{ customerId, defaultCurrency }} onClose={() => setIsAdding(false)} />
       )}

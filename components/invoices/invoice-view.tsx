@@ -47,6 +47,7 @@ function Invoice({
   const canRecordPayment = usePermission("recordPayment");
   const canViewCustomers = usePermission("viewCustomers");
   const canSendDocuments = usePermission("sendDocuments");
+  const canViewClearance = usePermission("viewClearance");
   const documents = useDocumentActions();
   const clearance = useClearanceAction(invoice);
   const [isPaymentOpen, setIsPaymentOpen] = useState(false);
@@ -105,7 +106,7 @@ function Invoice({
             tone: "success",
             onPress: () => void documents.sendWhatsApp(source),
           },
-          {
+          canViewClearance && {
             label: t("clearance.label"),
             icon: "workspace-premium",
             tone: "success",
@@ -114,7 +115,7 @@ function Invoice({
           },
         ]}
       />
-      <ClearanceNotice invoice={invoice} />
+      {canViewClearance && <ClearanceNotice invoice={invoice} />}
       <InvoiceTabs invoice={invoice} />
       {isPaymentOpen && <PaymentSheet target={source} onClose={() => setIsPaymentOpen(false)} />}
     </Screen>

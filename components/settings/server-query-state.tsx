@@ -2,10 +2,9 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ExpiredSessionNotice } from "@/components/sync/sync-notices";
-import { EmptyState, ErrorState, QueryState, SkeletonList } from "@/components/ui";
+import { ConnectionNotice, useCanReachServer } from "@/components/sync/connection-notice";
+import { ErrorState, QueryState, SkeletonList } from "@/components/ui";
 import { useApiErrorMessage } from "@/hooks/use-api-request";
-import { useIsConnected, useSyncValue } from "@/hooks/use-sync-status";
 import type { ApiResult } from "@/lib/api/http-client";
 
 interface ServerQueryStateProps<Data> {
@@ -20,19 +19,9 @@ export function ServerQueryState<Data>({
 }: ServerQueryStateProps<Data>): ReactNode {
   const { t } = useTranslation("settings");
   const getErrorMessage = useApiErrorMessage();
-  const isConnected = useIsConnected();
-  const isTokenExpired = useSyncValue((status) => status.isTokenExpired);
+  const canReachServer = useCanReachServer();
 
-  if (!isConnected)
-    return (
-      <EmptyState
-        icon="cloud-off"
-        tone="warning"
-        title={t("needsConnection.title")}
-        message={t("needsConnection.message")}
-      />
-    );
-  if (isTokenExpired) return <ExpiredSessionNotice />;
+  if (!canReachServer) return <ConnectionNotice message={t("needsConnection.message")} />;
   if (query.isPending) return <SkeletonList rowCount={2} />;
   return (
     <QueryState query={query}>

@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
-import { Badge, CardRow, Money, Text } from "@/components/ui";
+import { Badge, CardRow, Money } from "@/components/ui";
 import { useFormat } from "@/hooks/use-format";
 import type { TrustReceiptSummary } from "@/lib/db/trust-receipts";
 
@@ -25,16 +26,13 @@ export function TrustReceiptRow({ receipt, onPress }: TrustReceiptRowProps): Rea
     <CardRow
       title={receipt.depositor}
       voided={status === "void"}
-      subtitle={
-        <>
-          <Text variant="caption" tone="muted" numberOfLines={2} className="w-full">
-            {joinParts(receipt.number, receipt.purpose)}
-          </Text>
-          <Badge {...TRUST_STATUS_STYLES[status]} label={t(`status.${status}`, { date })} />
-        </>
-      }
+      subtitle={joinParts(receipt.number, receipt.purpose)}
       value={<Money voided={status === "void"} {...{ amount, currency }} />}
       onPress={onPress}
-    />
+    >
+      <View className="-mt-1 flex-row">
+        <Badge {...TRUST_STATUS_STYLES[status]} label={t(`status.${status}`, { date })} />
+      </View>
+    </CardRow>
   );
 }

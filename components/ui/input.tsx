@@ -25,6 +25,14 @@ const LEFT_TO_RIGHT_STYLE = { direction: "ltr", writingDirection: "ltr" } as con
 /** A browser otherwise writes typed text to its session-restore files, as plaintext. */
 const DEFAULT_AUTO_COMPLETE = Platform.OS === "web" ? "off" : undefined;
 
+const LARGE_FONT_SIZE = 34;
+/** The number of characters that fit at `LARGE_FONT_SIZE` on a 320 pt screen. */
+const LARGE_FITTING_LENGTH = 9;
+
+function getLargeFontSize(text = ""): number {
+  return Math.floor(LARGE_FONT_SIZE * Math.min(1, LARGE_FITTING_LENGTH / text.length));
+}
+
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
   prefix?: ReactNode;
@@ -79,7 +87,7 @@ export function Input({
           large
             ? {
                 fontFamily: FONT_FAMILIES.latin.heading,
-                fontSize: 34,
+                fontSize: getLargeFontSize(props.value),
                 textAlign: "center",
                 minHeight: 72,
               }

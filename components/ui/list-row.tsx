@@ -72,7 +72,7 @@ function RowContent(props: ListRowProps): ReactElement {
         {leading ?? (icon && <IconTile icon={icon} tone={props.iconTone} />)}
         {/* A value that would squeeze the title wraps onto a line of its own. */}
         <View className="min-w-0 flex-1 flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1">
-          <View className="min-w-0 shrink grow basis-24 gap-0.5">
+          <View className="min-w-0 shrink grow gap-0.5" style={{ flexBasis: subtitle ? 96 : 64 }}>
             <Text
               variant="strong"
               tone={voided ? "muted" : props.titleTone}

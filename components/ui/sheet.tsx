@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetView } from "@gorhom/bottom-sheet";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View, type ViewProps } from "react-native";
+import { Platform, useWindowDimensions, View, type ViewProps } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -69,6 +69,8 @@ export function Sheet(props: SheetProps): ReactElement {
           accessible={false}
           accessibilityRole="none"
           accessibilityLabel={null}
+          // A browser scrolls an attached sheet's clipped container when focus enters it.
+          detached={Platform.OS === "web"}
           enablePanDownToClose={!isDirty}
           enableContentPanningGesture={false}
           onClose={onClose}

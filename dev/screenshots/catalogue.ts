@@ -13,7 +13,6 @@ const SHARED_TARGETS: Targets = {
   "home-lower": "/>scroll",
   invoice: INVOICE,
   "down-payment": `${INVOICE}/down-payment`,
-  clearance: "/invoices/:settledInvoiceId/clearance",
   receipt: "/receipts/:receiptId",
   debt: "/debts/:debtId",
   settings: "/settings",
@@ -35,7 +34,8 @@ const STAFF_TARGETS: Targets = {
   printer: "/printer",
 };
 
-const NEWS_TARGETS: Targets = {
+const MERCHANT_AND_CUSTOMER_TARGETS: Targets = {
+  clearance: "/invoices/:settledInvoiceId/clearance",
   news: "/news",
   "news-item": "/news/:newsId",
   notifications: "/notifications",
@@ -45,7 +45,7 @@ const NEWS_TARGETS: Targets = {
 export const CATALOGUE: Record<LoginName, Targets> = {
   merchant: {
     ...STAFF_TARGETS,
-    ...NEWS_TARGETS,
+    ...MERCHANT_AND_CUSTOMER_TARGETS,
     "account-switcher": "/>Switch account",
     "collected-today": "/collected-today",
     "reminder-message": "/to-collect>Edit reminder message",
@@ -68,8 +68,8 @@ export const CATALOGUE: Record<LoginName, Targets> = {
     "receipt-void": "/receipts/:receiptId>More actions>Delete payment",
     "sale-empty": "/sales/new",
     "sale-errors": "/sales/new>Preview schedule",
-    "sale-terms": `${SALE}>Item=LG OLED 55`,
     "sale-schedule": `${SALE}>Item=LG OLED 55>Preview schedule`,
+    "sale-terms": `${SALE}>Item=LG OLED 55>Preview schedule>Back`,
     calculator: "/calculator",
     "report-daily": "/reports?kind=daily",
     "report-daily-lower": "/reports?kind=daily>scroll",
@@ -81,7 +81,8 @@ export const CATALOGUE: Record<LoginName, Targets> = {
     more: "/more",
     treasury: "/treasury",
     "treasury-lower": "/treasury>scroll",
-    "capital-withdrawal": "/treasury>Withdraw",
+    "capital-entry": "/treasury>scroll>School fees",
+    "capital-deposit": "/treasury>Add",
     accountant: "/treasury/accountant",
     assistant: "/assistant",
     debts: "/debts",
@@ -114,7 +115,7 @@ export const CATALOGUE: Record<LoginName, Targets> = {
     "devices-offline": "/settings/devices",
   },
   rep: { ...STAFF_TARGETS, collections: "/collections" },
-  customer: { ...SHARED_TARGETS, ...NEWS_TARGETS, payments: "/payments" },
+  customer: { ...SHARED_TARGETS, ...MERCHANT_AND_CUSTOMER_TARGETS, payments: "/payments" },
   longText: {
     home: "/",
     "home-lower": "/>scroll",

@@ -10,6 +10,7 @@ const ANIMATION_DURATION_MS = 600;
 const NEUTRAL_PATH = "/settings/about";
 const SCROLL_STEP = "scroll";
 const SCROLL_DISTANCE = 640;
+const MAX_CAPTURE_COUNT = 6;
 
 function listTexts(resource: unknown, keyPath = ""): [string, string][] {
   if (typeof resource === "string") return [[keyPath, resource]];
@@ -83,4 +84,14 @@ export async function navigateToPath(page: Page, targetPath: string): Promise<vo
   const isSameScreen = new URL(targetPath, currentUrl).pathname === currentUrl.pathname;
   if (isSameScreen) await pushPath(page, NEUTRAL_PATH);
   await pushPath(page, targetPath);
+}
+
+/** Captures until two pictures agree, since a sheet that opens after a read may still be moving. */
+export async function saveStableScreenshot(page: Page, filePath: string): Promise<void> {
+  let previousImage = await page.screenshot();
+  for (let captureCount = 1; captureCount < MAX_CAPTURE_COUNT; captureCount++) {
+    const image = await page.screenshot({ path: filePath });
+    if (image.equals(previousImage)) return;
+    previousImage = image;
+  }
 }

@@ -9,7 +9,7 @@ export const entries: Translation<typeof source> = {
       action: "سحب من رأس المال",
       example: "مصاريف البيت",
     },
-    supplier_purchase: { name: "مشتريات", action: "تسجيل مشتريات", example: "4 ثلاجات" },
+    supplier_purchase: { name: "مشتريات", action: "تسجيل مشتريات", example: "أربع ثلاجات" },
     supplier_payment: { name: "دفعة", action: "دفع للمورد", example: "شيك 1042" },
     shareholder_contribution: { name: "مساهمة", action: "إضافة مساهمة", example: "لبضاعة جديدة" },
     shareholder_withdrawal: { name: "سحب", action: "تسجيل سحب", example: "أرباح السنة الماضية" },

@@ -58,7 +58,7 @@ export const saleRoutes: AnyRoute[] = [
     name: "Clearance",
     component: ClearanceScreen,
     path: "invoices/:invoiceId/clearance",
-    roles: ALL_ROLES,
+    roles: PERMISSIONS.viewClearance,
     options,
   },
   {

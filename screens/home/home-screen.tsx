@@ -16,6 +16,7 @@ import { useAccountNames } from "@/hooks/use-account-names";
 import { useFormat } from "@/hooks/use-format";
 import { useRememberedChoice } from "@/hooks/use-remembered-choice";
 import { useSyncNow } from "@/hooks/use-sync-status";
+import { useIsNarrowLayout } from "@/hooks/use-theme";
 import { CURRENCIES } from "@/lib/ledger";
 import { useToday } from "@/lib/queries";
 import { useHomeSummary } from "@/lib/queries/home";
@@ -29,6 +30,7 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
   const { formatDate, joinParts } = useFormat();
   const { displayName, shopName } = useAccountNames();
   const greeting = useGreeting(displayName);
+  const isNarrowLayout = useIsNarrowLayout();
   const today = useToday();
   const syncNow = useSyncNow();
   const sections = useSectionActions();
@@ -44,7 +46,7 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
     <Screen
       leading="none"
       title={greeting}
-      subtitle={joinParts(shopName, formatDate(today, "weekdayDayMonth"))}
+      subtitle={joinParts(shopName, !isNarrowLayout && formatDate(today, "weekdayDayMonth"))}
       onRefresh={syncNow}
       actions={
         <>

@@ -143,6 +143,12 @@ describe("another role", () => {
     await openInvoice({ ...scenario, ledger: await copyLedger(scenario.ledger, { role }) });
   }
 
+  it("tells a representative nothing about a clearance, which their ledger never holds", async () => {
+    await openAs("rep");
+    await screen.findByRole("button", { name: "PDF" });
+    expect(screen.queryByText(/clearance/i)).toBeNull();
+  });
+
   it.each(["rep", "customer"] as const)("%s sees no cost or profit", async (role) => {
     await openAs(role);
     await chooseOption("Terms");

@@ -14,6 +14,7 @@ import { ChipGroup, QueryState, Screen, SearchField } from "@/components/ui";
 import { useAccountNames } from "@/hooks/use-account-names";
 import { useFormat } from "@/hooks/use-format";
 import { useSyncNow } from "@/hooks/use-sync-status";
+import { useIsNarrowLayout } from "@/hooks/use-theme";
 import { getUnitRange } from "@/lib/ledger";
 import { useLedger, useToday } from "@/lib/queries";
 import { useRepCollections } from "@/lib/queries/reports";
@@ -30,6 +31,7 @@ export function RepresentativeHomeScreen({
   const { formatDate, joinParts } = useFormat();
   const { displayName, shopName } = useAccountNames();
   const repId = useLedger().account.repId ?? "";
+  const isNarrowLayout = useIsNarrowLayout();
   const today = useToday();
   const syncNow = useSyncNow();
   const [period, setPeriod] = useState<(typeof PERIODS)[number]>("day");
@@ -43,7 +45,7 @@ export function RepresentativeHomeScreen({
     <Screen
       leading="none"
       title={greeting}
-      subtitle={joinParts(shopName, formatDate(today, "weekdayDayMonth"))}
+      subtitle={joinParts(shopName, !isNarrowLayout && formatDate(today, "weekdayDayMonth"))}
       onRefresh={syncNow}
       actions={
         <>
