@@ -64,6 +64,8 @@ module.exports = {
   // The first component test of a cold run also transforms React Native.
   testTimeout: 300_000,
   maxWorkers: "100%",
+  // A worker retains each test file's copy of React Native.
+  workerIdleMemoryLimit: "1GB",
   projects: [
     createNodeProject(
       "node",
