@@ -21,6 +21,7 @@ const INDEXES: Record<string, string> = {
   payments_by_target: "payments (target_id, voided_at, kind, amount)",
   payments_by_date: "payments (date, currency, kind, voided_at, method, rep_id, amount)",
   payments_by_customer: "payments (customer_id, created_at)",
+  payments_by_creation: "payments (created_at)",
   payments_by_void: "payments (voided_at) WHERE voided_at IS NOT NULL",
   payments_by_number: "payments (number)",
   dues_by_date: "dues (due_date, currency, unpaid_amount, target_type, customer_id)",
