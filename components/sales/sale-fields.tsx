@@ -43,7 +43,7 @@ export function SaleFields({ form }: SaleFieldsProps): ReactElement {
         label={t("invoices:terms.item")}
         placeholder={t("itemPlaceholder")}
       />
-      <TermsFields form={form}>
+      <TermsFields hasDate form={form}>
         <DateField form={form} name="firstDueDate" label={t("firstDueDate")} />
       </TermsFields>
       <PlanSummary draft={draft} />

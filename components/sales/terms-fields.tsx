@@ -18,10 +18,16 @@ interface TermsFieldsProps<Output> {
   form: ZodForm<SaleValues, Output>;
   /** The field that shares a row with the months or the monthly payment. */
   children: ReactNode;
+  /** Whether `children` is a date field. */
+  hasDate?: boolean;
 }
 
 /** The fields that a sale and the calculator share. */
-export function TermsFields<Output>({ form, children }: TermsFieldsProps<Output>): ReactElement {
+export function TermsFields<Output>({
+  form,
+  children,
+  hasDate,
+}: TermsFieldsProps<Output>): ReactElement {
   const { t } = useTranslation(["sales", "invoices"]);
   const [currency, mode] = useWatch({ control: form.control, name: ["currency", "mode"] });
   const amountProps = { form, currency, suffix: null };
@@ -47,7 +53,7 @@ export function TermsFields<Output>({ form, children }: TermsFieldsProps<Output>
         label={t("mode.label")}
         options={PLAN_MODES.map((value) => ({ value, label: t(`mode.${value}`) }))}
       />
-      <Columns hasDate={children !== undefined}>
+      <Columns hasDate={hasDate}>
         {mode === "months" ? (
           <CountField form={form} name="monthCount" label={t("monthCount")} />
         ) : (

@@ -10,7 +10,7 @@ import {
   type TextVariant,
 } from "@/constants/theme";
 import { useDirection } from "@/hooks/use-theme";
-import { containsArabic } from "@/lib/i18n/bidi";
+import { containsArabic, startsWithIsolate } from "@/lib/i18n/bidi";
 
 import { mergeClasses, TEXT_CLASSES } from "./class-names";
 
@@ -42,9 +42,9 @@ export const Text = memo(function Text({
   style,
   ...props
 }: TextProps): ReactElement {
-  const isArabic =
-    useDirection() === "rtl" ||
-    (typeof props.children === "string" && containsArabic(props.children));
+  const direction = useDirection();
+  const text = typeof props.children === "string" ? props.children : "";
+  const isArabic = direction === "rtl" || containsArabic(text);
   const textAlign = useTextAlign(align);
   const { fontSize } = TEXT_VARIANTS[variant];
   return (
@@ -57,6 +57,8 @@ export const Text = memo(function Text({
           fontSize,
           lineHeight: Math.round(fontSize * (isArabic ? 1.55 : 1.35)),
         },
+        // A browser takes a sentence's direction from its first letter, even from an isolated name.
+        startsWithIsolate(text) ? { writingDirection: direction } : undefined,
         style,
       ]}
       {...props}

@@ -14,6 +14,10 @@ export function containsArabic(text: string): boolean {
   return /[\u0600-\u06ff]/.test(text);
 }
 
+export function startsWithIsolate(text: string): boolean {
+  return text.startsWith(FIRST_STRONG_ISOLATE);
+}
+
 /** Keeps `text` from reordering the sentence around it. Text that cannot do so is unchanged. */
 export function isolateText(text: string, direction: Direction): string {
   const canReorder = direction === "rtl" ? !/^\d*$/.test(text) : containsArabic(text);
