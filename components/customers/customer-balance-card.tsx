@@ -8,6 +8,8 @@ import type { CustomerDetail } from "@/lib/db/customers";
 import { listTotals } from "@/lib/ledger";
 import { useShop } from "@/lib/queries/shop";
 
+import { ZeroBalanceBadge } from "./zero-balance-badge";
+
 export function CustomerBalanceCard({ customer }: { customer: CustomerDetail }): ReactElement {
   const { t } = useTranslation(["customers", "common"]);
   const { formatDate, formatPrivateMoney, joinParts } = useFormat();
@@ -30,7 +32,7 @@ export function CustomerBalanceCard({ customer }: { customer: CustomerDetail }):
       return <Badge icon="event" label={t("nextDue", { date: formatDate(nextDueDate) })} />;
     const hasHistory = customer.invoices.length + customer.debts.length > 0;
     return customer.isPaidUp && hasHistory ? (
-      <Badge icon="check" tone="success" label={t("filters.paid_up")} />
+      <ZeroBalanceBadge hasWriteOff={customer.hasWriteOff} />
     ) : null;
   }
 

@@ -5,6 +5,8 @@ import { Avatar, Badge, CardRow, MoneyTotals } from "@/components/ui";
 import { useFormat } from "@/hooks/use-format";
 import type { CustomerSummary } from "@/lib/db/customers";
 
+import { ZeroBalanceBadge } from "./zero-balance-badge";
+
 interface CustomerRowProps {
   customer: CustomerSummary;
   onPress: () => void;
@@ -44,7 +46,7 @@ export function CustomerRow({ customer, onPress, isCurrent }: CustomerRowProps):
       subtitle={renderSubtitle()}
       value={
         customer.isPaidUp ? (
-          <Badge icon="check" tone="success" label={t("filters.paid_up")} />
+          <ZeroBalanceBadge hasWriteOff={customer.hasWriteOff} />
         ) : (
           <MoneyTotals totals={customer.balances} align="end" />
         )

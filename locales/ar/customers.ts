@@ -25,6 +25,7 @@ export const customers: Translation<typeof source> = {
     balance: "الرصيد الأكبر",
     newest: "الأحدث إضافة",
   },
+  writtenOff: "دين مشطوب",
   dueToday: "مستحق اليوم",
   nextDue: "القادم {{date}}",
   empty: {

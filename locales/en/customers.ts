@@ -18,6 +18,7 @@ export const customers = {
     balance: "Largest balance",
     newest: "Newest first",
   },
+  writtenOff: "Written off",
   dueToday: "Due today",
   nextDue: "Next due {{date}}",
   empty: {

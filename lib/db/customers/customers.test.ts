@@ -101,6 +101,14 @@ test("filters and their counts agree", async () => {
   expect(await listNames({ sort: "overdue" })).toEqual(["Late", "Barred"]);
 });
 
+test("a customer whose balance was written off is not listed as paid up", async () => {
+  const invoiceId = await addSale(ledger, await addCustomer(ledger, { name: "Sami" }));
+  await addPayment(ledger, invoiceId, 1100, { kind: "write_off" });
+
+  expect(await listCustomers(ledger)).toMatchObject([{ name: "Sami", hasWriteOff: true }]);
+  expect(await listNames({ filter: "paid_up" })).toEqual([]);
+});
+
 test("search matches spelling variants and phone fragments, and has no wildcards", async () => {
   await addCustomer(ledger, { name: "أسامة", phone: "0790000117" });
   await addCustomer(ledger, { name: "Lina" });

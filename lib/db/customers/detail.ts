@@ -55,8 +55,9 @@ export async function getCustomer(ledger: Ledger, id: string): Promise<CustomerD
   const invoices = await listInvoices(ledger, { customerId: id, sort: "active_first" });
   const allDebts = await listDebts(ledger, { customerId: id });
   const debts = allDebts.filter(({ status }) => status !== "void");
+  const hasWriteOff = [...invoices, ...debts].some(({ status }) => status === "written_off");
   return {
-    ...mapCustomerSummary(row, today),
+    ...mapCustomerSummary(row, today, hasWriteOff),
     notes: row.notes ?? undefined,
     address: row.address ?? undefined,
     nationalId: row.national_id ?? undefined,

@@ -6,7 +6,7 @@ import type { Ledger } from "../ledger";
 import type { Row } from "../schema";
 import { buildCounts, buildSearchCondition, NO_LIMIT } from "../select";
 
-/** `delinquent` is overdue or blocked. `owing` and `paid_up` are with and without a balance. */
+/** `delinquent` is overdue or blocked. `paid_up` has neither a balance nor a write-off. */
 export type CustomerFilter = "all" | "overdue" | "blocked" | "delinquent" | "owing" | "paid_up";
 
 /** `balance` orders by the JOD balance and then by the USD one, since they cannot be added. */
@@ -33,6 +33,8 @@ export interface CustomerSummary {
   /** What remains on invoices and free debts. A currency with nothing owed is absent. */
   balances: CurrencyTotals;
   isPaidUp: boolean;
+  /** Some of what they owed was written off, so a zero balance does not mean that they paid. */
+  hasWriteOff: boolean;
   nextDueDate?: string;
   /** 0 when nothing is overdue. */
   daysOverdue: number;
@@ -50,6 +52,10 @@ const SUMMARY_COLUMNS = [
   "next_due_date",
 ] as const;
 
+const WRITTEN_OFF_CUSTOMER_IDS = sql<{ customer_id: string }>`
+  SELECT customer_id FROM invoices WHERE status = 'written_off'
+  UNION SELECT customer_id FROM debts WHERE status = 'written_off' AND customer_id IS NOT NULL`;
+
 const SORT_ORDERS: Record<CustomerSort, RawBuilder<unknown>> = {
   name: sql`sort_name`,
   balance: sql`balance_jod DESC, balance_usd DESC, sort_name`,
@@ -66,7 +72,7 @@ export function buildCustomerConditions(
     blocked: sql`is_blocked = 1`,
     delinquent: sql`(next_due_date < ${today} OR is_blocked = 1)`,
     owing: sql`(balance_jod > 0 OR balance_usd > 0)`,
-    paid_up: sql`(balance_jod = 0 AND balance_usd = 0)`,
+    paid_up: sql`(balance_jod = 0 AND balance_usd = 0 AND id NOT IN (${WRITTEN_OFF_CUSTOMER_IDS}))`,
   };
 }
 
@@ -77,21 +83,29 @@ function selectCustomers(ledger: Ledger, { search, repId }: CustomerScope) {
   return repId === undefined ? query : query.where("rep_id", "is", repId);
 }
 
-export function mapCustomerSummary(
-  row: Pick<Row<"customers">, (typeof SUMMARY_COLUMNS)[number]>,
-  today: string,
-): CustomerSummary {
+export function mapBalances(
+  row: Pick<Row<"customers">, "balance_jod" | "balance_usd">,
+): CurrencyTotals {
   const balances: CurrencyTotals = {};
   if (row.balance_jod > 0) balances.JOD = convertFromMinorUnits(row.balance_jod, "JOD");
   if (row.balance_usd > 0) balances.USD = convertFromMinorUnits(row.balance_usd, "USD");
+  return balances;
+}
+
+export function mapCustomerSummary(
+  row: Pick<Row<"customers">, (typeof SUMMARY_COLUMNS)[number]>,
+  today: string,
+  hasWriteOff: boolean,
+): CustomerSummary {
   return {
     id: row.id,
     name: row.name,
     phone: row.phone ?? undefined,
     repId: row.rep_id ?? undefined,
     isBlocked: row.is_blocked === 1,
-    balances,
+    balances: mapBalances(row),
     isPaidUp: row.balance_jod === 0 && row.balance_usd === 0,
+    hasWriteOff,
     nextDueDate: row.next_due_date ?? undefined,
     daysOverdue: getDaysOverdue(row.next_due_date, today),
     isDueToday: row.next_due_date === today,
@@ -109,7 +123,9 @@ export async function listCustomers(
     .orderBy(SORT_ORDERS[options.sort ?? "name"])
     .limit(options.limit ?? NO_LIMIT)
     .execute();
-  return rows.map((row) => mapCustomerSummary(row, today));
+  const writeOffs = await WRITTEN_OFF_CUSTOMER_IDS.execute(ledger.db);
+  const writtenOffIds = new Set(writeOffs.rows.map((row) => row.customer_id));
+  return rows.map((row) => mapCustomerSummary(row, today, writtenOffIds.has(row.id)));
 }
 
 /** The number of customers behind each filter. */

@@ -11,7 +11,7 @@ import { toSqlList } from "../bulk";
 import { readInstallments, readScheduleHistory } from "../invoices/installments";
 import type { Ledger } from "../ledger";
 import type { Row } from "../schema";
-import { mapCustomerSummary } from "./list";
+import { mapBalances } from "./list";
 
 export interface PaymentRecord {
   /** The current debt. */
@@ -93,7 +93,7 @@ export async function getPaymentRecord(
     listReplacedDelays(ledger, invoice, selectPayments(invoice.id)),
   );
   return {
-    balances: mapCustomerSummary(customer, today).balances,
+    balances: mapBalances(customer),
     installmentCount: delays.length,
     onTimeCount: delays.filter((delay) => delay === 0).length,
     worstDelayDays: Math.max(0, ...delays, ...replacedDelays),
