@@ -1,12 +1,15 @@
 /**
- * Removes phone numbers from chat text, and keeps amounts and dates. The server repeats this with the
- * same pattern; both are tested against fixtures/phone-removal.json.
+ * Removes phone numbers from chat text, and keeps amounts and dates. Digits that can be read either
+ * way, such as `5351234`, are removed. The server repeats this with the same pattern; both are tested
+ * against fixtures/phone-removal.json.
  */
 export const PHONE_PLACEHOLDER = "[phone]";
 
 const SEPARATOR = "[ .()/-]{0,3}";
 const DIGIT = String.raw`(?:${SEPARATOR}\d)`;
 const NATIONAL_NUMBER = `(?:7${DIGIT}{8}|[2-6]${DIGIT}{7})`;
+/** A landline without its leading zero, or without its area code too. */
+const LOCAL_NUMBER = String.raw`\b(?:[2356]?[2-9]\d{2}(?:[ .-]{0,3}\d{4}|(?:[ -]\d{2}){2})|[2-9](?:[ -]\d){6})\b`;
 const PHONE_PATTERNS = [
   // Jordanian numbers have a known length, so an amount after one survives.
   String.raw`(?:\+ ?|\b00 ?|\b)962${SEPARATOR}(?:0${SEPARATOR})?${NATIONAL_NUMBER}\b`,
@@ -28,6 +31,9 @@ const NUMBER_PATTERN = new RegExp(
     // Without this, the prefix of the phone would be read as the amount's last group.
     String.raw`(?:\d+[.,])+(07[789][ -]\d{3}[ -]?\d{4})\b`,
     String.raw`(?:19|20)\d{2}[/.-]\d{1,2}[/.-]\d{1,2}\b`,
+    // The digits of a local number end an amount with a fraction, or start a date.
+    String.raw`${LOCAL_NUMBER}(?:\.\d{1,3}|[/-]\d{1,2}[/-]\d{1,2})\b`,
+    `(${LOCAL_NUMBER})`,
     String.raw`\d+(?:[.,]\d{1,3}\b)*`,
   ].join("|"),
   "g",
@@ -60,7 +66,7 @@ export function removePhoneNumbers(text: string): string {
   let result = "";
   let index = 0;
   for (const match of characters.map(mapToAscii).join("").matchAll(NUMBER_PATTERN)) {
-    const phone = match[1] ?? match[2];
+    const phone = match[1] ?? match[2] ?? match[3];
     if (phone === undefined) continue;
     const endIndex = match.index + match[0].length;
     result += characters.slice(index, endIndex - phone.length).join("") + PHONE_PLACEHOLDER;

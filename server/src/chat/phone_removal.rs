@@ -1,4 +1,5 @@
-//! Removes phone numbers from text that leaves the server, and keeps amounts and dates.
+//! Removes phone numbers from text that leaves the server, and keeps amounts and dates. Digits
+//! that can be read either way, such as `5351234`, are removed.
 
 use std::sync::LazyLock;
 
@@ -6,12 +7,17 @@ use regex::Regex;
 
 const REPLACEMENT: &str = "[phone]";
 
-/// Runs on the output of `map_to_ascii`. The earliest alternative wins, and the last two consume a
-/// date or an amount whole so that no phone is found starting inside it.
+/// Runs on the output of `map_to_ascii`. The earliest alternative wins. Each group is a phone; the
+/// other alternatives consume a date or an amount whole, so that no phone starts inside it.
 static NUMBER_PATTERN: LazyLock<Regex> = LazyLock::new(|| {
     let separator = r"[\ .()/-]{0,3}";
     let digit = format!(r"(?:{separator}[0-9])");
     let national_number = format!(r"(?:7{digit}{{8}}|[2-6]{digit}{{7}})");
+    // A landline without its leading zero, or without its area code too.
+    let local_number = r"\b(?:
+        [2356]?[2-9][0-9]{2}(?:[\ .-]{0,3}[0-9]{4}|(?:[\ -][0-9]{2}){2})
+        | [2-9](?:[\ -][0-9]){6}
+    )\b";
     let pattern = format!(
         r"(?x)
         \b[0-9]{{1,2}}[/.-][0-9]{{1,2}}[/.-](?:19|20)[0-9]{{2}}\b
@@ -30,6 +36,9 @@ static NUMBER_PATTERN: LazyLock<Regex> = LazyLock::new(|| {
         # Without this, the prefix of the phone would be read as the amount's last group.
         | (?:[0-9]+[.,])+(?<phone_after_amount>07[789][\ -][0-9]{{3}}[\ -]?[0-9]{{4}})\b
         | (?:19|20)[0-9]{{2}}[/.-][0-9]{{1,2}}[/.-][0-9]{{1,2}}\b
+        # The digits of a local number end an amount with a fraction, or start a date.
+        | {local_number}(?:\.[0-9]{{1,3}}|[/-][0-9]{{1,2}}[/-][0-9]{{1,2}})\b
+        | (?<local_phone>{local_number})
         | [0-9]+(?:[.,][0-9]{{1,3}}\b)*"
     );
     Regex::new(&pattern).expect("NUMBER_PATTERN is a valid expression")
@@ -48,7 +57,7 @@ pub fn remove_phone_numbers(text: &str) -> String {
     let mut index = 0;
     for phone in NUMBER_PATTERN
         .captures_iter(&ascii_text)
-        .filter_map(|groups| groups.name("phone").or(groups.name("phone_after_amount")))
+        .filter_map(|groups| groups.iter().skip(1).flatten().next())
     {
         result.extend(&characters[index..phone.start()]);
         result.push_str(REPLACEMENT);
