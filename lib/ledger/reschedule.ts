@@ -59,7 +59,11 @@ export function buildReschedule(
   const unpaidInstallments = shares
     .filter(({ remainingAmount }) => remainingAmount.gt(0))
     .map(({ remainingAmount, dueDate }) => ({ amount: remainingAmount, dueDate }));
-  if (unpaidInstallments.length === 0) return createFailure({ code: "invalid_schedule" });
+  const maxMonthCount = Math.min(MAX_MONTH_COUNT, MAX_SCHEDULE_ROW_COUNT - paidInstallments.length);
+  const minMonthCount = plan.mode === "postpone" ? unpaidInstallments.length : 1;
+  if (unpaidInstallments.length === 0 || minMonthCount > maxMonthCount) {
+    return createFailure({ code: "invalid_schedule" });
+  }
 
   if (plan.mode === "replace") {
     const lastPaidDate = paidInstallments.at(-1)?.dueDate;
@@ -70,14 +74,12 @@ export function buildReschedule(
   const newInstallments =
     plan.mode === "postpone"
       ? postponeInstallments(unpaidInstallments, plan.monthCount)
-      : buildInstallments(sumAmounts(unpaidInstallments.map(({ amount }) => amount)), {
-          ...plan,
-          currency: invoice.currency,
-        });
-  if (!newInstallments.ok) return newInstallments;
-
-  const limit = Math.min(MAX_MONTH_COUNT, MAX_SCHEDULE_ROW_COUNT - paidInstallments.length);
-  return newInstallments.value.length > limit
-    ? createFailure({ code: "too_many_months", field: "monthCount", limit })
-    : createSuccess({ paidInstallments, newInstallments: newInstallments.value });
+      : buildInstallments(
+          sumAmounts(unpaidInstallments.map(({ amount }) => amount)),
+          { ...plan, currency: invoice.currency },
+          maxMonthCount,
+        );
+  return newInstallments.ok
+    ? createSuccess({ paidInstallments, newInstallments: newInstallments.value })
+    : newInstallments;
 }

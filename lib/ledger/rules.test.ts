@@ -74,6 +74,29 @@ test("a new plan cannot start before the paid rows end", () => {
   });
 });
 
+describe("a new plan after 130 paid rows, which leave room for 110", () => {
+  const longInvoice = {
+    ...invoice,
+    paidTotal: new Decimal(130),
+    installments: createRows(...Array(130).fill([1, "2027-01-31"]), [1150, "2027-02-28"]),
+  };
+  const plan = { mode: "replace", firstDueDate: "2027-05-01" };
+
+  test("names the smallest monthly payment that fits", () => {
+    const { error } = buildReschedule(longInvoice, { ...plan, monthlyAmount: new Decimal(10) });
+    expect(error).toMatchObject({
+      field: "monthlyAmount",
+      amount: new Decimal("10.46"),
+      limit: 110,
+    });
+  });
+
+  test("names the largest month count that fits", () => {
+    const { error } = buildReschedule(longInvoice, { ...plan, monthCount: 111 });
+    expect(error).toMatchObject({ code: "count_out_of_range", field: "monthCount", limit: 110 });
+  });
+});
+
 test("a spread payment goes to the oldest due installment across invoices", () => {
   const other = { paidTotal: ZERO, installments: createRows([50, "2027-03-10"]) };
 

@@ -49,8 +49,10 @@ function splitByMonthCount(
   totalAmount: Decimal,
   monthCount: number,
   currency: Currency,
+  maxMonthCount: number,
 ): LedgerResult<MonthlySplit> {
-  const error = findFieldError({ monthCount: validateCount(monthCount, MONTH_COUNT_RANGE) });
+  const range = { ...MONTH_COUNT_RANGE, limit: maxMonthCount };
+  const error = findFieldError({ monthCount: validateCount(monthCount, range) });
   if (error) return createFailure(error);
 
   const scale = getCurrencyScale(currency);
@@ -70,20 +72,21 @@ function splitByMonthlyAmount(
   totalAmount: Decimal,
   monthlyAmount: Decimal,
   currency: Currency,
+  maxMonthCount: number,
 ): LedgerResult<MonthlySplit> {
   const error = findFieldError({ monthlyAmount: validatePositiveAmount(monthlyAmount, currency) });
   if (error) return createFailure(error);
 
   const monthCount = totalAmount.div(monthlyAmount).ceil().toNumber();
-  if (monthCount > MAX_MONTH_COUNT) {
+  if (monthCount > maxMonthCount) {
     return createFailure({
       code: "monthly_amount_too_small",
       field: "monthlyAmount",
       amount: totalAmount
-        .div(MAX_MONTH_COUNT)
+        .div(maxMonthCount)
         .toDecimalPlaces(getCurrencyScale(currency), Decimal.ROUND_UP),
       currency,
-      limit: MAX_MONTH_COUNT,
+      limit: maxMonthCount,
     });
   }
   return createSuccess({ monthCount, monthlyAmount });
@@ -93,11 +96,12 @@ function splitByMonthlyAmount(
 export function buildInstallments(
   totalAmount: Decimal,
   plan: RepaymentPlan & { currency: Currency; firstDueDate: string },
+  maxMonthCount = MAX_MONTH_COUNT,
 ): LedgerResult<Installment[]> {
   const split =
     plan.monthlyAmount === undefined
-      ? splitByMonthCount(totalAmount, plan.monthCount, plan.currency)
-      : splitByMonthlyAmount(totalAmount, plan.monthlyAmount, plan.currency);
+      ? splitByMonthCount(totalAmount, plan.monthCount, plan.currency, maxMonthCount)
+      : splitByMonthlyAmount(totalAmount, plan.monthlyAmount, plan.currency, maxMonthCount);
   if (!split.ok) return split;
   const dateError = findFieldError({ firstDueDate: validateDate(plan.firstDueDate) });
   if (dateError) return createFailure(dateError);
