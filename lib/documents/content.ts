@@ -5,6 +5,9 @@
 
 import type { Language } from "@/lib/i18n/instance";
 
+/** Invisible; forbids a line break at its position. */
+export const WORD_JOINER = "\u2060";
+
 export interface Letterhead {
   name: string;
   /** The address and the phone, as far as the shop has them. */

@@ -6,6 +6,7 @@ import { getDirection, isolateText, joinTextParts, type TextPart } from "@/lib/i
 import { formatDate, formatDateTime } from "@/lib/i18n/dates";
 import type { Language } from "@/lib/i18n/instance";
 import { formatAmount, formatPhone, getDateAtOffset, type Currency } from "@/lib/ledger";
+import { WORD_JOINER } from "./content";
 
 export type DocumentShop = Pick<
   ShopDetail,
@@ -20,6 +21,8 @@ export interface DocumentContext {
   today: string;
   /** Every text that a user typed goes through this. */
   formatText(text: string): string;
+  /** For a number such as `A-0042` after other text, where a browser would wrap at its hyphen. */
+  formatInlineNumber(number: string): string;
   formatFigure(amount: Decimal, currency: Currency): string;
   formatMoney(amount: Decimal, currency: Currency): string;
   formatDate(date: string): string;
@@ -57,6 +60,7 @@ export async function loadDocumentContext(ledger: Ledger, i18n: I18n): Promise<D
     shop: (await getShop(ledger)) ?? { name: ledger.account.shopName },
     today: ledger.getToday(),
     formatText: (text) => isolateText(removeControlCharacters(text), direction),
+    formatInlineNumber: (number) => number.replaceAll("-", `-${WORD_JOINER}`),
     formatFigure,
     formatMoney: (amount, currency) =>
       `${formatFigure(amount, currency)} ${t(`common:currency.${currency}`)}`,

@@ -1,5 +1,6 @@
 import { listCompactBlocks, type CompactBlock } from "./compact-blocks";
-import { getHeading, type DocumentContent } from "./content";
+import { getHeading, WORD_JOINER, type DocumentContent } from "./content";
+import { escapeMessageMarkup } from "./message-markup";
 
 const RIGHT_TO_LEFT_MARK = "\u200f";
 
@@ -27,7 +28,9 @@ export function renderText(content: DocumentContent): string {
     ...listCompactBlocks(content.blocks).map(listBlockLines),
     [letterhead.footer, ...letterhead.contactLines, content.disclaimer],
   ];
-  return sections
+  const text = sections
     .map((lines) => lines.flatMap((line) => (line ? linePrefix + line : [])).join("\n"))
     .join("\n\n");
+  // A number that is copied from the message has to match in a search.
+  return escapeMessageMarkup(text.replaceAll(WORD_JOINER, ""));
 }

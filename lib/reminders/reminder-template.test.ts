@@ -15,3 +15,9 @@ it("leaves an unknown placeholder as typed", () => {
 it("keeps a value that looks like a placeholder or a replacement pattern as text", () => {
   expect(fillReminderTemplate("{name}", { ...VALUES, name: "{amount} $&" })).toBe("{amount} $&");
 });
+
+it("keeps the template's WhatsApp styling and disables a value's", () => {
+  expect(fillReminderTemplate("{name}: *{amount}*", { ...VALUES, name: "_Sami_" })).toBe(
+    "ˍSamiˍ: *70.00 USD*",
+  );
+});

@@ -1,3 +1,5 @@
+import { escapeMessageMarkup } from "@/lib/documents/message-markup";
+
 export const REMINDER_FIELDS = ["name", "amount", "date", "shop"] as const;
 
 export type ReminderField = (typeof REMINDER_FIELDS)[number];
@@ -8,7 +10,10 @@ export const REMINDER_PLACEHOLDERS: Record<"en" | "ar", Record<ReminderField, st
   ar: { name: "{الاسم}", amount: "{المبلغ}", date: "{التاريخ}", shop: "{المحل}" },
 };
 
-/** Replaces the placeholders in one pass, so that a value is never read as one. */
+/**
+ * Replaces the placeholders in one pass, so that a value is never read as one. Markup in the
+ * template is the merchant's own styling, and stays.
+ */
 export function fillReminderTemplate(
   template: string,
   values: Record<ReminderField, string>,
@@ -19,6 +24,6 @@ export function fillReminderTemplate(
         (names) => names[candidate] === placeholder.toLowerCase(),
       ),
     );
-    return field ? values[field] : placeholder;
+    return field ? escapeMessageMarkup(values[field]) : placeholder;
   });
 }

@@ -29,7 +29,11 @@ export function buildClearanceDocument(
     blocks: [
       !clearance.isRevoked && {
         type: "paragraph",
-        text: t("clearanceText", { shop, customer, number: invoice.number }),
+        text: t("clearanceText", {
+          shop,
+          customer,
+          number: context.formatInlineNumber(invoice.number),
+        }),
       },
       buildFieldsBlock([
         [t("labels.customer"), customer, "emphasized"],

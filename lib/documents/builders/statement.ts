@@ -121,7 +121,7 @@ function listLineDetails(
   const { t } = context;
   return [
     t(`statement.lines.${line.type}`),
-    line.number,
+    line.number && context.formatInlineNumber(line.number),
     // Other lines' labels repeat the item or hold a debt's private note.
     line.type === "sale" && line.label && context.formatText(line.label),
     line.refund?.gt(0) && `${t("labels.refund")} ${context.formatFigure(line.refund, currency)}`,

@@ -27,6 +27,11 @@ describe("users' text", () => {
     expect(text).toContain(`\nCustomer: <img src=x onerror="alert('1')"> & @ Sami\n`);
   });
 
+  test("is not styled in a message", async () => {
+    const text = renderText(await loadInvoice({ shop: { name: "> Al-Nour" }, name: "*Sami*" }));
+    expect(text).toMatch(/^› Al-Nour\n.*\nCustomer: ∗Sami∗\n/s);
+  });
+
   test("cannot make a page fetch a logo from the network", async () => {
     const content = await loadInvoice({ shop: { logo: "https://example.com/logo.png" } });
     expect(renderHtml(content, "a4", FONT_URLS)).not.toContain("example.com");
