@@ -17,6 +17,8 @@ import { type ApiResult, createRequestSender } from "./http-client";
 const LONG_REQUEST_TIMEOUT_MS = 120_000;
 /** Slightly above the server's own timeout for the language model. */
 const CHAT_TIMEOUT_MS = 50_000;
+/** Half the server's maximum, so that parsing a page does not block input. */
+const PULL_PAGE_SIZE = 1_000;
 
 /** The routes that the sync engine uses. */
 export interface SyncApi {
@@ -63,7 +65,8 @@ export function createAccountApi(serverUrl: string, initialToken: string): Accou
     getToken: () => token,
     setToken: (newToken) => void (token = newToken),
     registerDevice: (signal) => send({ method: "POST", url: "/devices", signal }),
-    pullChanges: (since, signal) => send({ url: "/sync", params: { since }, signal }),
+    pullChanges: (since, signal) =>
+      send({ url: "/sync", params: { since, limit: PULL_PAGE_SIZE }, signal }),
     pushMutations: (data, signal) => send({ method: "POST", url: "/sync", data, signal }),
     submitHeldMutations: (data, signal) =>
       send({ method: "POST", url: "/sync/held", data, signal }),
