@@ -22,7 +22,7 @@ const TAB_BAR_HEIGHT = 60;
 
 /** `RouteDefinition` has checked the component's props against its own route's name. */
 function getComponent(route: AnyRoute): ComponentType<object> {
-  return route.component as ComponentType<object>;
+  return route.getComponent() as ComponentType<object>;
 }
 
 /** In a browser an inactive tab is only covered, so the Tab key would reach its controls. */
@@ -49,7 +49,7 @@ function TabNavigator({ tabs }: Pick<RoleRoutes, "tabs">): ReactElement {
         <Tab.Screen
           key={route.name}
           name={route.name}
-          component={getComponent(route)}
+          getComponent={() => getComponent(route)}
           options={{
             title: t(`tabs.${tab}`),
             tabBarAccessibilityLabel: t(`tabs.${tab}`),
@@ -94,7 +94,7 @@ export function RoleNavigator(routes: RoleRoutes): ReactElement {
         <Stack.Screen
           key={route.name}
           name={route.name}
-          component={getComponent(route)}
+          getComponent={() => getComponent(route)}
           options={{ title: findParent(route)?.label, ...route.options }}
         />
       ))}

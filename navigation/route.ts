@@ -23,7 +23,8 @@ export type AppNavigation = NativeStackNavigationProp<RouteParamList>;
 
 export interface RouteDefinition<Name extends RouteName = RouteName> {
   name: Name;
-  component: ComponentType<ScreenProps<Name>>;
+  /** A function, so that the screen's module is evaluated when the screen first opens. */
+  getComponent: () => ComponentType<ScreenProps<Name>>;
   /** The URL pattern, such as `customers/:customerId`. Other parameters go in the query string. */
   path: string;
   roles: readonly Role[];

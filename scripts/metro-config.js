@@ -24,6 +24,10 @@ function createMetroConfig(projectRoot) {
   // The browser's SQLite is a WebAssembly file.
   config.resolver.assetExts.push("wasm");
   config.resolver.resolveRequest = resolveRequest;
+  // A module is evaluated on its first use, so start-up evaluates only what the first screen needs.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
   return withNativeWind(config, {
     input: path.join(repositoryRoot, "global.css"),
     configPath: path.join(projectRoot, "tailwind.config"),

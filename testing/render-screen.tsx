@@ -95,7 +95,7 @@ async function renderApp(
   const HostScreen = (): ReactElement | null => host;
   const hostRoute = {
     name: HOST_ROUTE_NAME as RouteName,
-    component: HostScreen,
+    getComponent: () => HostScreen,
     path: "test-host",
     roles: [account.role],
   } as AnyRoute;

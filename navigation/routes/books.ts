@@ -29,29 +29,29 @@ declare module "../route" {
 const roles: AnyRoute["roles"] = ["merchant"];
 
 export const bookRoutes: AnyRoute[] = [
-  { name: "Treasury", component: TreasuryScreen, path: "treasury", roles },
-  { name: "Debts", component: DebtsScreen, path: "debts", roles },
+  { name: "Treasury", getComponent: () => TreasuryScreen, path: "treasury", roles },
+  { name: "Debts", getComponent: () => DebtsScreen, path: "debts", roles },
   {
     name: "Debt",
-    component: DebtScreen,
+    getComponent: () => DebtScreen,
     path: "debts/:debtId",
     roles: ["merchant", "rep", "customer"],
   },
   {
     name: "DelinquentCustomers",
-    component: DelinquentCustomersScreen,
+    getComponent: () => DelinquentCustomersScreen,
     path: "delinquent-customers",
     roles,
   },
-  { name: "Suppliers", component: SuppliersScreen, path: "suppliers", roles },
-  { name: "Shareholders", component: ShareholdersScreen, path: "shareholders", roles },
-  { name: "Party", component: PartyScreen, path: "parties/:partyId", roles },
-  { name: "TrustReceipts", component: TrustReceiptsScreen, path: "trust-receipts", roles },
+  { name: "Suppliers", getComponent: () => SuppliersScreen, path: "suppliers", roles },
+  { name: "Shareholders", getComponent: () => ShareholdersScreen, path: "shareholders", roles },
+  { name: "Party", getComponent: () => PartyScreen, path: "parties/:partyId", roles },
+  { name: "TrustReceipts", getComponent: () => TrustReceiptsScreen, path: "trust-receipts", roles },
   {
     name: "TrustReceipt",
-    component: TrustReceiptScreen,
+    getComponent: () => TrustReceiptScreen,
     path: "trust-receipts/:trustReceiptId",
     roles,
   },
-  { name: "CashBook", component: CashBookScreen, path: "cash-book", roles },
+  { name: "CashBook", getComponent: () => CashBookScreen, path: "cash-book", roles },
 ];

@@ -11,10 +11,15 @@ declare module "../route" {
 }
 
 export const chatRoutes: AnyRoute[] = [
-  { name: "Assistant", component: AssistantScreen, path: "assistant", roles: ["merchant"] },
+  {
+    name: "Assistant",
+    getComponent: () => AssistantScreen,
+    path: "assistant",
+    roles: ["merchant"],
+  },
   {
     name: "Accountant",
-    component: AccountantScreen,
+    getComponent: () => AccountantScreen,
     path: "treasury/accountant",
     roles: ["merchant"],
   },

@@ -23,30 +23,41 @@ declare module "../route" {
 export const customerAppRoutes: AnyRoute[] = [
   {
     name: "CustomerHome",
-    component: CustomerHomeScreen,
+    getComponent: () => CustomerHomeScreen,
     path: "",
     roles: ["customer"],
     tab: "home",
   },
   {
     name: "CustomerPayments",
-    component: CustomerPaymentsScreen,
+    getComponent: () => CustomerPaymentsScreen,
     path: "payments",
     roles: ["customer"],
     tab: "payments",
   },
   {
     name: "CustomerAccess",
-    component: CustomerAccessScreen,
+    getComponent: () => CustomerAccessScreen,
     path: "customer-app",
     roles: PERMISSIONS.manageCustomers,
   },
-  { name: "News", component: NewsScreen, path: "news", roles: PERMISSIONS.viewNews, tab: "news" },
+  {
+    name: "News",
+    getComponent: () => NewsScreen,
+    path: "news",
+    roles: PERMISSIONS.viewNews,
+    tab: "news",
+  },
   {
     name: "NewsItem",
-    component: NewsItemScreen,
+    getComponent: () => NewsItemScreen,
     path: "news/:newsId",
     roles: PERMISSIONS.viewNews,
   },
-  { name: "Inbox", component: InboxScreen, path: "notifications", roles: PERMISSIONS.viewInbox },
+  {
+    name: "Inbox",
+    getComponent: () => InboxScreen,
+    path: "notifications",
+    roles: PERMISSIONS.viewInbox,
+  },
 ];

@@ -14,14 +14,14 @@ declare module "../route" {
 export const customerRoutes: AnyRoute[] = [
   {
     name: "Customers",
-    component: CustomersScreen,
+    getComponent: () => CustomersScreen,
     path: "customers",
     roles: ["merchant", "rep"],
     tab: "customers",
   },
   {
     name: "Customer",
-    component: CustomerScreen,
+    getComponent: () => CustomerScreen,
     path: "customers/:customerId",
     roles: ["merchant", "rep"],
   },

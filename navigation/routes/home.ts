@@ -11,6 +11,6 @@ declare module "../route" {
 }
 
 export const homeRoutes: AnyRoute[] = [
-  { name: "Home", component: HomeScreen, path: "", roles: ["merchant"], tab: "home" },
-  { name: "More", component: MoreScreen, path: "more", roles: ["merchant"], tab: "more" },
+  { name: "Home", getComponent: () => HomeScreen, path: "", roles: ["merchant"], tab: "home" },
+  { name: "More", getComponent: () => MoreScreen, path: "more", roles: ["merchant"], tab: "more" },
 ];

@@ -9,5 +9,5 @@ declare module "../route" {
 }
 
 export const importRoutes: AnyRoute[] = [
-  { name: "Import", component: ImportScreen, path: "import", roles: ["merchant"] },
+  { name: "Import", getComponent: () => ImportScreen, path: "import", roles: ["merchant"] },
 ];

@@ -8,5 +8,10 @@ declare module "../route" {
 }
 
 export const printerRoutes: AnyRoute[] = [
-  { name: "Printer", component: PrinterScreen, path: "printer", roles: ["merchant", "rep"] },
+  {
+    name: "Printer",
+    getComponent: () => PrinterScreen,
+    path: "printer",
+    roles: ["merchant", "rep"],
+  },
 ];

@@ -18,12 +18,12 @@ declare module "../route" {
 const roles = ["merchant"] as const;
 
 export const reportRoutes: AnyRoute[] = [
-  { name: "Reports", component: ReportsScreen, path: "reports", roles, tab: "reports" },
+  { name: "Reports", getComponent: () => ReportsScreen, path: "reports", roles, tab: "reports" },
   {
     name: "OverdueCustomers",
-    component: OverdueCustomersScreen,
+    getComponent: () => OverdueCustomersScreen,
     path: "reports/overdue/:bucket",
     roles,
   },
-  { name: "Activity", component: ActivityScreen, path: "activity", roles },
+  { name: "Activity", getComponent: () => ActivityScreen, path: "activity", roles },
 ];

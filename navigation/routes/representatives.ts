@@ -18,27 +18,27 @@ declare module "../route" {
 export const representativeRoutes: AnyRoute[] = [
   {
     name: "RepresentativeHome",
-    component: RepresentativeHomeScreen,
+    getComponent: () => RepresentativeHomeScreen,
     path: "",
     roles: ["rep"],
     tab: "home",
   },
   {
     name: "Collections",
-    component: CollectionsScreen,
+    getComponent: () => CollectionsScreen,
     path: "collections",
     roles: ["rep"],
     tab: "collections",
   },
   {
     name: "Representatives",
-    component: RepresentativesScreen,
+    getComponent: () => RepresentativesScreen,
     path: "representatives",
     roles: PERMISSIONS.viewRepresentatives,
   },
   {
     name: "Representative",
-    component: RepresentativeScreen,
+    getComponent: () => RepresentativeScreen,
     path: "representatives/:repId",
     roles: PERMISSIONS.viewRepresentatives,
   },

@@ -13,10 +13,15 @@ declare module "../route" {
 }
 
 export const toCollectRoutes: AnyRoute[] = [
-  { name: "ToCollect", component: ToCollectScreen, path: "to-collect", roles: ["merchant", "rep"] },
+  {
+    name: "ToCollect",
+    getComponent: () => ToCollectScreen,
+    path: "to-collect",
+    roles: ["merchant", "rep"],
+  },
   {
     name: "CollectedToday",
-    component: CollectedTodayScreen,
+    getComponent: () => CollectedTodayScreen,
     path: "collected-today",
     roles: ["merchant"],
   },
