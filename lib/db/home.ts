@@ -1,8 +1,11 @@
+import { sql } from "kysely";
+
 import { type Currency, type CurrencyTotals, filterTotals } from "@/lib/ledger";
 
 import { getInvestedAmounts } from "./capital";
 import type { Ledger } from "./ledger";
 import { getReceiptTotals, type ReceiptTotals } from "./receipts/list";
+import type { Flag } from "./schema";
 import {
   buildPeriodCondition,
   buildToCollect,
@@ -58,8 +61,10 @@ export async function getHomeSummary(
     listDueGroups(ledger.db, buildPeriodCondition(period, today), { currency });
   const dueGroups = await listGroups("due");
   const todayGroups = await listGroups("today");
-  const hasRows = async (table: "customers" | "invoices"): Promise<boolean> =>
-    (await ledger.db.selectFrom(table).select("id").limit(1).execute()).length > 0;
+  const { rows } = await sql<{ has_customers: Flag; has_invoices: Flag }>`
+    SELECT EXISTS (SELECT 1 FROM customers) AS has_customers,
+      EXISTS (SELECT 1 FROM invoices) AS has_invoices
+  `.execute(ledger.db);
   const range = { startDate: today, endDate: today };
 
   return {
@@ -69,7 +74,7 @@ export async function getHomeSummary(
     collectedToday: await getReceiptTotals(ledger, { range, currency }),
     capitalUsed: filterTotals(await getInvestedAmounts(ledger), currency),
     toCollect: await buildToCollect(ledger, dueGroups, { currency, limit }),
-    hasCustomers: await hasRows("customers"),
-    hasInvoices: await hasRows("invoices"),
+    hasCustomers: rows[0]?.has_customers === 1,
+    hasInvoices: rows[0]?.has_invoices === 1,
   };
 }

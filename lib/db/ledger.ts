@@ -4,14 +4,11 @@ import type { AccountSummary } from "@/lib/api/generated";
 import { getDateAtOffset } from "@/lib/ledger/dates";
 
 import { createDatabase } from "./kysely-driver";
+import { configureConnection } from "./pragmas";
+import { rebuildIndexesAndCaches } from "./records/rebuild";
 import type { Database, Row } from "./schema";
-import { createIndexes } from "./schema/indexes";
 import { migrateDatabase } from "./schema/migrations";
 import type { SqlConnection } from "./sql-connection";
-
-const PAGE_CACHE_KIBIBYTES = 64 * 1024;
-/** With the default of 1,000, nearly every pulled page would be encrypted and written twice. */
-const CHECKPOINT_PAGE_COUNT = 4_000;
 
 export type DeviceState = Row<"device_state">;
 
@@ -80,15 +77,12 @@ function bindToTransaction(outerLedger: Ledger, db: Database): Ledger {
 export async function openLedger(options: LedgerOptions): Promise<Ledger> {
   const { account, createId, getDeviceTime = () => Date.now() } = options;
   const db = createDatabase(options.connection);
-  await sql.raw(`PRAGMA cache_size = -${PAGE_CACHE_KIBIBYTES}`).execute(db);
-  await sql.raw(`PRAGMA wal_autocheckpoint = ${CHECKPOINT_PAGE_COUNT}`).execute(db);
-  // A receipt is printed as soon as it is saved, so a commit has to survive a loss of power.
-  await sql`PRAGMA synchronous = FULL`.execute(db);
-  // Temporary files are not encrypted.
-  await sql`PRAGMA temp_store = MEMORY`.execute(db);
-  await migrateDatabase(db);
+  await configureConnection(db);
+  await migrateDatabase(db, async (transaction) => {
+    const state = await readDeviceState(transaction);
+    if (state.is_initial_sync_complete) await rebuildIndexesAndCaches(transaction);
+  });
   let deviceState = await readDeviceState(db);
-  if (deviceState.is_initial_sync_complete) await createIndexes(db);
 
   const listeners = new Set<(source: ChangeSource) => void>();
   const getTime = () => getDeviceTime() + deviceState.server_offset_ms;
@@ -108,9 +102,10 @@ export async function openLedger(options: LedgerOptions): Promise<Ledger> {
     async runTransaction(source, work) {
       const committed = await db.transaction().execute(async (transaction) => ({
         value: await work(bindToTransaction(ledger, transaction)),
-        deviceState: await readDeviceState(transaction),
+        // Only sync changes the device state.
+        deviceState: source === "write" ? undefined : await readDeviceState(transaction),
       }));
-      deviceState = committed.deviceState;
+      deviceState = committed.deviceState ?? deviceState;
       if (source) listeners.forEach((listener) => listener(source));
       return committed.value;
     },

@@ -10,7 +10,7 @@ import {
 
 import { toSqlList } from "./bulk";
 import type { Ledger } from "./ledger";
-import { listPendingRecordIds } from "./pending";
+import { buildPendingCondition } from "./outbox/outbox-filters";
 import { decodeNews } from "./records/communication-codecs";
 import { NO_LIMIT } from "./select";
 import { writeAsMerchant } from "./write-rules";
@@ -34,10 +34,14 @@ export async function listNews(
   ledger: Ledger,
   { id, limit = NO_LIMIT }: { id?: string; limit?: number } = {},
 ): Promise<NewsSummary[]> {
-  const query = ledger.db.selectFrom("news").selectAll().orderBy("created_at", "desc").limit(limit);
+  const query = ledger.db
+    .selectFrom("news")
+    .selectAll()
+    .select(buildPendingCondition("news.create", "id").as("is_pending"))
+    .orderBy("created_at", "desc")
+    .limit(limit);
   const rows = await (id === undefined ? query : query.where("id", "=", id)).execute();
-  const pendingIds = await listPendingRecordIds(ledger.db, "news.create");
-  return rows.map((row) => ({ ...decodeNews(row), isPending: pendingIds.has(row.id) }));
+  return rows.map((row) => ({ ...decodeNews(row), isPending: row.is_pending === 1 }));
 }
 
 export async function getNews(ledger: Ledger, id: string): Promise<NewsDetail | null> {

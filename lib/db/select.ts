@@ -2,7 +2,12 @@
 import type Decimal from "decimal.js";
 import { type AliasedRawBuilder, type RawBuilder, sql } from "kysely";
 
-import { convertFromMinorUnits, type Currency, splitSearchQuery } from "@/lib/ledger";
+import {
+  convertFromMinorUnits,
+  type Currency,
+  type DateRange,
+  splitSearchQuery,
+} from "@/lib/ledger";
 
 /** `instr` has no wildcards, so a typed `%` or `_` matches only itself. */
 export function buildContainsCondition(column: string, fragment: string): RawBuilder<boolean> {
@@ -24,6 +29,13 @@ export function buildSearchCondition(
     return sql`(${sql.join(alternatives, sql` OR `)})`;
   });
   return sql<boolean>`${sql.join([sql`TRUE`, ...conditions], sql` AND `)}`;
+}
+
+export function buildRangeCondition(
+  date: RawBuilder<unknown>,
+  range: DateRange,
+): RawBuilder<boolean> {
+  return sql`${date} BETWEEN ${range.startDate} AND ${range.endDate}`;
 }
 
 /** SQLite reads a negative LIMIT as none. */

@@ -12,8 +12,9 @@ import {
   sumMinorUnitsByCurrency,
 } from "@/lib/ledger";
 
-import { toSqlList } from "./bulk";
+import { selectRows, toSqlList } from "./bulk";
 import { listOpenPromises } from "./contact-notes";
+import { selectTargetLabel } from "./labels";
 import type { Ledger } from "./ledger";
 import type { PaymentTarget } from "./receipts/payable";
 import type { Database } from "./schema";
@@ -88,7 +89,7 @@ export function listDueGroups(
   if (repId !== undefined) {
     query = query.where(sql`(SELECT rep_id FROM customers WHERE id = customer_id)`, "is", repId);
   }
-  return query
+  const groups = query
     .select([
       "customer_id",
       "target_id",
@@ -99,8 +100,8 @@ export function listDueGroups(
       sql<number>`count(*)`.as("installment_count"),
       sql<string | null>`min(due_date)`.as("due_date"),
     ])
-    .groupBy([sql`coalesce(customer_id, target_id)`, "currency"])
-    .execute();
+    .groupBy([sql`coalesce(customer_id, target_id)`, "currency"]);
+  return selectRows(db, groups);
 }
 
 export function getDueGroupKey(group: DueGroup): string {
@@ -131,30 +132,28 @@ export async function describeDueGroups(
   groups: DueGroup[],
   promiseDates: Map<string | null, string>,
 ): Promise<CollectionItem[]> {
-  const customers = await ledger.db
-    .selectFrom("customers")
-    .select(["id", "name", "phone", "rep_id", "is_blocked"])
-    .where("id", "in", toSqlList(groups.flatMap((group) => group.customer_id ?? [])))
-    .execute();
-  const targetIds = toSqlList(groups.map((group) => group.target_id));
-  const { rows: targets } = await sql<{
-    id: string;
-    label: string | null;
-    name: string | null;
-    phone: string | null;
-  }>`
-    SELECT id, note AS label, party_name AS name, party_phone AS phone FROM debts
-    WHERE id IN ${targetIds}
-    UNION ALL SELECT id, item, NULL, NULL FROM invoices WHERE id IN ${targetIds}
-  `.execute(ledger.db);
-  const customersById = new Map(customers.map((customer) => [customer.id, customer]));
-  const targetsById = new Map(targets.map((target) => [target.id, target]));
+  const ids = groups.map((group) => [
+    group.customer_id,
+    group.has_one_target ? group.target_id : null,
+  ]);
+  const query = ledger.db
+    .selectFrom(sql<{ key: number }>`json_each(${JSON.stringify(ids)})`.as("ids"))
+    .leftJoin("customers", (join) => join.on("customers.id", "=", sql`value ->> 0`))
+    .leftJoin("debts", (join) => join.on("debts.id", "=", sql`value ->> 1`))
+    .select((eb) => [
+      eb.fn.coalesce("name", "party_name").as("name"),
+      eb.fn.coalesce("phone", "party_phone").as("phone"),
+      selectTargetLabel(sql`ids.value ->> 1`).as("label"),
+      "rep_id",
+      "is_blocked",
+    ])
+    .orderBy("key");
+  const descriptions = await selectRows(ledger.db, query);
   const today = ledger.getToday();
 
-  return groups.map((group) => {
+  return groups.map((group, index) => {
     const { currency, customer_id: customerId } = group;
-    const customer = customersById.get(customerId ?? "");
-    const target = group.has_one_target ? targetsById.get(group.target_id) : undefined;
+    const description = descriptions[index];
     return {
       key: getDueGroupKey(group),
       target:
@@ -162,11 +161,11 @@ export async function describeDueGroups(
           ? { type: "customer", id: customerId, currency }
           : { type: group.target_type, id: group.target_id },
       customerId: customerId ?? undefined,
-      name: customer?.name ?? target?.name ?? "",
-      phone: customer?.phone ?? target?.phone ?? undefined,
-      repId: customer?.rep_id ?? undefined,
-      isBlocked: customer?.is_blocked === 1,
-      label: target?.label ?? undefined,
+      name: description?.name ?? "",
+      phone: description?.phone ?? undefined,
+      repId: description?.rep_id ?? undefined,
+      isBlocked: description?.is_blocked === 1,
+      label: description?.label ?? undefined,
       currency,
       amount: convertFromMinorUnits(group.amount, currency),
       installmentCount: group.installment_count,

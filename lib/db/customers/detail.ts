@@ -1,7 +1,8 @@
 import { type CurrencyTotals, normalizeSearchText, sumByCurrency } from "@/lib/ledger";
 
 import { type DebtSummary, listDebts } from "../debts/list";
-import { type InvoiceSummary, listInvoices } from "../invoices/list";
+import { listInvoices } from "../invoices/list";
+import type { InvoiceSummary } from "../invoices/summary";
 import type { Ledger } from "../ledger";
 import { type CustomerSummary, mapCustomerSummary } from "./list";
 

@@ -2,8 +2,9 @@ import { type RawBuilder, sql } from "kysely";
 
 import { convertFromMinorUnits, type CurrencyTotals, getDaysOverdue } from "@/lib/ledger";
 
+import { selectRows } from "../bulk";
 import type { Ledger } from "../ledger";
-import type { Row } from "../schema";
+import type { Flag, Row } from "../schema";
 import { buildCounts, buildSearchCondition, NO_LIMIT } from "../select";
 
 /** `delinquent` is overdue or blocked. `paid_up` has neither a balance nor a write-off. */
@@ -52,9 +53,9 @@ const SUMMARY_COLUMNS = [
   "next_due_date",
 ] as const;
 
-const WRITTEN_OFF_CUSTOMER_IDS = sql<{ customer_id: string }>`
+const HAS_WRITE_OFF = sql<Flag>`id IN (
   SELECT customer_id FROM invoices WHERE status = 'written_off'
-  UNION SELECT customer_id FROM debts WHERE status = 'written_off' AND customer_id IS NOT NULL`;
+  UNION ALL SELECT customer_id FROM debts WHERE status = 'written_off' AND customer_id IS NOT NULL)`;
 
 const SORT_ORDERS: Record<CustomerSort, RawBuilder<unknown>> = {
   name: sql`sort_name`,
@@ -72,7 +73,7 @@ export function buildCustomerConditions(
     blocked: sql`is_blocked = 1`,
     delinquent: sql`(next_due_date < ${today} OR is_blocked = 1)`,
     owing: sql`(balance_jod > 0 OR balance_usd > 0)`,
-    paid_up: sql`(balance_jod = 0 AND balance_usd = 0 AND id NOT IN (${WRITTEN_OFF_CUSTOMER_IDS}))`,
+    paid_up: sql`(balance_jod = 0 AND balance_usd = 0 AND NOT ${HAS_WRITE_OFF})`,
   };
 }
 
@@ -117,15 +118,13 @@ export async function listCustomers(
   options: CustomerListOptions = {},
 ): Promise<CustomerSummary[]> {
   const today = ledger.getToday();
-  const rows = await selectCustomers(ledger, options)
-    .select(SUMMARY_COLUMNS)
+  const query = selectCustomers(ledger, options)
+    .select([...SUMMARY_COLUMNS, HAS_WRITE_OFF.as("has_write_off")])
     .where(buildCustomerConditions(today)[options.filter ?? "all"])
     .orderBy(SORT_ORDERS[options.sort ?? "name"])
-    .limit(options.limit ?? NO_LIMIT)
-    .execute();
-  const writeOffs = await WRITTEN_OFF_CUSTOMER_IDS.execute(ledger.db);
-  const writtenOffIds = new Set(writeOffs.rows.map((row) => row.customer_id));
-  return rows.map((row) => mapCustomerSummary(row, today, writtenOffIds.has(row.id)));
+    .limit(options.limit ?? NO_LIMIT);
+  const rows = await selectRows(ledger.db, query);
+  return rows.map((row) => mapCustomerSummary(row, today, row.has_write_off === 1));
 }
 
 /** The number of customers behind each filter. */

@@ -11,13 +11,13 @@ import {
 } from "@/lib/ledger";
 
 import type { Ledger } from "../ledger";
+import { buildPendingCondition } from "../outbox/outbox-filters";
 import { listReceipts, type ReceiptSummary } from "../receipts/list";
 import type { Row } from "../schema";
 import { convertOptionalAmount } from "../select";
-import { listPendingRecordIds } from "../pending";
 import { type ClearanceSummary, listClearances } from "./clearances";
 import { type PreviousSchedule, readInstallments, readScheduleHistory } from "./installments";
-import { type InvoiceSummary, listInvoices } from "./list";
+import { type InvoiceSummary, mapInvoiceSummary, selectInvoiceSummaries } from "./summary";
 
 export interface InvoiceCancellation {
   date: string;
@@ -81,16 +81,17 @@ function getMonthlyAmount(row: Row<"invoices">, installments: AllocatedInstallme
 }
 
 export async function getInvoice(ledger: Ledger, id: string): Promise<InvoiceDetail | null> {
-  const [summary] = await listInvoices(ledger, { id });
-  const row = await ledger.db
-    .selectFrom("invoices")
+  const today = ledger.getToday();
+  const row = await selectInvoiceSummaries(ledger.db, today)
     .leftJoin("customers", "customers.id", "invoices.customer_id")
     .selectAll("invoices")
     .select(["customers.phone", "customers.guarantor_name", "customers.guarantor_phone"])
+    .select(buildPendingCondition("invoice.create", "invoices.id").as("is_pending"))
     .where("invoices.id", "=", id)
     .executeTakeFirst();
-  if (!summary || !row) return null;
+  if (!row) return null;
 
+  const summary = mapInvoiceSummary(row, today);
   const { currency, totalAmount, paidTotal } = summary;
   const price = convertFromMinorUnits(row.price, currency);
   const downPayment = convertFromMinorUnits(row.down_payment, currency);
@@ -101,7 +102,7 @@ export async function getInvoice(ledger: Ledger, id: string): Promise<InvoiceDet
     installments: readInstallments(row),
     paidTotal,
     // A cancelled invoice has nothing overdue, and no due date precedes the sale.
-    today: row.status === "cancelled" ? row.sale_date : ledger.getToday(),
+    today: row.status === "cancelled" ? row.sale_date : today,
   });
   const payments = await listReceipts(ledger, { targetId: id });
   const paidAmounts = payments
@@ -135,6 +136,6 @@ export async function getInvoice(ledger: Ledger, id: string): Promise<InvoiceDet
     refundableAmount: sumAmounts([downPayment, ...paidAmounts]),
     canDelete:
       row.status !== "cancelled" && payments.every(({ kind }) => kind === "opening_balance"),
-    isPending: (await listPendingRecordIds(ledger.db, "invoice.create")).has(id),
+    isPending: row.is_pending === 1,
   };
 }

@@ -5,3 +5,4 @@ export * from "./detail";
 export * from "./installments";
 export * from "./list";
 export * from "./purchases";
+export type { InvoiceSummary } from "./summary";

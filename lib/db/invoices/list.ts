@@ -1,17 +1,16 @@
-import type Decimal from "decimal.js";
 import { type RawBuilder, sql } from "kysely";
 
 import {
-  convertFromMinorUnits,
   type Currency,
   type CurrencyTotals,
-  getDaysOverdue,
   type InvoiceStatus,
   sumMinorUnitsByCurrency,
 } from "@/lib/ledger";
 
+import { selectRows } from "../bulk";
 import type { Ledger } from "../ledger";
-import { buildCounts, buildSearchCondition, convertOptionalAmount, NO_LIMIT } from "../select";
+import { buildCounts, buildSearchCondition, NO_LIMIT } from "../select";
+import { type InvoiceSummary, mapInvoiceSummary, selectInvoiceSummaries } from "./summary";
 
 /** `active` includes the overdue invoices. */
 export type InvoiceFilter = "all" | InvoiceStatus;
@@ -30,32 +29,6 @@ export interface InvoiceListOptions extends InvoiceScope {
   filter?: InvoiceFilter;
   sort?: InvoiceSort;
   limit?: number;
-}
-
-export interface InvoiceSummary {
-  id: string;
-  number: string;
-  customerId: string;
-  customerName: string;
-  item: string;
-  currency: Currency;
-  saleDate: string;
-  status: InvoiceStatus;
-  totalAmount: Decimal;
-  /** Payments of every kind. The down payment is outside it, as it is outside `totalAmount`. */
-  paidTotal: Decimal;
-  /** 0 once cancelled. */
-  remainingAmount: Decimal;
-  overdueAmount: Decimal;
-  /** `paidTotal` as a fraction of `totalAmount`, for a progress bar. */
-  paidRatio: number;
-  installmentCount: number;
-  /** 0 once cancelled, since the schedule no longer applies. */
-  paidInstallmentCount: number;
-  /** The oldest installment that is not fully paid, and its unpaid part. */
-  nextDueDate?: string;
-  nextDueAmount?: Decimal;
-  daysOverdue: number;
 }
 
 export interface InvoiceListTotals {
@@ -91,13 +64,11 @@ function buildRelatedMatch(fragment: string): RawBuilder<boolean> {
     (SELECT rowid FROM payments WHERE instr(number, ${fragment.toUpperCase()}) > 0))`;
 }
 
-function selectInvoices(ledger: Ledger, { search, customerId, currency }: InvoiceScope) {
-  let query = ledger.db
-    .selectFrom("invoices")
-    .where(buildSearchCondition(search, ["invoices.search_text"], buildRelatedMatch));
-  if (customerId) query = query.where("invoices.customer_id", "=", customerId);
-  if (currency) query = query.where("invoices.currency", "=", currency);
-  return query;
+function buildScopeCondition({ search, customerId, currency }: InvoiceScope): RawBuilder<boolean> {
+  const conditions = [buildSearchCondition(search, ["invoices.search_text"], buildRelatedMatch)];
+  if (customerId) conditions.push(sql`invoices.customer_id = ${customerId}`);
+  if (currency) conditions.push(sql`invoices.currency = ${currency}`);
+  return sql`${sql.join(conditions, sql` AND `)}`;
 }
 
 export async function listInvoices(
@@ -105,57 +76,16 @@ export async function listInvoices(
   options: InvoiceListOptions = {},
 ): Promise<InvoiceSummary[]> {
   const today = ledger.getToday();
-  const query = selectInvoices(ledger, options);
-  const rows = await (options.id ? query.where("invoices.id", "=", options.id) : query)
-    .select([
-      "id",
-      "number",
-      "customer_id",
-      "item",
-      "currency",
-      "sale_date",
-      "status",
-      "total_amount",
-      "paid_total",
-      "remaining_amount",
-      "installment_count",
-      "next_due_date",
-      "next_due_amount",
-      sql<string | null>`(SELECT name FROM customers WHERE id = invoices.customer_id)`.as("name"),
-      sql<number>`(SELECT count(*) FROM dues WHERE target_id = invoices.id)`.as("unpaid_count"),
-      sql<number | null>`(SELECT sum(unpaid_amount) FROM dues
-        WHERE target_id = invoices.id AND due_date < ${today})`.as("overdue_amount"),
-    ])
+  const query = selectInvoiceSummaries(ledger.db, today)
+    .where(buildScopeCondition(options))
     .where(buildFilterConditions(today)[options.filter ?? "all"])
     .orderBy(SORT_ORDERS[options.sort ?? "newest"])
-    .limit(options.limit ?? NO_LIMIT)
-    .execute();
-
-  return rows.map((row) => {
-    const { currency } = row;
-    const daysOverdue = getDaysOverdue(row.next_due_date, today);
-    return {
-      id: row.id,
-      number: row.number,
-      customerId: row.customer_id,
-      customerName: row.name ?? "",
-      item: row.item,
-      currency,
-      saleDate: row.sale_date,
-      status: daysOverdue > 0 ? "overdue" : row.status,
-      totalAmount: convertFromMinorUnits(row.total_amount, currency),
-      paidTotal: convertFromMinorUnits(row.paid_total, currency),
-      remainingAmount: convertFromMinorUnits(row.remaining_amount, currency),
-      overdueAmount: convertFromMinorUnits(row.overdue_amount ?? 0, currency),
-      paidRatio: Math.min(row.paid_total / row.total_amount, 1),
-      installmentCount: row.installment_count,
-      paidInstallmentCount:
-        row.status === "cancelled" ? 0 : row.installment_count - row.unpaid_count,
-      nextDueDate: row.next_due_date ?? undefined,
-      nextDueAmount: convertOptionalAmount(row.next_due_amount, currency),
-      daysOverdue,
-    };
-  });
+    .limit(options.limit ?? NO_LIMIT);
+  const rows = await selectRows(
+    ledger.db,
+    options.id ? query.where("invoices.id", "=", options.id) : query,
+  );
+  return rows.map((row) => mapInvoiceSummary(row, today));
 }
 
 /** The number of invoices behind each filter, and what remains on those behind `filter`. */
@@ -164,7 +94,7 @@ export async function getInvoiceTotals(
   options: InvoiceScope & { filter?: InvoiceFilter } = {},
 ): Promise<InvoiceListTotals> {
   const conditions = buildFilterConditions(ledger.getToday());
-  const query = selectInvoices(ledger, options);
+  const query = ledger.db.selectFrom("invoices").where(buildScopeCondition(options));
   const counts = await query.select(buildCounts(conditions)).executeTakeFirstOrThrow();
   const remainingRows = await query
     .select(["currency", sql<number>`sum(remaining_amount)`.as("amount")])

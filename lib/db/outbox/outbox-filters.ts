@@ -1,4 +1,8 @@
-import { sql, type SqlBool } from "kysely";
+import { type RawBuilder, sql, type SqlBool } from "kysely";
+
+import type { Mutation } from "@/lib/api/generated";
+
+import type { Flag } from "../schema";
 
 /** The second term lets the status index return the rows in sequence order. */
 export const IS_QUEUED = sql<SqlBool>`(status = 'queued' AND answered_at IS NULL)`;
@@ -26,3 +30,8 @@ export const IS_FAILED = sql<SqlBool>`(status = 'failed' AND NOT (
     WHERE rejected_payments.id = outbox.record_id AND resolved_at IS NOT NULL
   )
 ))`;
+
+/** Whether the server has yet to answer a mutation of `type` on the record in `idColumn`. */
+export function buildPendingCondition(type: Mutation["type"], idColumn: string): RawBuilder<Flag> {
+  return sql`${sql.ref(idColumn)} IN (SELECT record_id FROM outbox WHERE status = 'queued' AND type = ${type})`;
+}

@@ -7,24 +7,11 @@ import { sql } from "kysely";
 import { insertRows, toSqlList } from "../bulk";
 import type { Ledger } from "../ledger";
 import { applyMutation } from "../mutations/apply-mutation";
-import { readRecords } from "../records/read-records";
-import { formatRecordKey, type RecordKey, type RecordState } from "../records/record-types";
-import { groupByRecordType, writeRecords } from "../records/write-records";
+import { readStates } from "../records/read-records";
+import { formatRecordKey, type RecordState } from "../records/record-types";
+import { writeRecords } from "../records/write-records";
 import type { Database } from "../schema";
 import { decodeOutboxEntry, listEntryChanges, type OutboxEntry } from "./outbox-entry";
-
-async function readStates(db: Database, keys: RecordKey[]): Promise<Map<string, RecordState>> {
-  const states = new Map<string, RecordState>(
-    keys.map(({ type, id }) => [formatRecordKey({ type, id }), { type, id, data: null }]),
-  );
-  for (const [type, group] of groupByRecordType(states.values())) {
-    const ids = group.map(({ id }) => id);
-    for (const data of await readRecords(db, type, ids)) {
-      states.set(formatRecordKey({ type, id: data.id }), { type, id: data.id, data });
-    }
-  }
-  return states;
-}
 
 export async function storeConfirmedStates(
   db: Database,
@@ -43,18 +30,19 @@ export async function storeConfirmedStates(
 export async function applyEntries(ledger: Ledger, entries: readonly OutboxEntry[]): Promise<void> {
   const { db } = ledger;
   const effects = entries.map((entry) => ({ entry, changes: listEntryChanges(ledger, entry) }));
-  const states = await readStates(
+  const storedStates = await readStates(
     db,
     effects.flatMap(({ changes }) => changes),
   );
   // A record that the outbox already touches keeps the server state that it has there.
-  await storeConfirmedStates(db, [...states.values()], "IGNORE");
+  await storeConfirmedStates(db, storedStates, "IGNORE");
   const links = effects.flatMap(({ entry, changes }) =>
     changes.map(({ type, id }) => ({ record_id: id, record_type: type, sequence: entry.sequence })),
   );
   await insertRows(db, "outbox_records", links, "IGNORE");
+  const states = new Map(storedStates.map((state) => [formatRecordKey(state), { ...state }]));
   for (const { changes } of effects) applyMutation(states, changes);
-  await writeRecords(db, [...states.values()]);
+  await writeRecords(db, [...states.values()], storedStates);
 }
 
 /** The local states of the touched records whose ids are among `recordIds`, computed afresh. */

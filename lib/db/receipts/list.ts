@@ -10,9 +10,10 @@ import {
   sumMinorUnitsByCurrency,
 } from "@/lib/ledger";
 
+import { selectRows } from "../bulk";
+import { PAYER_NAME, selectTargetLabel } from "../labels";
 import type { Ledger } from "../ledger";
-import { listPendingRecordIds } from "../pending";
-import { listRepresentatives } from "../representatives";
+import { buildPendingCondition } from "../outbox/outbox-filters";
 import { buildSearchCondition, NO_LIMIT } from "../select";
 
 export interface ReceiptScope {
@@ -88,7 +89,7 @@ export async function listReceipts(
   options: ReceiptScope & { limit?: number } = {},
 ): Promise<ReceiptSummary[]> {
   const lines = selectPayments(ledger, options);
-  const rows = await (options.targetId ? lines : lines.where("line_index", "=", 0))
+  const query = (options.targetId ? lines : lines.where("line_index", "=", 0))
     .select([
       "receipt_id",
       "number",
@@ -109,18 +110,16 @@ export async function listReceipts(
         WHERE line.receipt_id = payments.receipt_id AND line.line_index != payments.line_index)`.as(
         "other_amounts",
       ),
-      sql<string>`coalesce(
-        (SELECT name FROM customers WHERE id = payments.customer_id),
-        (SELECT party_name FROM debts WHERE id = payments.target_id), '')`.as("payer_name"),
-      sql<string | null>`coalesce(
-        (SELECT item FROM invoices WHERE id = payments.target_id),
-        (SELECT note FROM debts WHERE id = payments.target_id))`.as("target_label"),
+      PAYER_NAME.as("payer_name"),
+      selectTargetLabel(sql`target_id`).as("target_label"),
+      sql<string | null>`(SELECT name FROM representatives WHERE id = payments.rep_id)`.as(
+        "rep_name",
+      ),
+      buildPendingCondition("receipt.create", "receipt_id").as("is_pending"),
     ])
     .orderBy(sql`date DESC, created_at DESC, receipt_id DESC`)
-    .limit(options.limit ?? NO_LIMIT)
-    .execute();
-  const pendingIds = await listPendingRecordIds(ledger.db, "receipt.create");
-  const representatives = await listRepresentatives(ledger, { includeRemoved: true });
+    .limit(options.limit ?? NO_LIMIT);
+  const rows = await selectRows(ledger.db, query);
 
   return rows.map((row) => {
     const otherAmounts = row.other_amounts?.split(",").map(Number) ?? [];
@@ -137,9 +136,9 @@ export async function listReceipts(
       date: row.date,
       createdAt: row.created_at,
       customerId: row.customer_id ?? undefined,
-      payerName: row.payer_name,
+      payerName: row.payer_name ?? "",
       repId: row.rep_id ?? undefined,
-      repName: representatives.find(({ id }) => id === row.rep_id)?.name,
+      repName: row.rep_name ?? undefined,
       targetType: row.target_type,
       targetId: row.target_id,
       targetLabel: row.target_label ?? undefined,
@@ -148,7 +147,7 @@ export async function listReceipts(
       isVoid: row.voided_at !== null,
       voidedAt: row.voided_at ?? undefined,
       voidReason: row.void_reason ?? undefined,
-      isPending: pendingIds.has(row.receipt_id),
+      isPending: row.is_pending === 1,
     };
   });
 }

@@ -3,63 +3,40 @@ import { type RawBuilder, sql } from "kysely";
 
 import type { Debt, Invoice, Receipt } from "@/lib/api/generated";
 
-import { toSqlList } from "../bulk";
+import { listTableChunks, toSqlList } from "../bulk";
 import type { Database } from "../schema";
 import type { RecordState } from "./record-types";
 
-export interface BalanceScope {
-  invoiceIds: Set<string>;
-  debtIds: Set<string>;
-  customerIds: Set<string>;
-}
+/** A subquery. */
+type IdList = RawBuilder<string>;
 
-/** The balances that `states` will change. It reads the rows that they replace, so it runs first. */
-export async function findBalanceScope(
-  db: Database,
-  states: readonly RecordState[],
-): Promise<BalanceScope> {
-  const targetIds = { invoice: new Set<string>(), debt: new Set<string>() };
-  const customerIds = new Set<string>();
-  const receiptIds: string[] = [];
+/** The ids of the records whose balances are stale, by type. */
+type BalanceScope = Record<"invoice" | "debt" | "customer", Set<string>>;
 
+/** `states` holds each changed record both as it was and as it is. */
+export function findBalanceScope(states: readonly RecordState[]): BalanceScope {
+  const scope: BalanceScope = { invoice: new Set(), debt: new Set(), customer: new Set() };
   for (const { type, id, data } of states) {
-    if (type === "customer") customerIds.add(id);
+    if (type === "customer") scope.customer.add(id);
     if (type === "invoice" || type === "debt") {
-      targetIds[type].add(id);
+      scope[type].add(id);
       const customerId = (data as Invoice | Debt | null)?.customerId;
-      if (customerId) customerIds.add(customerId);
+      if (customerId) scope.customer.add(customerId);
     }
     if (type === "receipt") {
-      receiptIds.push(id);
       for (const payment of (data as Receipt | null)?.payments ?? []) {
-        targetIds[payment.targetType].add(payment.targetId);
+        scope[payment.targetType].add(payment.targetId);
       }
     }
   }
-
-  if (receiptIds.length > 0) {
-    const replacedPayments = await db
-      .selectFrom("payments")
-      .select(["target_type", "target_id"])
-      .where("receipt_id", "in", toSqlList(receiptIds))
-      .execute();
-    for (const payment of replacedPayments) targetIds[payment.target_type].add(payment.target_id);
-  }
-  if (targetIds.invoice.size + targetIds.debt.size > 0) {
-    const { rows } = await sql<{ customer_id: string | null }>`
-      SELECT customer_id FROM invoices WHERE id IN ${toSqlList(targetIds.invoice)}
-      UNION SELECT customer_id FROM debts WHERE id IN ${toSqlList(targetIds.debt)}
-    `.execute(db);
-    for (const row of rows) if (row.customer_id) customerIds.add(row.customer_id);
-  }
-  return { invoiceIds: targetIds.invoice, debtIds: targetIds.debt, customerIds };
+  return scope;
 }
 
 const PAID_TOTAL = sql`coalesce(sum(payments.amount), 0)`;
 const IS_WRITTEN_OFF = sql`max(payments.kind IN ('write_off', 'closure'))`;
 
 /** Leaves unchanged rows alone, since each lies on another page of the index by date. */
-async function refreshInvoiceDues(db: Database, invoiceIds: RawBuilder<string>): Promise<void> {
+async function refreshInvoiceDues(db: Database, invoiceIds: IdList): Promise<void> {
   await sql`
     DELETE FROM dues WHERE target_id IN ${invoiceIds} AND NOT EXISTS (
       SELECT 1 FROM invoices WHERE id = target_id AND remaining_amount > 0
@@ -85,8 +62,7 @@ async function refreshInvoiceDues(db: Database, invoiceIds: RawBuilder<string>):
  * `paid_total` can exceed the total while a queued payment awaits its rejection, so remainders are
  * clamped to 0.
  */
-async function refreshInvoices(db: Database, invoiceIds: Set<string>): Promise<void> {
-  const ids = toSqlList(invoiceIds);
+async function refreshInvoices(db: Database, ids: IdList): Promise<void> {
   await sql`
     UPDATE invoices SET (paid_total, remaining_amount, status) = (
       SELECT
@@ -110,8 +86,7 @@ async function refreshInvoices(db: Database, invoiceIds: Set<string>): Promise<v
   `.execute(db);
 }
 
-async function refreshDebts(db: Database, debtIds: Set<string>): Promise<void> {
-  const ids = toSqlList(debtIds);
+async function refreshDebts(db: Database, ids: IdList): Promise<void> {
   await sql`
     UPDATE debts SET (paid_total, remaining_amount, status) = (
       SELECT
@@ -135,7 +110,7 @@ async function refreshDebts(db: Database, debtIds: Set<string>): Promise<void> {
   `.execute(db);
 }
 
-async function refreshCustomers(db: Database, customerIds: Set<string>): Promise<void> {
+async function refreshCustomers(db: Database, ids: IdList): Promise<void> {
   await sql`
     UPDATE customers SET (balance_jod, balance_usd, next_due_date, active_invoice_count) = (
       SELECT
@@ -150,26 +125,30 @@ async function refreshCustomers(db: Database, customerIds: Set<string>): Promise
         SELECT currency, remaining_amount, due_date, 0
         FROM debts WHERE customer_id = customers.id AND remaining_amount > 0
       )
-    ) WHERE id IN ${toSqlList(customerIds)}
+    ) WHERE id IN ${ids}
   `.execute(db);
 }
 
 export async function refreshBalances(db: Database, scope: BalanceScope): Promise<void> {
-  if (scope.invoiceIds.size > 0) await refreshInvoices(db, scope.invoiceIds);
-  if (scope.debtIds.size > 0) await refreshDebts(db, scope.debtIds);
-  if (scope.customerIds.size > 0) await refreshCustomers(db, scope.customerIds);
+  if (scope.invoice.size + scope.debt.size + scope.customer.size === 0) return;
+  const invoiceIds = toSqlList(scope.invoice);
+  const debtIds = toSqlList(scope.debt);
+  if (scope.invoice.size > 0) await refreshInvoices(db, invoiceIds);
+  if (scope.debt.size > 0) await refreshDebts(db, debtIds);
+  await refreshCustomers(
+    db,
+    sql`(SELECT * FROM ${toSqlList(scope.customer)}
+      UNION ALL SELECT customer_id FROM invoices WHERE id IN ${invoiceIds}
+      UNION ALL SELECT customer_id FROM debts WHERE id IN ${debtIds})`,
+  );
 }
 
-export async function refreshAllBalances(db: Database): Promise<void> {
-  async function listIds(table: "invoices" | "debts" | "customers"): Promise<Set<string>> {
-    const rows = await db.selectFrom(table).select("id").execute();
-    return new Set(rows.map(({ id }) => id));
-  }
-
+export async function rebuildBalances(db: Database): Promise<void> {
   await db.deleteFrom("dues").execute();
-  await refreshBalances(db, {
-    invoiceIds: await listIds("invoices"),
-    debtIds: await listIds("debts"),
-    customerIds: await listIds("customers"),
-  });
+  const steps = { invoices: refreshInvoices, debts: refreshDebts, customers: refreshCustomers };
+  for (const [table, refreshRows] of Object.entries(steps)) {
+    for (const chunk of await listTableChunks(db, table)) {
+      await refreshRows(db, sql`(SELECT id FROM ${sql.table(table)} WHERE ${chunk})`);
+    }
+  }
 }

@@ -70,5 +70,10 @@ export function encodeInstallments(installments: Installment[], currency: Curren
 /** Reads the column `invoices.installments`. */
 export function decodeInstallments(json: string, currency: Currency): Installment[] {
   const rows: StoredInstallment[] = JSON.parse(json);
-  return rows.map(([dueDate, amount]) => ({ amount: decodeAmount(amount, currency), dueDate }));
+  let amount = "";
+  return rows.map(([dueDate, minorUnits], index) => {
+    const isRepeated = minorUnits === rows[index - 1]?.[1];
+    if (!isRepeated) amount = decodeAmount(minorUnits, currency);
+    return { amount, dueDate };
+  });
 }

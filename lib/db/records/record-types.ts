@@ -96,3 +96,15 @@ export function isKnownRecordType(type: string): type is RecordType {
 export function formatRecordKey({ type, id }: RecordKey): string {
   return `${type}:${id}`;
 }
+
+export function groupByRecordType<Item extends RecordKey>(
+  items: Iterable<Item>,
+): Map<RecordType, Item[]> {
+  const groups = new Map<RecordType, Item[]>();
+  for (const item of items) {
+    const group = groups.get(item.type) ?? [];
+    group.push(item);
+    groups.set(item.type, group);
+  }
+  return groups;
+}

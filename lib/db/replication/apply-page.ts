@@ -2,11 +2,11 @@ import { sql } from "kysely";
 
 import type { PullResponse } from "@/lib/api/generated";
 
-import { toSqlList } from "../bulk";
+import { splitIntoChunks, toSqlList } from "../bulk";
 import type { DeviceState, Ledger } from "../ledger";
 import { replayEntries, storeConfirmedStates } from "../outbox/pending-records";
-import { refreshAllBalances } from "../records/balances";
 import { encodeFlag } from "../records/columns";
+import { rebuildIndexesAndCaches } from "../records/rebuild";
 import {
   formatRecordKey,
   isKnownRecordType,
@@ -19,6 +19,9 @@ import type { Database } from "../schema";
 import { createIndexes, dropIndexes } from "../schema/indexes";
 
 export type Page = Pick<PullResponse, "records" | "tombstones" | "cursor" | "hasMore" | "isReset">;
+
+/** Bounds the work between two statements, so that a page does not block input. */
+const CHUNK_RECORD_COUNT = 500;
 
 /** Leaves out the record types of a newer server. */
 function listPageStates(page: Page): RecordState[] {
@@ -47,6 +50,16 @@ async function rebaseStates(ledger: Ledger, serverStates: RecordState[]): Promis
   ];
 }
 
+async function storeStates(
+  ledger: Ledger,
+  serverStates: RecordState[],
+  write: (db: Database, states: RecordState[]) => Promise<void>,
+): Promise<void> {
+  for (const chunk of splitIntoChunks(serverStates, CHUNK_RECORD_COUNT)) {
+    await write(ledger.db, await rebaseStates(ledger, chunk));
+  }
+}
+
 /** Empties the local copy, except for what the outbox creates. */
 async function clearRecords(ledger: Ledger): Promise<void> {
   const { db } = ledger;
@@ -54,6 +67,7 @@ async function clearRecords(ledger: Ledger): Promise<void> {
   for (const { table } of Object.values(RECORD_STORES)) {
     await sql`DELETE FROM ${sql.table(table)}`.execute(db);
   }
+  await createIndexes(db, "beforeRecords");
   const touchedRows = await db
     .updateTable("confirmed_records")
     .set({ data: null })
@@ -63,16 +77,11 @@ async function clearRecords(ledger: Ledger): Promise<void> {
   await replaceRows(db, await replayEntries(ledger, touchedIds));
 }
 
-async function finishDownload(db: Database): Promise<void> {
-  await createIndexes(db);
-  await refreshAllBalances(db);
-}
-
 /** The initial sync fills the tables directly, since no screen reads them before it completes. */
 async function applyInitialPage(ledger: Ledger, page: Page, isFirstPage: boolean): Promise<void> {
   if (isFirstPage) await clearRecords(ledger);
-  await replaceRows(ledger.db, await rebaseStates(ledger, listPageStates(page)));
-  if (!page.hasMore) await finishDownload(ledger.db);
+  await storeStates(ledger, listPageStates(page), replaceRows);
+  if (!page.hasMore) await rebuildIndexesAndCaches(ledger.db);
 }
 
 async function takeStagedPage(db: Database): Promise<RecordState[] | undefined> {
@@ -99,9 +108,9 @@ async function applyResetPage(ledger: Ledger, page: Page, isFirstPage: boolean):
 
   await clearRecords(ledger);
   for (let staged = await takeStagedPage(db); staged; staged = await takeStagedPage(db)) {
-    await replaceRows(db, await rebaseStates(ledger, staged));
+    await storeStates(ledger, staged, replaceRows);
   }
-  await finishDownload(db);
+  await rebuildIndexesAndCaches(db);
 }
 
 /**
@@ -123,7 +132,7 @@ export async function applyPage(
   await outerLedger.runTransaction(isVisible ? "sync" : null, async (ledger) => {
     if (isInitial) await applyInitialPage(ledger, page, isFirstPage);
     else if (isReset) await applyResetPage(ledger, page, isFirstPage);
-    else await writeRecords(ledger.db, await rebaseStates(ledger, listPageStates(page)));
+    else await storeStates(ledger, listPageStates(page), writeRecords);
 
     await ledger.db
       .updateTable("device_state")

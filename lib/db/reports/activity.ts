@@ -4,9 +4,9 @@ import { type RawBuilder, sql } from "kysely";
 import type { LedgerEntryKind, PaymentKind, RecordType } from "@/lib/api/generated";
 import type { Currency } from "@/lib/ledger";
 
+import { PAYER_NAME, selectCustomerName, selectTargetLabel } from "../labels";
 import type { Ledger } from "../ledger";
 import { convertOptionalAmount } from "../select";
-import { PAYMENT_SOURCE, selectCustomerName } from "./movement-sources";
 
 export type ActivityAction = "recorded" | "voided" | "deleted" | "cancelled" | "rescheduled";
 
@@ -70,7 +70,7 @@ const NUMBER_PREFIX = sql`substr(number, 1, instr(number, '-') - 1)`;
 const RECEIPT: Subject = {
   table: sql`payments`,
   condition: sql`line_index = 0`,
-  columns: sql`'receipt', receipt_id, kind, number, ${PAYMENT_SOURCE.name}, ${PAYMENT_SOURCE.label},
+  columns: sql`'receipt', receipt_id, kind, number, ${PAYER_NAME}, ${selectTargetLabel(sql`target_id`)},
     currency, (SELECT sum(amount) FROM payments AS line WHERE line.receipt_id = payments.receipt_id)`,
 };
 const INVOICE: Subject = {
@@ -114,6 +114,7 @@ const SOURCES: readonly ActivitySource[] = [
   {
     ...INVOICE,
     action: "cancelled",
+    condition: sql`cancellation_date IS NOT NULL`,
     occurredAt: sql`cancelled_at`,
     actor: sql`NULL, cancellation_device_code, cancellation_reason`,
   },

@@ -3,7 +3,6 @@ import { type CurrencyTotals, type DateRange, sumMinorUnitsByCurrency } from "@/
 import type { Ledger } from "../ledger";
 import { listRepresentatives, type RepresentativeSummary } from "../representatives";
 import { countMovements, getRepCashWeight, type GetWeight, selectType } from "./figures";
-import { REP_SOURCES } from "./movement-sources";
 import { ALL_DATES, type MovementSum, sumMovements } from "./movements";
 
 export interface RepCollections extends RepresentativeSummary {
@@ -36,8 +35,8 @@ export async function listRepCollections(
 ): Promise<RepCollections[]> {
   const representatives = await listRepresentatives(ledger, { includeRemoved: true });
   if (representatives.length === 0) return [];
-  const rangeSums = await sumMovements(ledger.db, range, { sources: REP_SOURCES });
-  const allSums = await sumMovements(ledger.db, ALL_DATES, { sources: REP_SOURCES });
+  const rangeSums = await sumMovements(ledger.db, range);
+  const allSums = await sumMovements(ledger.db, ALL_DATES);
   const rejectedPayments = await ledger.db
     .selectFrom("rejected_payments")
     .select(["rep_id", "currency", "amount"])

@@ -16,15 +16,9 @@ import {
   selectType,
   sumWeighted,
 } from "./figures";
-import { MONEY_SOURCES } from "./movement-sources";
-import {
-  ALL_DATES,
-  listTransactions,
-  type MovementSum,
-  sumMovements,
-  type Transaction,
-} from "./movements";
+import { ALL_DATES, type MovementSum, sumMovements } from "./movements";
 import { getUncollectedAmounts } from "./period";
+import { listTransactions, type Transaction } from "./transactions";
 
 export interface CollectorFigures {
   /** Both are absent for the merchant. */
@@ -65,8 +59,8 @@ export interface DailyReport {
   drawerBalances: Record<Currency, Decimal>;
 }
 
-function sumMoneyUpTo(ledger: Ledger, endDate: string): Promise<MovementSum[]> {
-  return sumMovements(ledger.db, { ...ALL_DATES, endDate }, { sources: MONEY_SOURCES });
+function sumMovementsUpTo(ledger: Ledger, endDate: string): Promise<MovementSum[]> {
+  return sumMovements(ledger.db, { ...ALL_DATES, endDate });
 }
 
 function sumDrawer(sums: readonly MovementSum[], currency: Currency): Decimal {
@@ -108,13 +102,13 @@ export async function getDrawerBalances(
   ledger: Ledger,
   date: string = ALL_DATES.endDate,
 ): Promise<Record<Currency, Decimal>> {
-  const sums = await sumMoneyUpTo(ledger, date);
+  const sums = await sumMovementsUpTo(ledger, date);
   return mapCurrencies((currency) => sumDrawer(sums, currency));
 }
 
 export async function getDailyReport(ledger: Ledger, date: string): Promise<DailyReport> {
   const range = { startDate: date, endDate: date };
-  const earlier = await sumMoneyUpTo(ledger, addDays(date, -1));
+  const earlier = await sumMovementsUpTo(ledger, addDays(date, -1));
   const sums = await sumMovements(ledger.db, range);
   const transactions = await listTransactions(ledger.db, range);
   const representatives = await listRepresentatives(ledger, { includeRemoved: true });
@@ -141,8 +135,8 @@ export async function getDailyReport(ledger: Ledger, date: string): Promise<Dail
 
 /** Each drawer's movements on `date`, also on a day with no activity. */
 export async function getDrawers(ledger: Ledger, date: string): Promise<Record<Currency, Drawer>> {
-  const earlier = await sumMoneyUpTo(ledger, addDays(date, -1));
+  const earlier = await sumMovementsUpTo(ledger, addDays(date, -1));
   const range = { startDate: date, endDate: date };
-  const sums = await sumMovements(ledger.db, range, { sources: MONEY_SOURCES });
+  const sums = await sumMovements(ledger.db, range);
   return mapCurrencies((currency) => calculateDrawer(earlier, sums, currency));
 }

@@ -4,6 +4,7 @@ export * from "./collections";
 export * from "./daily";
 export type { Figures, ReportLine } from "./figures";
 export * from "./forecast";
-export { ALL_DATES, listTransactions, type Transaction } from "./movements";
+export { ALL_DATES } from "./movements";
 export * from "./period";
 export * from "./statement";
+export * from "./transactions";

@@ -77,7 +77,7 @@ export async function getPeriodFigures(
 
 export async function getPeriodReport(ledger: Ledger, range: DateRange): Promise<PeriodReport> {
   const bucketUnit = chooseBucketUnit(range);
-  const sums = await sumMovements(ledger.db, range, { bucketUnit });
+  const sums = await sumMovements(ledger.db, range, bucketUnit);
   const uncollectedAmounts = await getUncollectedAmounts(ledger, range);
   return {
     range,
@@ -100,11 +100,11 @@ export async function listDailyCollections(
   range: DateRange,
 ): Promise<DayCollections[]> {
   const rows = await ledger.db
-    .selectFrom("payments")
+    .selectFrom("movement_totals")
     .select(["date", "currency", sql<number>`sum(amount)`.as("amount")])
+    .where("unit", "=", "day")
     .where((eb) => eb.between("date", range.startDate, range.endDate))
-    .where("kind", "=", "payment")
-    .where("voided_at", "is", null)
+    .where("type", "=", "payment")
     .groupBy(["date", "currency"])
     .execute();
   return splitDateRange(range, "day").map(({ startDate: date }) => {

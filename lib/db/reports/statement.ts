@@ -10,6 +10,7 @@ import {
   ZERO,
 } from "@/lib/ledger";
 
+import { selectTargetLabel } from "../labels";
 import type { Ledger } from "../ledger";
 import { convertOptionalAmount } from "../select";
 import { listActiveCurrencies } from "./figures";
@@ -109,8 +110,7 @@ async function readRows(ledger: Ledger, customerId: string): Promise<StatementRo
     FROM debts WHERE customer_id = ${customerId}
     UNION ALL
     SELECT kind, 'receipt', receipt_id, date, currency, number,
-      coalesce((SELECT item FROM invoices WHERE id = target_id),
-        (SELECT note FROM debts WHERE id = target_id)),
+      ${selectTargetLabel(sql`target_id`)},
       iif(kind = 'payment', method, NULL), amount, -1, voided_at IS NOT NULL, NULL, created_at,
       2 + line_index
     FROM payments WHERE customer_id = ${customerId}

@@ -1,25 +1,9 @@
 /** Tables that belong to this device alone. */
 import type { Generated } from "kysely";
 
-import type { Currency, Mutation, PaymentTargetType, RecordType } from "@/lib/api/generated";
+import type { Mutation, RecordType } from "@/lib/api/generated";
 
 import type { Flag } from "./record-tables";
-
-/**
- * A cache of everything still owed: one row per installment of an active invoice that is not fully
- * paid, and one per open debt. Due, overdue, aging and forecast figures are sums over it.
- */
-export interface DuesTable {
-  target_id: string;
-  /** Zero-based; 0 for a debt. */
-  installment_index: number;
-  target_type: PaymentTargetType;
-  customer_id: string | null;
-  currency: Currency;
-  /** Null for a debt without a due date. */
-  due_date: string | null;
-  unpaid_amount: number;
-}
 
 /** A single row. */
 export interface DeviceStateTable {
@@ -105,7 +89,6 @@ export interface AttachmentUploadsTable {
 }
 
 export interface DeviceTables {
-  dues: DuesTable;
   device_state: DeviceStateTable;
   counters: CountersTable;
   outbox: OutboxTable;

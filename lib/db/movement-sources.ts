@@ -3,6 +3,8 @@ import { type RawBuilder, sql } from "kysely";
 
 import type { RecordType } from "@/lib/api/generated";
 
+import { PAYER_NAME, selectCustomerName, selectTargetLabel } from "./labels";
+
 type Fragment = RawBuilder<unknown>;
 
 /** The columns of one table, which also has `currency`, as movements. Absent ones are NULL. */
@@ -16,8 +18,8 @@ export interface MovementSource {
   method?: Fragment;
   /** The representative who took or gave the money. */
   repId?: Fragment;
-  /** The GROUP BY list of an index that covers the columns above, which spares a sort. */
-  indexOrder?: Fragment;
+  /** Keeps it out of `movement_totals`, which is adjusted one record at a time. */
+  readsOtherRecords?: boolean;
   id: Fragment;
   number?: Fragment;
   name?: Fragment;
@@ -25,9 +27,7 @@ export interface MovementSource {
   createdAt: Fragment;
 }
 
-export function selectCustomerName(table: string): Fragment {
-  return sql`(SELECT name FROM customers WHERE id = ${sql.table(table)}.customer_id)`;
-}
+export const NULL = sql`NULL`;
 
 function sumInvoicePayments(kinds: Fragment): Fragment {
   return sql`(SELECT coalesce(sum(amount), 0) FROM payments
@@ -69,23 +69,19 @@ const TRUST_RECEIPT = {
   createdAt: sql`created_at`,
 } as const;
 
-export const PAYMENT_SOURCE: MovementSource = {
+const PAYMENT_SOURCE: MovementSource = {
   table: "payments",
   recordType: "receipt",
-  // Without the unary plus, SQLite drops the column from the grouping and sorts every row.
-  condition: sql`+voided_at IS NULL AND kind IN ('payment', 'discount', 'write_off')`,
+  condition: sql`voided_at IS NULL AND kind IN ('payment', 'discount', 'write_off')`,
   type: sql`kind`,
   date: sql`date`,
   amount: sql`amount`,
   method: sql`method`,
   repId: sql`rep_id`,
-  indexOrder: sql`date, currency, kind, voided_at, method, rep_id`,
   id: sql`receipt_id`,
   number: sql`number`,
-  name: sql`coalesce(${selectCustomerName("payments")},
-    (SELECT party_name FROM debts WHERE id = target_id))`,
-  label: sql`coalesce((SELECT item FROM invoices WHERE id = target_id),
-    (SELECT note FROM debts WHERE id = target_id))`,
+  name: PAYER_NAME,
+  label: selectTargetLabel(sql`target_id`),
   createdAt: sql`created_at`,
 };
 
@@ -116,6 +112,7 @@ export const MOVEMENT_SOURCES: readonly MovementSource[] = [
     condition: sql`cancellation_date IS NOT NULL`,
     type: sql`'cancellation'`,
     amount: sql`${RECEIVED_IN_APP} - refund - (${BOOKED_PROFIT})`,
+    readsOtherRecords: true,
   },
   {
     ...CANCELLATION,
@@ -177,8 +174,14 @@ export const MOVEMENT_SOURCES: readonly MovementSource[] = [
   },
 ];
 
-/** Those that can move money. A cash balance sums the whole history, so it skips the rest. */
-export const MONEY_SOURCES = MOVEMENT_SOURCES.filter(({ method }) => method);
-
-/** Those in which a representative can take or give money. */
-export const REP_SOURCES = MOVEMENT_SOURCES.filter(({ repId }) => repId);
+/** The movements of `source` that meet `condition`, with `extraColumns` after those of a sum. */
+export function selectMovements(
+  source: MovementSource,
+  condition: Fragment,
+  extraColumns: readonly Fragment[] = [],
+): Fragment {
+  const columns = sql`${source.type} AS type, ${source.date} AS date, currency,
+    ${source.method ?? NULL} AS method, ${source.repId ?? NULL} AS rep_id, ${source.amount} AS amount`;
+  return sql`SELECT ${sql.join([columns, ...extraColumns])}
+    FROM ${sql.table(source.table)} WHERE (${source.condition}) AND ${condition}`;
+}
