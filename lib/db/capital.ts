@@ -56,10 +56,12 @@ export async function getInvestedAmounts(
 }
 
 export async function getCapital(ledger: Ledger): Promise<Record<Currency, CapitalFigures>> {
-  const merchantTotals = await getEntryTotals(ledger, { kinds: listBookKinds("capital") });
-  const shareholderTotals = await getEntryTotals(ledger, { kinds: listBookKinds("shareholder") });
-  const investedTotals = await getInvestedAmounts(ledger);
-  const shop = await getShop(ledger);
+  const [merchantTotals, shareholderTotals, investedTotals, shop] = await Promise.all([
+    getEntryTotals(ledger, { kinds: listBookKinds("capital") }),
+    getEntryTotals(ledger, { kinds: listBookKinds("shareholder") }),
+    getInvestedAmounts(ledger),
+    getShop(ledger),
+  ]);
 
   return mapCurrencies((currency) => {
     const merchantCapital = getTotal(merchantTotals.balances, currency);

@@ -29,6 +29,9 @@ export interface ContactNoteSummary extends ContactNoteInput {
   createdAt: string;
 }
 
+/** By customer id. */
+export type PromiseDates = Map<string | null, string>;
+
 /** Newest first. */
 export async function listContactNotes(
   ledger: Ledger,
@@ -54,10 +57,10 @@ export async function listContactNotes(
 }
 
 /**
- * The promised date by customer id. A promise is open until the customer pays anything, makes a new
- * promise, or is contacted again after the promised date.
+ * A promise is open until the customer pays anything, makes a new promise, or is contacted again
+ * after the promised date.
  */
-export async function listOpenPromises(ledger: Ledger): Promise<Map<string | null, string>> {
+export async function listOpenPromises(ledger: Ledger): Promise<PromiseDates> {
   const { rows } = await sql<{ customer_id: string; promise_date: string }>`
     SELECT customer_id, promise_date FROM contact_notes AS note
     WHERE promise_date IS NOT NULL

@@ -3,6 +3,7 @@ import { sql } from "kysely";
 import { type Currency, type CurrencyTotals, filterTotals } from "@/lib/ledger";
 
 import { getInvestedAmounts } from "./capital";
+import { listOpenPromises } from "./contact-notes";
 import type { Ledger } from "./ledger";
 import { getReceiptTotals, type ReceiptTotals } from "./receipts/list";
 import type { Flag } from "./schema";
@@ -52,6 +53,15 @@ function subtractDueGroups(groups: DueGroup[], parts: DueGroup[]): DueGroup[] {
   });
 }
 
+function getRecordPresence({ db }: Ledger): Promise<{ has_customers: Flag; has_invoices: Flag }> {
+  return db
+    .selectNoFrom([
+      sql<Flag>`EXISTS (SELECT 1 FROM customers)`.as("has_customers"),
+      sql<Flag>`EXISTS (SELECT 1 FROM invoices)`.as("has_invoices"),
+    ])
+    .executeTakeFirstOrThrow();
+}
+
 export async function getHomeSummary(
   ledger: Ledger,
   { currency, limit = DEFAULT_LIST_LENGTH }: HomeOptions = {},
@@ -59,22 +69,24 @@ export async function getHomeSummary(
   const today = ledger.getToday();
   const listGroups = (period: CollectionPeriod): Promise<DueGroup[]> =>
     listDueGroups(ledger.db, buildPeriodCondition(period, today), { currency });
-  const dueGroups = await listGroups("due");
-  const todayGroups = await listGroups("today");
-  const { rows } = await sql<{ has_customers: Flag; has_invoices: Flag }>`
-    SELECT EXISTS (SELECT 1 FROM customers) AS has_customers,
-      EXISTS (SELECT 1 FROM invoices) AS has_invoices
-  `.execute(ledger.db);
-  const range = { startDate: today, endDate: today };
+  const [dueGroups, todayGroups, promiseDates, collectedToday, investedAmounts, presence] =
+    await Promise.all([
+      listGroups("due"),
+      listGroups("today"),
+      listOpenPromises(ledger),
+      getReceiptTotals(ledger, { range: { startDate: today, endDate: today }, currency }),
+      getInvestedAmounts(ledger),
+      getRecordPresence(ledger),
+    ]);
 
   return {
     today,
     dueToday: sumDueGroups(todayGroups),
     overdue: sumDueGroups(subtractDueGroups(dueGroups, todayGroups)),
-    collectedToday: await getReceiptTotals(ledger, { range, currency }),
-    capitalUsed: filterTotals(await getInvestedAmounts(ledger), currency),
-    toCollect: await buildToCollect(ledger, dueGroups, { currency, limit }),
-    hasCustomers: rows[0]?.has_customers === 1,
-    hasInvoices: rows[0]?.has_invoices === 1,
+    collectedToday,
+    capitalUsed: filterTotals(investedAmounts, currency),
+    toCollect: await buildToCollect(ledger, dueGroups, promiseDates, { currency, limit }),
+    hasCustomers: presence.has_customers === 1,
+    hasInvoices: presence.has_invoices === 1,
   };
 }

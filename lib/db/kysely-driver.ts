@@ -12,38 +12,38 @@ import {
 import type { Database, Tables } from "./schema";
 import type { SqlConnection, SqlValue } from "./sql-connection";
 
-/** Lends the one connection to one query or transaction at a time, in order of arrival. */
+/**
+ * Sends statements in order of arrival without waiting for earlier results, so that independent
+ * reads share one round trip. Only a transaction makes later arrivals wait.
+ */
 function createDriver(connection: SqlConnection): Driver {
-  const waiters: (() => void)[] = [];
-  let isLent = false;
-
-  const databaseConnection: DatabaseConnection = {
-    async executeQuery<ResultRow>(query: CompiledQuery): Promise<QueryResult<ResultRow>> {
-      const result = await connection.execute(query.sql, query.parameters as SqlValue[]);
-      return { rows: result.rows as ResultRow[], numAffectedRows: BigInt(result.changedRowCount) };
-    },
-    streamQuery() {
-      throw new Error("SqlConnection does not support streaming");
-    },
-  };
-
-  async function acquireConnection(): Promise<DatabaseConnection> {
-    if (isLent) await new Promise<void>((resolve) => waiters.push(resolve));
-    isLent = true;
-    return databaseConnection;
-  }
-
-  async function releaseConnection(): Promise<void> {
-    const nextWaiter = waiters.shift();
-    if (nextWaiter) nextWaiter();
-    else isLent = false;
-  }
+  let lastTransactionEnd = Promise.resolve();
+  let openTransaction: { handle: DatabaseConnection; end(): void } | undefined;
 
   return {
-    acquireConnection,
-    releaseConnection,
     async init() {},
-    async beginTransaction() {
+    async acquireConnection() {
+      const handle: DatabaseConnection = {
+        async executeQuery<ResultRow>(query: CompiledQuery): Promise<QueryResult<ResultRow>> {
+          if (openTransaction?.handle !== handle) await lastTransactionEnd;
+          const result = await connection.execute(query.sql, query.parameters as SqlValue[]);
+          return {
+            rows: result.rows as ResultRow[],
+            numAffectedRows: BigInt(result.changedRowCount),
+          };
+        },
+        streamQuery() {
+          throw new Error("SqlConnection does not support streaming");
+        },
+      };
+      return handle;
+    },
+    async beginTransaction(handle) {
+      const previousTransactionEnd = lastTransactionEnd;
+      let end = (): void => undefined;
+      lastTransactionEnd = new Promise((resolve) => (end = resolve));
+      await previousTransactionEnd;
+      openTransaction = { handle, end };
       await connection.execute("BEGIN IMMEDIATE", []);
     },
     async commitTransaction() {
@@ -54,9 +54,14 @@ function createDriver(connection: SqlConnection): Driver {
       // error would hide the cause.
       await connection.execute("ROLLBACK", []).catch(() => undefined);
     },
+    async releaseConnection(handle) {
+      if (openTransaction?.handle !== handle) return;
+      openTransaction.end();
+      openTransaction = undefined;
+    },
     async destroy() {
-      await acquireConnection();
-      await connection.close().finally(releaseConnection);
+      await lastTransactionEnd;
+      await connection.close();
     },
   };
 }

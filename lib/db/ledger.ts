@@ -7,7 +7,7 @@ import { createDatabase } from "./kysely-driver";
 import { configureConnection } from "./pragmas";
 import { rebuildIndexesAndCaches } from "./records/rebuild";
 import type { Database, Row } from "./schema";
-import { migrateDatabase } from "./schema/migrations";
+import { applyPendingMigrations, listPendingMigrations } from "./schema/migrations";
 import type { SqlConnection } from "./sql-connection";
 
 export type DeviceState = Row<"device_state">;
@@ -29,6 +29,8 @@ export interface Ledger {
   createId(): string;
   /** As of the last committed transaction. */
   getDeviceState(): DeviceState;
+  /** For `updateDeviceState` alone. Inside a transaction it takes effect with the commit. */
+  cacheDeviceState(state: DeviceState): void;
   /** Calls `listener` after each committed change. Returns the unsubscribe function. */
   subscribe(listener: (source: ChangeSource) => void): () => void;
   /**
@@ -54,34 +56,47 @@ function readDeviceState(db: Database): Promise<DeviceState> {
   return db.selectFrom("device_state").selectAll().executeTakeFirstOrThrow();
 }
 
-/** The ledger inside a transaction. A transaction that it starts is a savepoint. */
-function bindToTransaction(outerLedger: Ledger, db: Database): Ledger {
+async function migrateDatabase(transaction: Database): Promise<void> {
+  await applyPendingMigrations(transaction);
+  const state = await readDeviceState(transaction);
+  if (state.is_initial_sync_complete) await rebuildIndexesAndCaches(transaction);
+}
+
+/** Runs `work` in the transaction `db`. Returns its value and the device state that it wrote. */
+async function runInTransaction<Value>(
+  outerLedger: Ledger,
+  db: Database,
+  work: (ledger: Ledger) => Promise<Value>,
+): Promise<{ value: Value; deviceState?: DeviceState }> {
+  let deviceState: DeviceState | undefined;
   const ledger: Ledger = {
     ...outerLedger,
     db,
-    async runTransaction(_source, work) {
+    cacheDeviceState: (state) => void (deviceState = state),
+    // A transaction within a transaction is a savepoint.
+    async runTransaction(_source, nestedWork) {
+      const previousState = deviceState;
       await sql`SAVEPOINT nested`.execute(db);
       try {
-        return await work(ledger);
+        return await nestedWork(ledger);
       } catch (error) {
         await sql`ROLLBACK TO nested`.execute(db);
+        deviceState = previousState;
         throw error;
       } finally {
         await sql`RELEASE nested`.execute(db);
       }
     },
   };
-  return ledger;
+  const value = await work(ledger);
+  return { value, deviceState };
 }
 
 export async function openLedger(options: LedgerOptions): Promise<Ledger> {
   const { account, createId, getDeviceTime = () => Date.now() } = options;
   const db = createDatabase(options.connection);
-  await configureConnection(db);
-  await migrateDatabase(db, async (transaction) => {
-    const state = await readDeviceState(transaction);
-    if (state.is_initial_sync_complete) await rebuildIndexesAndCaches(transaction);
-  });
+  const [migrations] = await Promise.all([listPendingMigrations(db), configureConnection(db)]);
+  if (migrations.length > 0) await db.transaction().execute(migrateDatabase);
   let deviceState = await readDeviceState(db);
 
   const listeners = new Set<(source: ChangeSource) => void>();
@@ -95,16 +110,15 @@ export async function openLedger(options: LedgerOptions): Promise<Ledger> {
     getNow: () => new Date(getTime()),
     getToday: () => getDateAtOffset(getTime(), deviceState.utc_offset_minutes),
     getDeviceState: () => deviceState,
+    cacheDeviceState: (state) => void (deviceState = state),
     subscribe(listener) {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
     async runTransaction(source, work) {
-      const committed = await db.transaction().execute(async (transaction) => ({
-        value: await work(bindToTransaction(ledger, transaction)),
-        // Only sync changes the device state.
-        deviceState: source === "write" ? undefined : await readDeviceState(transaction),
-      }));
+      const committed = await db
+        .transaction()
+        .execute((transaction) => runInTransaction(ledger, transaction, work));
       deviceState = committed.deviceState ?? deviceState;
       if (source) listeners.forEach((listener) => listener(source));
       return committed.value;
@@ -118,7 +132,6 @@ export async function updateDeviceState(
   ledger: Ledger,
   fields: Partial<DeviceState>,
 ): Promise<void> {
-  await ledger.runTransaction(null, ({ db }) =>
-    db.updateTable("device_state").set(fields).execute(),
-  );
+  const query = ledger.db.updateTable("device_state").set(fields).returningAll();
+  ledger.cacheDeviceState(await query.executeTakeFirstOrThrow());
 }

@@ -12,12 +12,14 @@ async function setPageCacheSize(db: Database, kibibytes: number): Promise<void> 
 }
 
 export async function configureConnection(db: Database): Promise<void> {
-  await setPageCacheSize(db, PAGE_CACHE_KIBIBYTES);
-  await sql`PRAGMA wal_autocheckpoint = ${sql.lit(CHECKPOINT_PAGE_COUNT)}`.execute(db);
-  // A receipt is printed as soon as it is saved, so a commit has to survive a loss of power.
-  await sql`PRAGMA synchronous = FULL`.execute(db);
-  // Temporary files are not encrypted.
-  await sql`PRAGMA temp_store = MEMORY`.execute(db);
+  await Promise.all([
+    setPageCacheSize(db, PAGE_CACHE_KIBIBYTES),
+    sql`PRAGMA wal_autocheckpoint = ${sql.lit(CHECKPOINT_PAGE_COUNT)}`.execute(db),
+    // A receipt is printed as soon as it is saved, so a commit has to survive a loss of power.
+    sql`PRAGMA synchronous = FULL`.execute(db),
+    // Temporary files are not encrypted.
+    sql`PRAGMA temp_store = MEMORY`.execute(db),
+  ]);
 }
 
 /** Leaves the page cache's memory to `work`, which reads each page once and sorts a whole table. */

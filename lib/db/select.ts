@@ -10,7 +10,7 @@ import {
 } from "@/lib/ledger";
 
 /** `instr` has no wildcards, so a typed `%` or `_` matches only itself. */
-export function buildContainsCondition(column: string, fragment: string): RawBuilder<boolean> {
+function buildContainsCondition(column: string, fragment: string): RawBuilder<boolean> {
   return sql<boolean>`instr(${sql.ref(column)}, ${fragment}) > 0`;
 }
 

@@ -6,8 +6,9 @@ export interface SqlResult {
 }
 
 /**
- * One connection to an encrypted SQLite database, already keyed and in WAL mode. It does not
- * serialize callers: the Kysely driver holds the mutex and issues BEGIN and COMMIT.
+ * One connection to an encrypted SQLite database, already keyed and in WAL mode. It runs calls one at
+ * a time, in call order, also when an earlier one is still pending or fails. The Kysely driver issues
+ * BEGIN and COMMIT, and keeps other statements out of a transaction.
  */
 export interface SqlConnection {
   execute(sql: string, parameters: readonly SqlValue[]): Promise<SqlResult>;

@@ -38,7 +38,6 @@ test("caches balances and dues after a partial payment", async () => {
     paid_total: 15000,
     remaining_amount: 18000,
     next_due_date: "2026-03-10",
-    next_due_amount: 7000,
   });
   expect(
     await ledger.db.selectFrom("dues").select(["due_date", "unpaid_amount"]).execute(),

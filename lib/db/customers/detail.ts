@@ -43,18 +43,20 @@ export interface SimilarCustomerQuery {
 }
 
 export async function getCustomer(ledger: Ledger, id: string): Promise<CustomerDetail | null> {
-  const row = await ledger.db
+  const query = ledger.db
     .selectFrom("customers")
     .leftJoin("representatives", "representatives.id", "customers.rep_id")
     .selectAll("customers")
     .select("representatives.name as rep_name")
-    .where("customers.id", "=", id)
-    .executeTakeFirst();
+    .where("customers.id", "=", id);
+  const [row, invoices, allDebts] = await Promise.all([
+    query.executeTakeFirst(),
+    listInvoices(ledger, { customerId: id, sort: "active_first" }),
+    listDebts(ledger, { customerId: id }),
+  ]);
   if (!row) return null;
 
   const today = ledger.getToday();
-  const invoices = await listInvoices(ledger, { customerId: id, sort: "active_first" });
-  const allDebts = await listDebts(ledger, { customerId: id });
   const debts = allDebts.filter(({ status }) => status !== "void");
   const hasWriteOff = [...invoices, ...debts].some(({ status }) => status === "written_off");
   return {

@@ -37,9 +37,17 @@ async function sumRemaining(
   return sumMinorUnitsByCurrency(rows);
 }
 
+export async function getOwedAmounts(
+  ledger: Ledger,
+): Promise<Pick<DueTotals, "owedToShop" | "installments" | "freeDebts">> {
+  const [installments, freeDebts] = await Promise.all([
+    sumRemaining(ledger, "invoices", "active"),
+    sumRemaining(ledger, "debts", "open"),
+  ]);
+  return { owedToShop: addTotals(installments, freeDebts), installments, freeDebts };
+}
+
 export async function getDueTotals(ledger: Ledger): Promise<DueTotals> {
-  const installments = await sumRemaining(ledger, "invoices", "active");
-  const freeDebts = await sumRemaining(ledger, "debts", "open");
   const delinquents = await ledger.db
     .selectFrom("customers")
     .select([
@@ -50,9 +58,7 @@ export async function getDueTotals(ledger: Ledger): Promise<DueTotals> {
     .where(buildCustomerConditions(ledger.getToday()).delinquent)
     .executeTakeFirstOrThrow();
   return {
-    owedToShop: addTotals(installments, freeDebts),
-    installments,
-    freeDebts,
+    ...(await getOwedAmounts(ledger)),
     owedToSuppliers: (await getPartyTotals(ledger, "supplier")).positiveBalances,
     delinquentCount: delinquents.count,
     owedByDelinquents: {

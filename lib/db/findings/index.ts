@@ -2,10 +2,17 @@
 import type Decimal from "decimal.js";
 import { sql } from "kysely";
 
-import { addDays, calculateRatio, convertFromMinorUnits, type Currency } from "@/lib/ledger";
+import {
+  addDays,
+  calculateRatio,
+  convertFromMinorUnits,
+  type Currency,
+  getTotal,
+} from "@/lib/ledger";
 
+import { getOwedAmounts } from "../debts/totals";
 import type { Ledger } from "../ledger";
-import { getForecastReport, getOwedAmount } from "../reports";
+import { buildPeriodCondition } from "../to-collect";
 import { getPastDues } from "./past-dues";
 import { countSalesWithoutCost } from "./sales-without-cost";
 
@@ -40,11 +47,14 @@ async function getUpcomingAmounts(ledger: Ledger, currency: Currency): Promise<U
     SELECT sum(upcoming_amount) AS amount,
       sum(max(min(upcoming_amount, price - down_payment - paid_total - overdue_amount), 0)) AS capital
     FROM (
-      SELECT target_id AS id, sum(iif(due_date < ${today}, unpaid_amount, 0)) AS overdue_amount,
+      SELECT price, down_payment, paid_total,
+        sum(iif(due_date < ${today}, unpaid_amount, 0)) AS overdue_amount,
         sum(iif(due_date < ${today}, 0, unpaid_amount)) AS upcoming_amount
-      FROM dues WHERE currency = ${currency} AND due_date < ${addDays(today, FINDING_DAY_COUNT)}
-      GROUP BY +target_id
-    ) JOIN invoices USING (id)
+      FROM invoices CROSS JOIN dues ON target_id = id
+      WHERE status = 'active' AND invoices.currency = ${currency}
+        AND due_date < ${addDays(today, FINDING_DAY_COUNT)}
+      GROUP BY invoices.rowid
+    )
   `.execute(ledger.db);
   const capital = rows[0]?.capital ?? 0;
   return {
@@ -75,17 +85,31 @@ async function getEarlierPercent(ledger: Ledger, currency: Currency): Promise<nu
   return owedAmount.isZero() ? undefined : calculatePercent(overdueAmount, owedAmount);
 }
 
+async function getOverdueShare(
+  ledger: Ledger,
+  currency: Currency,
+): Promise<OverdueShare | undefined> {
+  const [owedAmounts, overdueRow, earlierPercent] = await Promise.all([
+    getOwedAmounts(ledger),
+    ledger.db
+      .selectFrom("dues")
+      .select(sql<number>`coalesce(sum(unpaid_amount), 0)`.as("amount"))
+      .where(buildPeriodCondition("overdue", ledger.getToday()))
+      .where("currency", "=", currency)
+      .executeTakeFirstOrThrow(),
+    getEarlierPercent(ledger, currency),
+  ]);
+  const owedAmount = getTotal(owedAmounts.owedToShop, currency);
+  if (owedAmount.isZero()) return undefined;
+  const overdueAmount = convertFromMinorUnits(overdueRow.amount, currency);
+  return { overdueAmount, percent: calculatePercent(overdueAmount, owedAmount), earlierPercent };
+}
+
 export async function getFindings(ledger: Ledger, currency: Currency): Promise<Findings> {
-  const forecast = (await getForecastReport(ledger)).currencies.find(
-    (figures) => figures.currency === currency,
-  );
-  return {
-    ...(await getUpcomingAmounts(ledger, currency)),
-    overdueShare: forecast && {
-      overdueAmount: forecast.overdueAmount,
-      percent: calculatePercent(forecast.overdueAmount, getOwedAmount(forecast)),
-      earlierPercent: await getEarlierPercent(ledger, currency),
-    },
-    salesWithoutCostCount: await countSalesWithoutCost(ledger, currency),
-  };
+  const [upcomingAmounts, overdueShare, salesWithoutCostCount] = await Promise.all([
+    getUpcomingAmounts(ledger, currency),
+    getOverdueShare(ledger, currency),
+    countSalesWithoutCost(ledger, currency),
+  ]);
+  return { ...upcomingAmounts, overdueShare, salesWithoutCostCount };
 }

@@ -55,7 +55,11 @@ export async function getPastDues(
         paid_total - coalesce(later_amount, 0) AS paid_amount,
         (SELECT sum(value ->> 1) FROM json_each(installments) WHERE value ->> 0 < ${date}) AS due_amount
       FROM invoices LEFT JOIN later_payments USING (id)
-      WHERE sale_date <= ${date} AND (cancellation_date IS NULL OR cancellation_date > ${date})
+      WHERE invoices.rowid IN (
+        SELECT rowid FROM invoices WHERE status = 'active' AND currency = ${currency}
+        UNION ALL SELECT rowid FROM invoices WHERE id IN (SELECT id FROM later_payments)
+        UNION ALL SELECT rowid FROM invoices WHERE cancellation_date > ${date}
+      ) AND sale_date <= ${date} AND (cancellation_date IS NULL OR cancellation_date > ${date})
       UNION ALL
       SELECT id, currency, '[]', amount, paid_total - coalesce(later_amount, 0),
         iif(due_date < ${date}, amount, 0)

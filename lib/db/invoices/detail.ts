@@ -82,13 +82,17 @@ function getMonthlyAmount(row: Row<"invoices">, installments: AllocatedInstallme
 
 export async function getInvoice(ledger: Ledger, id: string): Promise<InvoiceDetail | null> {
   const today = ledger.getToday();
-  const row = await selectInvoiceSummaries(ledger.db, today)
+  const query = selectInvoiceSummaries(ledger.db, today)
     .leftJoin("customers", "customers.id", "invoices.customer_id")
     .selectAll("invoices")
     .select(["customers.phone", "customers.guarantor_name", "customers.guarantor_phone"])
     .select(buildPendingCondition("invoice.create", "invoices.id").as("is_pending"))
-    .where("invoices.id", "=", id)
-    .executeTakeFirst();
+    .where("invoices.id", "=", id);
+  const [row, payments, clearances] = await Promise.all([
+    query.executeTakeFirst(),
+    listReceipts(ledger, { targetId: id }),
+    listClearances(ledger, { invoiceId: id }),
+  ]);
   if (!row) return null;
 
   const summary = mapInvoiceSummary(row, today);
@@ -104,7 +108,6 @@ export async function getInvoice(ledger: Ledger, id: string): Promise<InvoiceDet
     // A cancelled invoice has nothing overdue, and no due date precedes the sale.
     today: row.status === "cancelled" ? row.sale_date : today,
   });
-  const payments = await listReceipts(ledger, { targetId: id });
   const paidAmounts = payments
     .filter(({ kind, isVoid }) => !isVoid && (kind === "payment" || kind === "opening_balance"))
     .map(({ amount }) => amount);
@@ -132,7 +135,7 @@ export async function getInvoice(ledger: Ledger, id: string): Promise<InvoiceDet
     scheduleHistory: readScheduleHistory(row),
     payments,
     cancellation: mapCancellation(row),
-    clearance: (await listClearances(ledger, { invoiceId: id }))[0],
+    clearance: clearances[0],
     refundableAmount: sumAmounts([downPayment, ...paidAmounts]),
     canDelete:
       row.status !== "cancelled" && payments.every(({ kind }) => kind === "opening_balance"),

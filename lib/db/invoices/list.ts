@@ -95,12 +95,14 @@ export async function getInvoiceTotals(
 ): Promise<InvoiceListTotals> {
   const conditions = buildFilterConditions(ledger.getToday());
   const query = ledger.db.selectFrom("invoices").where(buildScopeCondition(options));
-  const counts = await query.select(buildCounts(conditions)).executeTakeFirstOrThrow();
-  const remainingRows = await query
+  const remainingQuery = query
     .select(["currency", sql<number>`sum(remaining_amount)`.as("amount")])
     .where(conditions.active)
     .where(conditions[options.filter ?? "all"])
-    .groupBy("currency")
-    .execute();
+    .groupBy("currency");
+  const [counts, remainingRows] = await Promise.all([
+    query.select(buildCounts(conditions)).executeTakeFirstOrThrow(),
+    remainingQuery.execute(),
+  ]);
   return { counts, remainingAmounts: sumMinorUnitsByCurrency(remainingRows) };
 }

@@ -10,7 +10,6 @@ import {
 
 import { selectCustomerName } from "../labels";
 import type { Database } from "../schema";
-import { convertOptionalAmount } from "../select";
 
 export interface InvoiceSummary {
   id: string;
@@ -32,9 +31,8 @@ export interface InvoiceSummary {
   installmentCount: number;
   /** 0 once cancelled, since the schedule no longer applies. */
   paidInstallmentCount: number;
-  /** The oldest installment that is not fully paid, and its unpaid part. */
+  /** The oldest installment that is not fully paid. */
   nextDueDate?: string;
-  nextDueAmount?: Decimal;
   daysOverdue: number;
 }
 
@@ -54,7 +52,6 @@ export function selectInvoiceSummaries(db: Database, today: string) {
     "remaining_amount",
     "installment_count",
     "invoices.next_due_date",
-    "next_due_amount",
     selectCustomerName("invoices").as("name"),
     sql<number>`(SELECT count(*) FROM dues WHERE target_id = invoices.id)`.as("unpaid_count"),
     sql<number | null>`(SELECT sum(unpaid_amount) FROM dues
@@ -82,7 +79,6 @@ export function mapInvoiceSummary(row: SummaryRow, today: string): InvoiceSummar
     installmentCount: row.installment_count,
     paidInstallmentCount: row.status === "cancelled" ? 0 : row.installment_count - row.unpaid_count,
     nextDueDate: row.next_due_date ?? undefined,
-    nextDueAmount: convertOptionalAmount(row.next_due_amount, currency),
     daysOverdue,
   };
 }

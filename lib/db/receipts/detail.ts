@@ -9,7 +9,6 @@ import {
   sumAmounts,
 } from "@/lib/ledger";
 
-import { toSqlList } from "../bulk";
 import { readInstallments, readScheduleHistory } from "../invoices/installments";
 import type { Ledger } from "../ledger";
 import type { Row } from "../schema";
@@ -85,24 +84,25 @@ function mapLine(
 }
 
 export async function getReceipt(ledger: Ledger, id: string): Promise<ReceiptDetail | null> {
-  const [summary] = await listReceipts(ledger, { id });
-  const payments = await ledger.db
-    .selectFrom("payments")
-    .leftJoin("customers", "customers.id", "payments.customer_id")
-    .leftJoin("debts", "debts.id", "payments.target_id")
-    .selectAll("payments")
-    .select(["customers.phone", "debts.party_phone", "debts.note as debt_note"])
-    .where("receipt_id", "=", id)
-    .orderBy("line_index")
-    .execute();
+  const paymentQuery = ledger.db.selectFrom("payments").where("receipt_id", "=", id);
+  const [[summary], payments, invoices] = await Promise.all([
+    listReceipts(ledger, { id }),
+    paymentQuery
+      .leftJoin("customers", "customers.id", "payments.customer_id")
+      .leftJoin("debts", "debts.id", "payments.target_id")
+      .selectAll("payments")
+      .select(["customers.phone", "debts.party_phone", "debts.note as debt_note"])
+      .orderBy("line_index")
+      .execute(),
+    ledger.db
+      .selectFrom("invoices")
+      .selectAll()
+      .where("id", "in", paymentQuery.select("target_id"))
+      .execute(),
+  ]);
   const [firstPayment] = payments;
   if (!summary || !firstPayment) return null;
 
-  const invoices = await ledger.db
-    .selectFrom("invoices")
-    .selectAll()
-    .where("id", "in", toSqlList(payments.map((payment) => payment.target_id)))
-    .execute();
   const lines = payments.map((payment) =>
     mapLine(
       payment,

@@ -116,8 +116,10 @@ async function listPayableItems(db: Database, target: PaymentTarget): Promise<Pa
   if (target.type !== "customer") {
     return (await debts.where("id", "=", target.id).execute()).map(mapDebtItem);
   }
-  const invoiceRows = await invoices.where("customer_id", "=", target.id).orderBy("id").execute();
-  const debtRows = await debts.where("customer_id", "=", target.id).orderBy("id").execute();
+  const [invoiceRows, debtRows] = await Promise.all([
+    invoices.where("customer_id", "=", target.id).orderBy("id").execute(),
+    debts.where("customer_id", "=", target.id).orderBy("id").execute(),
+  ]);
   return [...invoiceRows.map(mapInvoiceItem), ...debtRows.map(mapDebtItem)].filter(
     (item) => item.currency === target.currency && item.remainingAmount.gt(0),
   );
@@ -141,16 +143,24 @@ function suggestAmounts(
   return { dueAmount: dueAmount ?? ZERO, dueWithNextAmount };
 }
 
-export async function getPayable(ledger: Ledger, target: PaymentTarget): Promise<Payable | null> {
-  const items = await listPayableItems(ledger.db, target);
-  const source = target.type === "customer" ? { ...target, customerId: target.id } : items[0];
-  if (!source) return null;
-
-  const customer = await ledger.db
+function readCustomer(db: Database, { type, id }: PaymentTarget) {
+  const table = type === "invoice" ? "invoices" : "debts";
+  const customerId =
+    type === "customer" ? id : db.selectFrom(table).select("customer_id").where("id", "=", id);
+  return db
     .selectFrom("customers")
     .select(["name", "rep_id"])
-    .where("id", "=", source.customerId ?? "")
+    .where("id", "=", customerId)
     .executeTakeFirst();
+}
+
+export async function getPayable(ledger: Ledger, target: PaymentTarget): Promise<Payable | null> {
+  const [items, customer] = await Promise.all([
+    listPayableItems(ledger.db, target),
+    readCustomer(ledger.db, target),
+  ]);
+  const source = target.type === "customer" ? { ...target, customerId: target.id } : items[0];
+  if (!source) return null;
   if (target.type === "customer" && !customer) return null;
   return {
     currency: source.currency,

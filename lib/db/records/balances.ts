@@ -34,6 +34,8 @@ export function findBalanceScope(states: readonly RecordState[]): BalanceScope {
 
 const PAID_TOTAL = sql`coalesce(sum(payments.amount), 0)`;
 const IS_WRITTEN_OFF = sql`max(payments.kind IN ('write_off', 'closure'))`;
+const NEXT_DUE_DATE = sql`(SELECT due_date FROM dues WHERE target_id = invoices.id
+  ORDER BY installment_index LIMIT 1)`;
 
 /** Leaves unchanged rows alone, since each lies on another page of the index by date. */
 async function refreshInvoiceDues(db: Database, invoiceIds: IdList): Promise<void> {
@@ -79,10 +81,8 @@ async function refreshInvoices(db: Database, ids: IdList): Promise<void> {
   `.execute(db);
   await refreshInvoiceDues(db, ids);
   await sql`
-    UPDATE invoices SET (next_due_date, next_due_amount) = (
-      SELECT due_date, unpaid_amount FROM dues
-      WHERE target_id = invoices.id ORDER BY installment_index LIMIT 1
-    ) WHERE id IN ${ids}
+    UPDATE invoices SET next_due_date = ${NEXT_DUE_DATE}
+    WHERE id IN ${ids} AND next_due_date IS NOT ${NEXT_DUE_DATE}
   `.execute(db);
 }
 

@@ -42,7 +42,7 @@ export function encodeReceipt(receipt: Receipt): NewRow<"payments">[] {
   }));
 }
 
-export function decodePayment(row: Row<"payments">): Payment {
+function decodePayment(row: Row<"payments">): Payment {
   return {
     targetType: row.target_type,
     targetId: row.target_id,

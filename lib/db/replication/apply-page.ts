@@ -3,7 +3,7 @@ import { sql } from "kysely";
 import type { PullResponse } from "@/lib/api/generated";
 
 import { splitIntoChunks, toSqlList } from "../bulk";
-import type { DeviceState, Ledger } from "../ledger";
+import { type DeviceState, type Ledger, updateDeviceState } from "../ledger";
 import { replayEntries, storeConfirmedStates } from "../outbox/pending-records";
 import { encodeFlag } from "../records/columns";
 import { rebuildIndexesAndCaches } from "../records/rebuild";
@@ -126,23 +126,22 @@ export async function applyPage(
   const isFirstPage = page.isReset || state.cursor === null;
   const isInitial = !state.is_initial_sync_complete;
   const isReset = !isInitial && (isFirstPage || state.is_resetting === 1);
-  const isVisible =
-    isInitial || isReset ? !page.hasMore : page.records.length + page.tombstones.length > 0;
+  const isDownload = isInitial || isReset;
+  const newDeviceFields = {
+    ...deviceFields,
+    cursor: page.cursor,
+    is_initial_sync_complete: encodeFlag(!isInitial || !page.hasMore),
+    is_resetting: encodeFlag(isReset && page.hasMore),
+    record_format_version: isFirstPage ? RECORD_FORMAT_VERSION : state.record_format_version,
+  };
+  if (!isDownload && page.records.length + page.tombstones.length === 0) {
+    return updateDeviceState(outerLedger, newDeviceFields);
+  }
 
-  await outerLedger.runTransaction(isVisible ? "sync" : null, async (ledger) => {
+  await outerLedger.runTransaction(isDownload && page.hasMore ? null : "sync", async (ledger) => {
     if (isInitial) await applyInitialPage(ledger, page, isFirstPage);
     else if (isReset) await applyResetPage(ledger, page, isFirstPage);
     else await storeStates(ledger, listPageStates(page), writeRecords);
-
-    await ledger.db
-      .updateTable("device_state")
-      .set({
-        ...deviceFields,
-        cursor: page.cursor,
-        is_initial_sync_complete: encodeFlag(!isInitial || !page.hasMore),
-        is_resetting: encodeFlag(isReset && page.hasMore),
-        record_format_version: isFirstPage ? RECORD_FORMAT_VERSION : state.record_format_version,
-      })
-      .execute();
+    await updateDeviceState(ledger, newDeviceFields);
   });
 }

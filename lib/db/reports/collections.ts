@@ -9,8 +9,6 @@ export interface RepCollections extends RepresentativeSummary {
   /** Accepted payments in the range, cash and transfer. */
   collected: CurrencyTotals;
   paymentCount: number;
-  /** Handed to the shop in the range. */
-  handedOver: CurrencyTotals;
   /**
    * Now, whatever the range: cash collections and cash under review, less handovers and what the
    * representative returned.
@@ -33,16 +31,17 @@ export async function listRepCollections(
   ledger: Ledger,
   range: DateRange = ALL_DATES,
 ): Promise<RepCollections[]> {
-  const representatives = await listRepresentatives(ledger, { includeRemoved: true });
-  if (representatives.length === 0) return [];
-  const rangeSums = await sumMovements(ledger.db, range);
-  const allSums = await sumMovements(ledger.db, ALL_DATES);
-  const rejectedPayments = await ledger.db
-    .selectFrom("rejected_payments")
-    .select(["rep_id", "currency", "amount"])
-    .where("resolved_at", "is", null)
-    .where("method", "=", "cash")
-    .execute();
+  const [representatives, rangeSums, allSums, rejectedPayments] = await Promise.all([
+    listRepresentatives(ledger, { includeRemoved: true }),
+    sumMovements(ledger.db, range),
+    sumMovements(ledger.db, ALL_DATES),
+    ledger.db
+      .selectFrom("rejected_payments")
+      .select(["rep_id", "currency", "amount"])
+      .where("resolved_at", "is", null)
+      .where("method", "=", "cash")
+      .execute(),
+  ]);
 
   return representatives.map((representative) => {
     const isOwn = (row: { rep_id: string | null }): boolean => row.rep_id === representative.id;
@@ -51,7 +50,6 @@ export async function listRepCollections(
       ...representative,
       collected: sumWeightedTotals(sums, selectType("payment")),
       paymentCount: countMovements(sums, "payment"),
-      handedOver: sumWeightedTotals(sums, selectType("handover")),
       cashOnHand: sumWeightedTotals(allSums.filter(isOwn), getRepCashWeight),
       cashUnderReview: sumMinorUnitsByCurrency(rejectedPayments.filter(isOwn)),
     };

@@ -108,11 +108,13 @@ export async function getDrawerBalances(
 
 export async function getDailyReport(ledger: Ledger, date: string): Promise<DailyReport> {
   const range = { startDate: date, endDate: date };
-  const earlier = await sumMovementsUpTo(ledger, addDays(date, -1));
-  const sums = await sumMovements(ledger.db, range);
-  const transactions = await listTransactions(ledger.db, range);
-  const representatives = await listRepresentatives(ledger, { includeRemoved: true });
-  const uncollectedAmounts = await getUncollectedAmounts(ledger, range);
+  const [earlier, sums, transactions, representatives, uncollectedAmounts] = await Promise.all([
+    sumMovementsUpTo(ledger, addDays(date, -1)),
+    sumMovements(ledger.db, range),
+    listTransactions(ledger.db, range),
+    listRepresentatives(ledger, { includeRemoved: true }),
+    getUncollectedAmounts(ledger, range),
+  ]);
 
   return {
     date,
@@ -135,8 +137,9 @@ export async function getDailyReport(ledger: Ledger, date: string): Promise<Dail
 
 /** Each drawer's movements on `date`, also on a day with no activity. */
 export async function getDrawers(ledger: Ledger, date: string): Promise<Record<Currency, Drawer>> {
-  const earlier = await sumMovementsUpTo(ledger, addDays(date, -1));
-  const range = { startDate: date, endDate: date };
-  const sums = await sumMovements(ledger.db, range);
+  const [earlier, sums] = await Promise.all([
+    sumMovementsUpTo(ledger, addDays(date, -1)),
+    sumMovements(ledger.db, { startDate: date, endDate: date }),
+  ]);
   return mapCurrencies((currency) => calculateDrawer(earlier, sums, currency));
 }

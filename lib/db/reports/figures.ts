@@ -52,7 +52,7 @@ const ADJUSTMENT_WEIGHTS: Partial<Record<MovementType, number>> = {
   cash_adjustment_out: -1,
 };
 
-export const getMoneyWeight: GetWeight = ({ type }) => MOVEMENT_EFFECTS[type].money;
+const getMoneyWeight: GetWeight = ({ type }) => MOVEMENT_EFFECTS[type].money;
 
 export const getAdjustmentWeight: GetWeight = ({ type }) => ADJUSTMENT_WEIGHTS[type] ?? 0;
 

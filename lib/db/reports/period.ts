@@ -77,8 +77,10 @@ export async function getPeriodFigures(
 
 export async function getPeriodReport(ledger: Ledger, range: DateRange): Promise<PeriodReport> {
   const bucketUnit = chooseBucketUnit(range);
-  const sums = await sumMovements(ledger.db, range, bucketUnit);
-  const uncollectedAmounts = await getUncollectedAmounts(ledger, range);
+  const [sums, uncollectedAmounts] = await Promise.all([
+    sumMovements(ledger.db, range, bucketUnit),
+    getUncollectedAmounts(ledger, range),
+  ]);
   return {
     range,
     bucketUnit,

@@ -31,7 +31,9 @@ const INDEXES = {
     payments_by_customer: "payments (customer_id, created_at)",
     clearances_by_invoice: "clearances (invoice_id)",
     ledger_entries_by_date: "ledger_entries (date)",
-    ledger_entries_by_party: "ledger_entries (party_id) WHERE party_id IS NOT NULL",
+    ledger_entries_by_kind: "ledger_entries (kind, currency, voided_at, amount)",
+    ledger_entries_by_party:
+      "ledger_entries (party_id, currency, kind, voided_at, amount, date) WHERE party_id IS NOT NULL",
     trust_receipts_by_date: "trust_receipts (date)",
     trust_receipts_by_return: "trust_receipts (return_date) WHERE return_date IS NOT NULL",
     attachments_by_owner: "attachments (owner_id)",

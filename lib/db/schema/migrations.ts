@@ -14,25 +14,22 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
   MOVEMENT_TOTALS_MIGRATION,
 ];
 
-/** `finishMigration` runs in the transaction of the migrations, and only if there are any. */
-export async function migrateDatabase(
-  db: Database,
-  finishMigration: (transaction: Database) => Promise<void>,
-): Promise<void> {
-  await db.transaction().execute(async (transaction) => {
-    const { rows } = await sql<{ user_version: number }>`PRAGMA user_version`.execute(transaction);
-    const appliedCount = rows[0]?.user_version ?? 0;
-    if (appliedCount > MIGRATIONS.length) {
-      throw new Error(
-        `Database schema version ${appliedCount} is newer than the supported ${MIGRATIONS.length}`,
-      );
-    }
-    if (appliedCount === MIGRATIONS.length) return;
-    await dropIndexes(transaction);
-    for (const statement of MIGRATIONS.slice(appliedCount).flat()) {
-      await sql.raw(statement).execute(transaction);
-    }
-    await finishMigration(transaction);
-    await sql`PRAGMA user_version = ${sql.lit(MIGRATIONS.length)}`.execute(transaction);
-  });
+export async function listPendingMigrations(db: Database): Promise<typeof MIGRATIONS> {
+  const { rows } = await sql<{ user_version: number }>`PRAGMA user_version`.execute(db);
+  const appliedCount = rows[0]?.user_version ?? 0;
+  if (appliedCount > MIGRATIONS.length) {
+    throw new Error(
+      `Database schema version ${appliedCount} is newer than the supported ${MIGRATIONS.length}`,
+    );
+  }
+  return MIGRATIONS.slice(appliedCount);
+}
+
+/** Leaves the database without its secondary indexes. */
+export async function applyPendingMigrations(transaction: Database): Promise<void> {
+  await dropIndexes(transaction);
+  for (const statement of (await listPendingMigrations(transaction)).flat()) {
+    await sql.raw(statement).execute(transaction);
+  }
+  await sql`PRAGMA user_version = ${sql.lit(MIGRATIONS.length)}`.execute(transaction);
 }

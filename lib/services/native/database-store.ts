@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
-import type { SqlConnection, SqlValue } from "@/lib/db/sql-connection";
+import type { SqlConnection, SqlResult, SqlValue } from "@/lib/db/sql-connection";
 import { validateDatabaseKey } from "../database-key";
 import type { DatabaseStore } from "../storage";
 
@@ -24,18 +24,31 @@ async function configureDatabase(database: SQLiteDatabase, key: string): Promise
   await database.execAsync("PRAGMA journal_mode = WAL");
 }
 
+async function executeStatement(
+  database: SQLiteDatabase,
+  sql: string,
+  parameters: readonly SqlValue[],
+): Promise<SqlResult> {
+  const statement = await database.prepareAsync(sql);
+  try {
+    const result = await statement.executeAsync<Record<string, SqlValue>>([...parameters]);
+    return { rows: await result.getAllAsync(), changedRowCount: result.changes };
+  } finally {
+    await statement.finalizeAsync();
+  }
+}
+
+/** A statement takes several native calls, which must not interleave with another's. */
 function createConnection(database: SQLiteDatabase): SqlConnection {
+  let lastCall: Promise<unknown> = Promise.resolve();
+  function enqueueCall<Value>(call: () => Promise<Value>): Promise<Value> {
+    const result = lastCall.then(call, call);
+    lastCall = result;
+    return result;
+  }
   return {
-    async execute(sql, parameters) {
-      const statement = await database.prepareAsync(sql);
-      try {
-        const result = await statement.executeAsync<Record<string, SqlValue>>([...parameters]);
-        return { rows: await result.getAllAsync(), changedRowCount: result.changes };
-      } finally {
-        await statement.finalizeAsync();
-      }
-    },
-    close: () => database.closeAsync(),
+    execute: (sql, parameters) => enqueueCall(() => executeStatement(database, sql, parameters)),
+    close: () => enqueueCall(() => database.closeAsync()),
   };
 }
 

@@ -8,9 +8,9 @@ import {
 } from "@/testing/ledger-scenario";
 import { createTestLedger } from "@/testing/test-ledger";
 
-import { createContactNote } from "./contact-notes";
-import { getHomeSummary } from "./home";
-import { listToCollect } from "./to-collect";
+import { createContactNote } from "../contact-notes";
+import { getHomeSummary } from "../home";
+import { listToCollect } from ".";
 
 let ledger;
 beforeEach(async () => {

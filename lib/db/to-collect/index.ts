@@ -1,0 +1,3 @@
+export * from "./collection-items";
+export * from "./due-groups";
+export * from "./list";

@@ -1,0 +1,91 @@
+import { sql } from "kysely";
+
+import { compareText } from "@/lib/ledger";
+
+import { toSqlList } from "../bulk";
+import { listOpenPromises, type PromiseDates } from "../contact-notes";
+import type { Ledger } from "../ledger";
+import { type CollectionItem, describeDueGroups } from "./collection-items";
+import {
+  buildPeriodCondition,
+  type CollectionPeriod,
+  type DueGroup,
+  type DueScope,
+  type DueTotals,
+  listDueGroups,
+  sumDueGroups,
+} from "./due-groups";
+
+export interface ToCollectOptions extends DueScope {
+  period?: CollectionPeriod;
+  /** Bounds `items`; the count and the totals still cover the whole list. */
+  limit?: number;
+}
+
+export interface ToCollect extends DueTotals {
+  items: CollectionItem[];
+}
+
+/** The next amounts of the customers who promised to pay by today but have nothing due yet. */
+function listPromisedGroups(
+  ledger: Ledger,
+  promiseDates: PromiseDates,
+  scope: DueScope,
+): Promise<DueGroup[]> {
+  const today = ledger.getToday();
+  const customerIds = toSqlList(
+    [...promiseDates].flatMap(([id, date]) => (id && date <= today ? [id] : [])),
+  );
+  const condition = sql<boolean>`target_id IN (
+      SELECT id FROM invoices WHERE customer_id IN ${customerIds}
+      UNION ALL SELECT id FROM debts WHERE customer_id IN ${customerIds})
+    AND due_date IS (SELECT next_due_date FROM customers WHERE id = customer_id)
+    AND (due_date IS NULL OR due_date > ${today})`;
+  return listDueGroups(ledger.db, condition, scope);
+}
+
+/** Today's promises come first, then missed ones, then the rest, and promises for later last. */
+function rankPromise(promiseDate: string | undefined, today: string): number {
+  if (promiseDate === undefined) return 2;
+  if (promiseDate === today) return 0;
+  return promiseDate < today ? 1 : 3;
+}
+
+/** The list of `dueGroups`, which are the groups of the period and scope in `options`. */
+export async function buildToCollect(
+  ledger: Ledger,
+  dueGroups: DueGroup[],
+  promiseDates: PromiseDates,
+  { period = "due", limit, ...scope }: ToCollectOptions,
+): Promise<ToCollect> {
+  const today = ledger.getToday();
+  const groups = [
+    ...dueGroups,
+    ...(period === "due" ? await listPromisedGroups(ledger, promiseDates, scope) : []),
+  ];
+  const shownGroups = groups
+    .map((group) => ({
+      group,
+      order: `${rankPromise(promiseDates.get(group.customer_id), today)} ${group.due_date ?? today}`,
+    }))
+    .sort((left, right) => compareText(left.order, right.order))
+    .slice(0, limit)
+    .map(({ group }) => group);
+  return {
+    ...sumDueGroups(groups),
+    items: await describeDueGroups(ledger, shownGroups, promiseDates),
+  };
+}
+
+/** Ordered by promise to pay, and then oldest due first. */
+export async function listToCollect(
+  ledger: Ledger,
+  options: ToCollectOptions = {},
+): Promise<ToCollect> {
+  const condition = buildPeriodCondition(options.period ?? "due", ledger.getToday());
+  const [groups, promiseDates] = await Promise.all([
+    listDueGroups(ledger.db, condition, options),
+    listOpenPromises(ledger),
+  ]);
+  return buildToCollect(ledger, groups, promiseDates, options);
+}
