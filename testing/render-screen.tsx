@@ -3,7 +3,6 @@ import {
   type InitialState,
   type NavigationContainerRefWithCurrent,
 } from "@react-navigation/native";
-import { notifyManager } from "@tanstack/react-query";
 import { act, render } from "@testing-library/react-native";
 import type { ReactElement } from "react";
 
@@ -46,9 +45,6 @@ export interface RenderedApp extends AccountRuntime {
   accountsStore: AccountsStore;
   navigation: NavigationContainerRefWithCurrent<RouteParamList>;
 }
-
-// Queries finish on their own schedule, outside any event that a test fires.
-notifyManager.setNotifyFunction((notify) => act(notify));
 
 function createUnreachableApi(serverUrl: string, answers: Partial<AccountApi> = {}): AccountApi {
   const { liveUrl, getToken, setToken, ...routes } = createAccountApi(serverUrl, "test-token");
