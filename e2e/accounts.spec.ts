@@ -4,8 +4,8 @@ import { listCustomers } from "@/lib/db/customers";
 import { getValueOrThrow } from "@/lib/ledger";
 import { addCustomer } from "@/testing/ledger-scenario";
 
+import { getButton } from "./support/controls";
 import { expect, type Shop, test } from "./support/fixtures";
-import { getButton } from "./support/sales";
 import { signInByPhone } from "./support/sign-in";
 
 async function seedCustomer(shop: Shop, name: string) {

@@ -3,8 +3,9 @@ import type { Page } from "@playwright/test";
 import type { FileContent } from "@/lib/services/files";
 import { MISLABELED_FILE, PNG_FILE } from "@/testing/book-scenario";
 
+import { getButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
-import { getButton, seedInvoice } from "./support/sales";
+import { seedInvoice } from "./support/sales";
 
 async function chooseFile(page: Page, source: RegExp, file: FileContent): Promise<void> {
   const chooser = page.waitForEvent("filechooser");

@@ -1,8 +1,9 @@
 import { addShareholder } from "@/testing/book-scenario";
 import { addCustomer } from "@/testing/ledger-scenario";
 
+import { fillFields, getButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
-import { closeAcceptedReceipt, fillFields, getButton } from "./support/sales";
+import { closeAcceptedReceipt } from "./support/sales";
 
 test("treasury: capital reaches another device", async ({
   page,

@@ -1,7 +1,8 @@
 import { listChatMessages } from "@/lib/db/chat-messages";
 
+import { getButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
-import { getButton, seedInvoice } from "./support/sales";
+import { seedInvoice } from "./support/sales";
 
 test("the assistant answers from totals alone, and keeps the thread", async ({
   page,

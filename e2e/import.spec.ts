@@ -3,8 +3,8 @@ import type { Page } from "@playwright/test";
 import { listInvoices } from "@/lib/db/invoices";
 import { buildContractSheet, buildWorkbook, readImportSample } from "@/testing/import-files";
 
+import { getButton } from "./support/controls";
 import { expect, type Shop, test } from "./support/fixtures";
-import { getButton } from "./support/sales";
 
 async function chooseFile(page: Page, name: string, bytes: Uint8Array): Promise<void> {
   const fileChooser = page.waitForEvent("filechooser");

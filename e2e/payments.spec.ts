@@ -5,9 +5,10 @@ import { listReceipts } from "@/lib/db/receipts";
 import { addMonths } from "@/lib/ledger";
 import { addSale, toPlain } from "@/testing/ledger-scenario";
 
+import { fillFields, getButton } from "./support/controls";
 import { expect, type Shop, test } from "./support/fixtures";
 import { openCustomerDevice, seedRoles } from "./support/roles";
-import { closeAcceptedReceipt, fillFields, getButton, seedInvoice } from "./support/sales";
+import { closeAcceptedReceipt, seedInvoice } from "./support/sales";
 
 const PAID_ROW_COLOR = "rgb(220, 252, 231)";
 

@@ -75,10 +75,10 @@ test.describe("in Arabic", () => {
         rows.map((row) => row.at(-1)),
       ];
       expect(edges.map((dots) => dots?.includes(true))).toEqual([false, false, false, false]);
-      // The rules ink 10 rows, so the rest is the labels at one side and the values at the other.
-      const countInkedRows = (start: number, end?: number) =>
+      // The dividers fill 10 rows, so the rest is the labels at one side and the values at the other.
+      const countBlackRows = (start: number, end?: number) =>
         rows.filter((row) => row.slice(start, end).includes(true)).length;
-      expect(Math.min(countInkedRows(0, 32), countInkedRows(-32))).toBeGreaterThan(50);
+      expect(Math.min(countBlackRows(0, 32), countBlackRows(-32))).toBeGreaterThan(50);
     });
   }
 });

@@ -1,9 +1,10 @@
 import { addCustomer } from "@/testing/ledger-scenario";
 import { createPhone } from "@/testing/sign-in";
 
+import { fillFields, getButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import { seedRoles } from "./support/roles";
-import { closeAcceptedReceipt, fillFields, getButton } from "./support/sales";
+import { closeAcceptedReceipt } from "./support/sales";
 
 test("acceptance check 8: Representative scope", async ({
   page,

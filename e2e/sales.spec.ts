@@ -7,8 +7,9 @@ import { updateShop } from "@/lib/db/shop";
 import { addMonths } from "@/lib/ledger";
 import { addCustomer, addEntry, toPlain } from "@/testing/ledger-scenario";
 
+import { fillFields, getButton, pressTabUntilFocused } from "./support/controls";
 import { expect, type Shop, test } from "./support/fixtures";
-import { closeAcceptedReceipt, fillFields, getButton, tabTo } from "./support/sales";
+import { closeAcceptedReceipt } from "./support/sales";
 
 const TERMS = {
   Item: "Samsung fridge",
@@ -116,7 +117,7 @@ test("takes a sale and a payment from the keyboard alone", async ({ page, shop, 
   await openApp(shop.phone, "/sales/new");
 
   async function activateButton(name: string | RegExp) {
-    await tabTo(page, getButton(page, name));
+    await pressTabUntilFocused(page, getButton(page, name));
     await page.keyboard.press("Enter");
   }
 
@@ -127,7 +128,7 @@ test("takes a sale and a payment from the keyboard alone", async ({ page, shop, 
     "Selling price": "300",
     Months: "3",
   })) {
-    await tabTo(page, page.getByRole("textbox", { name, exact: true }));
+    await pressTabUntilFocused(page, page.getByRole("textbox", { name, exact: true }));
     await page.keyboard.insertText(text);
   }
   await page.keyboard.press("Enter");

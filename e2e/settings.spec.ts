@@ -13,8 +13,9 @@ import { uploadAttachments } from "@/lib/sync/attachment-transfer";
 import { addCustomer, addSale } from "@/testing/ledger-scenario";
 import { createPhone } from "@/testing/sign-in";
 
+import { fillFields, getButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
-import { fillFields, getButton, seedInvoice } from "./support/sales";
+import { seedInvoice } from "./support/sales";
 
 /** Noise, which no format compresses. It is opaque, because UPNG truncates a file larger than its RGBA input. */
 function createPng(sideLength: number): Buffer {

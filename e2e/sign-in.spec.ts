@@ -3,8 +3,8 @@ import { getValueOrThrow } from "@/lib/ledger";
 import { addCustomer } from "@/testing/ledger-scenario";
 import { createPhone } from "@/testing/sign-in";
 
+import { fillFields, getButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
-import { fillFields, getButton } from "./support/sales";
 import { enterSentCode, requestCode, signInByPhone } from "./support/sign-in";
 
 test("a newcomer opens a shop and stays signed in after a reload", async ({ page, serverUrl }) => {

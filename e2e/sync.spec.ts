@@ -5,9 +5,10 @@ import { listReceipts } from "@/lib/db/receipts";
 import { readRecords } from "@/lib/db/records/read-records";
 import { addPayment, toPlain } from "@/testing/ledger-scenario";
 
+import { getButton } from "./support/controls";
 import { expect, type Shop, test } from "./support/fixtures";
 import { openCustomerDevice, seedRoles } from "./support/roles";
-import { getButton, seedInvoice } from "./support/sales";
+import { seedInvoice } from "./support/sales";
 
 async function recordNextInstallment(page: Page) {
   await getButton(page, "Record payment").click();

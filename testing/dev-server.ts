@@ -23,8 +23,6 @@ export interface DevServerOptions {
 export interface DevServer {
   url: string;
   databaseUrl: string;
-  /** The end of what the server has printed. */
-  getLog(): string;
   getProcessId(): number | undefined;
   /** Ends the process with SIGKILL and keeps its data. */
   kill(): Promise<void>;
@@ -92,7 +90,6 @@ export async function startDevServer(options: DevServerOptions = {}): Promise<De
   return {
     url: `http://127.0.0.1:${port}`,
     databaseUrl,
-    getLog: () => log,
     getProcessId: () => child?.pid,
     kill,
     start,

@@ -39,7 +39,7 @@ export function createFakeBleManager({
     scanListener: undefined as ScanListener | undefined,
   };
 
-  function enforce(isAllowed: boolean, violation: string): void {
+  function assertAllowed(isAllowed: boolean, violation: string): void {
     if (isAllowed) return;
     record.violations.push(violation);
     throw new Error(violation);
@@ -50,10 +50,16 @@ export function createFakeBleManager({
   ): BleClient["writeCharacteristicWithResponseForDevice"] {
     return async (_deviceId, service, characteristic, base64Value) => {
       const chunk = Buffer.from(base64Value, "base64");
-      enforce(record.phase === "discovered", `write while ${record.phase}`);
-      enforce(service === serviceUuid && characteristic === characteristicUuid, "wrong target");
-      enforce(isAcknowledged === acknowledgesWrites, "wrong write type");
-      enforce(chunk.length <= record.mtu - 3, `${chunk.length} bytes exceed MTU ${record.mtu}`);
+      assertAllowed(record.phase === "discovered", `write while ${record.phase}`);
+      assertAllowed(
+        service === serviceUuid && characteristic === characteristicUuid,
+        "wrong target",
+      );
+      assertAllowed(isAcknowledged === acknowledgesWrites, "wrong write type");
+      assertAllowed(
+        chunk.length <= record.mtu - 3,
+        `${chunk.length} bytes exceed MTU ${record.mtu}`,
+      );
       if (Buffer.concat(record.chunks).length >= disconnectsAfterByteCount) {
         record.phase = "disconnected";
         throw createBleError(201);
@@ -73,29 +79,29 @@ export function createFakeBleManager({
       return { remove() {} };
     },
     async startDeviceScan(_serviceUuids, _options, listener) {
-      enforce(record.state === "PoweredOn", `scan in state ${record.state}`);
+      assertAllowed(record.state === "PoweredOn", `scan in state ${record.state}`);
       record.scanListener = listener;
     },
     stopDeviceScan: async () => void (record.scanListener = undefined),
     async connectToDevice(_deviceId, { requestMTU }) {
-      enforce(record.state === "PoweredOn", `connect in state ${record.state}`);
-      enforce(record.phase === "disconnected", `connect while ${record.phase}`);
+      assertAllowed(record.state === "PoweredOn", `connect in state ${record.state}`);
+      assertAllowed(record.phase === "disconnected", `connect while ${record.phase}`);
       record.connectionCount++;
       if (connectErrorCode !== undefined) throw createBleError(connectErrorCode);
       record.mtu = Math.min(requestMTU, maxMtu);
       record.phase = "connected";
     },
     async discoverAllServicesAndCharacteristicsForDevice() {
-      enforce(record.phase === "connected", `discover while ${record.phase}`);
+      assertAllowed(record.phase === "connected", `discover while ${record.phase}`);
       record.phase = "discovered";
       return { mtu: record.mtu };
     },
     async servicesForDevice() {
-      enforce(record.phase === "discovered", `list services while ${record.phase}`);
+      assertAllowed(record.phase === "discovered", `list services while ${record.phase}`);
       return [{ uuid: "00001800-0000-1000-8000-00805f9b34fb" }, { uuid: serviceUuid }];
     },
     async characteristicsForDevice(_deviceId, service) {
-      enforce(service === serviceUuid, `unknown service ${service}`);
+      assertAllowed(service === serviceUuid, `unknown service ${service}`);
       return [
         {
           uuid: characteristicUuid,

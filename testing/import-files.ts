@@ -20,7 +20,7 @@ export function readImportSample(fileName: string): Uint8Array {
 }
 
 /** One valid contract for each entry of `overrides`, whose keys are headers. */
-export function buildContractRows(overrides: readonly Record<string, unknown>[]): unknown[][] {
+function buildContractRows(overrides: readonly Record<string, unknown>[]): unknown[][] {
   const rows = overrides.map((row): Record<string, unknown> => ({ ...DEFAULT_CONTRACT, ...row }));
   const headers = [...new Set(rows.flatMap((row) => Object.keys(row)))];
   return [headers, ...rows.map((row) => headers.map((header) => row[header] ?? ""))];
@@ -49,9 +49,4 @@ export function parseContractRows(
 ): ReturnType<typeof parseImportFile> {
   const lines = buildContractRows(overrides).map((row) => row.join("\t"));
   return parseCsvText(lines.join("\n"), options);
-}
-
-/** The JSON form of a result, in which each `Decimal` is a string. */
-export function serializeResult(result: unknown): unknown {
-  return JSON.parse(JSON.stringify(result));
 }

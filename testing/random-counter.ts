@@ -84,7 +84,7 @@ function pickItem<Item>(items: readonly Item[], choice: number): Item | undefine
   return items[choice % items.length];
 }
 
-function describeAction(ledger: Ledger, shop: CounterShop, action: CounterAction) {
+function buildStep(ledger: Ledger, shop: CounterShop, action: CounterAction) {
   return {
     ...action,
     amount: new Decimal(action.cents).div(100),
@@ -94,7 +94,7 @@ function describeAction(ledger: Ledger, shop: CounterShop, action: CounterAction
   };
 }
 
-type Step = ReturnType<typeof describeAction>;
+type Step = ReturnType<typeof buildStep>;
 
 async function changeInvoice(ledger: Ledger, step: Step): Promise<boolean> {
   const summary = pickItem(await listInvoices(ledger), step.choice);
@@ -194,7 +194,7 @@ export async function runCounterAction(
   shop: CounterShop,
   action: CounterAction,
 ): Promise<boolean> {
-  const step = describeAction(ledger, shop, action);
+  const step = buildStep(ledger, shop, action);
   const reason = "Entered by mistake";
   switch (step.type) {
     case "sale":

@@ -33,8 +33,8 @@ export interface ReferenceModel {
   sumUnpaid(currency: Currency, isIncluded: (due: Due) => unknown): Decimal;
 }
 
-const negate = (amount: Decimal.Value): Decimal => new Decimal(amount).negated();
-const sum = (amounts: Decimal.Value[]): Decimal => Decimal.sum(0, ...amounts);
+const negateAmount = (amount: Decimal.Value): Decimal => new Decimal(amount).negated();
+const sumValues = (amounts: Decimal.Value[]): Decimal => Decimal.sum(0, ...amounts);
 
 function postMoney(
   post: Post,
@@ -44,11 +44,11 @@ function postMoney(
   const { amount, date, method, repId } = money;
   const holder = method === "transfer" ? "transfer" : (repId ?? "drawer");
   post(direction, amount, date);
-  post(holder, direction === "moneyIn" ? amount : negate(amount), date);
+  post(holder, direction === "moneyIn" ? amount : negateAmount(amount), date);
 }
 
 function sumPaid(receipts: Receipt[], targetId: string, kinds?: string[]): Decimal {
-  return sum(
+  return sumValues(
     receipts
       .filter(({ kind }) => !kinds || kinds.includes(kind))
       .flatMap(({ payments }) => payments)
@@ -59,10 +59,10 @@ function sumPaid(receipts: Receipt[], targetId: string, kinds?: string[]): Decim
 
 function postInvoice(post: Post, invoice: Invoice, receipts: Receipt[]): void {
   const { id, saleDate: date, downPayment, cancellation } = invoice;
-  let bookedProfit = negate(sumPaid(receipts, id, ["discount", "write_off"]));
+  let bookedProfit = negateAmount(sumPaid(receipts, id, ["discount", "write_off"]));
   let received = sumPaid(receipts, id, ["payment"]);
   if (!invoice.isExistingContract) {
-    const value = sum([invoice.totalAmount, downPayment]);
+    const value = sumValues([invoice.totalAmount, downPayment]);
     const profit = value.minus(invoice.cost ?? 0);
     post("sales", value, date);
     post("netProfit", profit, date);
@@ -73,7 +73,7 @@ function postInvoice(post: Post, invoice: Invoice, receipts: Receipt[]): void {
   }
   if (cancellation) {
     const { refund: amount, refundMethod: method } = cancellation;
-    post("netProfit", negate(bookedProfit), cancellation.date);
+    post("netProfit", negateAmount(bookedProfit), cancellation.date);
     post("netProfit", received.minus(amount), cancellation.date);
     postMoney(post, "moneyOut", { amount, method, date: cancellation.date });
   } else {
@@ -84,7 +84,7 @@ function postInvoice(post: Post, invoice: Invoice, receipts: Receipt[]): void {
 
 function postEntry(post: Post, entry: LedgerEntry): void {
   const { kind, amount, date } = entry;
-  const signedAmount = kind.endsWith("withdrawal") ? negate(amount) : amount;
+  const signedAmount = kind.endsWith("withdrawal") ? negateAmount(amount) : amount;
   if (kind.startsWith("capital")) post("merchantCapital", signedAmount, date);
   if (/^(shareholder|profit)/.test(kind)) post("shareholderCapital", signedAmount, date);
   if (entry.isOpeningBalance) return;
@@ -94,10 +94,10 @@ function postEntry(post: Post, entry: LedgerEntry): void {
   if (kind === "supplier_purchase") post("purchases", amount, date);
   if (kind === "income") post("netProfit", amount, date);
   if (kind === "expense") post("expenses", amount, date);
-  if (kind === "expense") post("netProfit", negate(amount), date);
+  if (kind === "expense") post("netProfit", negateAmount(amount), date);
   if (kind === "cash_adjustment_in" || kind === "handover") post("drawer", amount, date);
-  if (kind === "cash_adjustment_out") post("drawer", negate(amount), date);
-  if (kind === "handover") post(entry.repId ?? "", negate(amount), date);
+  if (kind === "cash_adjustment_out") post("drawer", negateAmount(amount), date);
+  if (kind === "handover") post(entry.repId ?? "", negateAmount(amount), date);
 }
 
 function listInvoiceDues(invoice: Invoice, receipts: Receipt[]): Due[] {
@@ -112,38 +112,38 @@ function listInvoiceDues(invoice: Invoice, receipts: Receipt[]): Due[] {
 export async function buildReferenceModel({ db }: Ledger): Promise<ReferenceModel> {
   const postings: { currency: Currency; account: string; amount: Decimal.Value; date: string }[] =
     [];
-  const postIn = ({ currency }: { currency: Currency }): Post => {
+  const createPoster = ({ currency }: { currency: Currency }): Post => {
     return (account, amount, date) => void postings.push({ currency, account, amount, date });
   };
   const receipts = (await readRecords(db, "receipt")).filter((receipt) => !receipt.void);
   const invoices = await readRecords(db, "invoice");
 
-  for (const invoice of invoices) postInvoice(postIn(invoice), invoice, receipts);
+  for (const invoice of invoices) postInvoice(createPoster(invoice), invoice, receipts);
   for (const receipt of receipts) {
-    const post = postIn(receipt);
-    const amount = sum(receipt.payments.map((payment) => payment.amount)).toFixed();
+    const post = createPoster(receipt);
+    const amount = sumValues(receipt.payments.map((payment) => payment.amount)).toFixed();
     if (receipt.kind === "payment") {
       post("collections", amount, receipt.date);
       postMoney(post, "moneyIn", { ...receipt, amount });
     } else if (receipt.kind !== "opening_balance") {
-      post("netProfit", negate(amount), receipt.date);
+      post("netProfit", negateAmount(amount), receipt.date);
     }
   }
   for (const entry of await readRecords(db, "ledger_entry")) {
-    if (!entry.void) postEntry(postIn(entry), entry);
+    if (!entry.void) postEntry(createPoster(entry), entry);
   }
   for (const trust of await readRecords(db, "trust_receipt")) {
     if (trust.void) continue;
-    if (!trust.isOpeningBalance) postMoney(postIn(trust), "moneyIn", trust);
-    if (trust.returned) postMoney(postIn(trust), "moneyOut", { ...trust, ...trust.returned });
+    if (!trust.isOpeningBalance) postMoney(createPoster(trust), "moneyIn", trust);
+    if (trust.returned) postMoney(createPoster(trust), "moneyOut", { ...trust, ...trust.returned });
   }
   for (const payment of await readRecords(db, "rejected_payment")) {
     const { resolution } = payment;
     const amount = resolution?.returnedAmount ?? payment.amount;
-    postMoney(postIn(payment), "moneyIn", { ...payment, amount });
+    postMoney(createPoster(payment), "moneyIn", { ...payment, amount });
     if (!resolution) continue;
     const { date, returnMethod: method, returnedByRepId: repId } = resolution;
-    postMoney(postIn(payment), "moneyOut", { amount, date, method, repId });
+    postMoney(createPoster(payment), "moneyOut", { amount, date, method, repId });
   }
 
   const dues: Due[] = [
@@ -159,7 +159,7 @@ export async function buildReferenceModel({ db }: Ledger): Promise<ReferenceMode
       })),
   ];
   const sumAccount = (currency: Currency, account: string, startDate = "", endDate = "9") =>
-    sum(
+    sumValues(
       postings
         .filter((posting) => posting.currency === currency && posting.account === account)
         .filter(({ date }) => date >= startDate && date <= endDate)
@@ -180,7 +180,7 @@ export async function buildReferenceModel({ db }: Ledger): Promise<ReferenceMode
         ]),
       ),
     sumUnpaid: (currency, isIncluded) =>
-      sum(
+      sumValues(
         dues.filter((due) => due.currency === currency && isIncluded(due)).map((due) => due.amount),
       ),
   };

@@ -8,8 +8,9 @@ import { strFromU8, unzipSync } from "fflate";
 import { readMailedCode } from "@/testing/mailpit";
 
 import { listSeriousViolations } from "../support/accessibility";
+import { fillFields, getButton } from "../support/controls";
 import { findStoredTexts } from "../support/profile";
-import { closeAcceptedReceipt, fillFields, getButton } from "../support/sales";
+import { closeAcceptedReceipt } from "../support/sales";
 import { requestCode } from "../support/sign-in";
 
 const { WAFI_TEST_SERVER_URL: baseURL, WAFI_TEST_MAILPIT_URL: mailpitUrl = "" } = process.env;

@@ -5,8 +5,9 @@ import { getValueOrThrow } from "@/lib/ledger";
 import { addRepresentative } from "@/testing/ledger-scenario";
 import { createPhone, signIn } from "@/testing/sign-in";
 
+import { getButton } from "./controls";
 import { expect, type Shop } from "./fixtures";
-import { getButton, seedInvoice } from "./sales";
+import { seedInvoice } from "./sales";
 
 type RoleSeed = Awaited<ReturnType<typeof seedInvoice>> & {
   repId: string;

@@ -1,4 +1,4 @@
-/** What must hold once the network is sound again and every device has synced. */
+/** What must hold once the network has no faults and every device has synced. */
 import assert from "node:assert/strict";
 
 import Decimal from "decimal.js";

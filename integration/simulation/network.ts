@@ -7,7 +7,7 @@ import { v7 as createUuidV7 } from "uuid";
 import type { ReferenceLedger } from "./model/reference-ledger";
 import type { Random } from "./random";
 
-/** A defect planted in the transport, to show that the checks notice it. */
+/** A defect injected into the transport, to show that the checks detect it. */
 export type Defect = "deduplication" | "cursor";
 
 const FAULT_WEIGHTS = {
@@ -34,7 +34,7 @@ export interface NetworkOptions {
 export interface Network {
   isFaulty: boolean;
   wrapApi(api: SyncApi, account: AccountSummary): SyncApi;
-  /** Delivers a request whose sender has long given up. Returns false if there is none. */
+  /** Delivers a request after its sender has timed out. Returns false if there is none. */
   deliverDelayedRequest(): Promise<boolean>;
 }
 
@@ -63,7 +63,7 @@ export function createNetwork(options: NetworkOptions): Network {
   }
 
   /** With new ids on every delivery, the server cannot recognize a repetition. */
-  function hideRepetitions(request: PushRequest): PushRequest {
+  function replaceMutationIds(request: PushRequest): PushRequest {
     const mutations = request.mutations.map((envelope) => ({ ...envelope, id: createUuidV7() }));
     return { ...request, mutations };
   }
@@ -77,7 +77,7 @@ export function createNetwork(options: NetworkOptions): Network {
     const send = createRequestSender(serverUrl, api.getToken);
 
     async function push(request: PushRequest, isHeld: boolean): Promise<ApiResult<PushResponse>> {
-      const data = defect === "deduplication" ? hideRepetitions(request) : request;
+      const data = defect === "deduplication" ? replaceMutationIds(request) : request;
       const result = await send<PushResponse>({
         method: "POST",
         url: isHeld ? "/sync/held" : "/sync",

@@ -67,7 +67,7 @@ class ShopSimulation {
       this.network.isFaulty = true;
       await this.runSteps(STEP_COUNT);
       this.network.isFaulty = false;
-      await this.settle();
+      await this.syncAllDevices();
 
       for (const device of this.devices) await checkDevice(this.model, device);
       const others = this.listActiveDevices().filter(({ app }) => app.session.role !== "merchant");
@@ -159,7 +159,7 @@ class ShopSimulation {
     switch (step) {
       case "write":
         await runRandomAction(this.getContext(device));
-        return device.noteSavedMutations();
+        return device.recordSavedMutationIds();
       case "sync":
         return device.trySync();
       case "crash":
@@ -176,7 +176,7 @@ class ShopSimulation {
   }
 
   /** The first round sends every write, and the second brings each device those of the others. */
-  private async settle(): Promise<void> {
+  private async syncAllDevices(): Promise<void> {
     for (const { app } of this.listActiveDevices()) {
       if ((await getUnsyncedCounts(app.ledger)).waitingCount > 0) await app.sync();
     }

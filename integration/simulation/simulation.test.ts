@@ -14,10 +14,10 @@ test.each([1, 2, 3, 4, 5, 6, 7, 8])(
   },
 );
 
-test("notices a server that does not recognize a repeated mutation", async () => {
+test("detects a server that does not recognize a repeated mutation", async () => {
   await expect(simulateSeed(1, "deduplication")).rejects.toThrow("the model has it accepted");
 });
 
-test("notices a cursor that skips a record", async () => {
+test("detects a cursor that skips a record", async () => {
   await expect(simulateSeed(1, "cursor")).rejects.toThrow("deep-equal");
 });

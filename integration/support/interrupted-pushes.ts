@@ -30,7 +30,7 @@ export async function pushThroughInterruptions(
   { interrupt, recover }: Interruption,
 ): Promise<{ writer: ShopDevice; reader: ShopDevice; invoiceId: string }> {
   const { databaseUrl } = fixture.getServer();
-  const moments: ((response: Promise<unknown>) => Promise<unknown>)[] = [
+  const triggers: ((response: Promise<unknown>) => Promise<unknown>)[] = [
     async () => undefined,
     (response) => {
       let isAnswered = false;
@@ -42,13 +42,13 @@ export async function pushThroughInterruptions(
     },
     (response) => response,
   ];
-  let waitForMoment: (typeof moments)[number] | undefined;
+  let waitForTrigger: (typeof triggers)[number] | undefined;
   const wrapApi = (api: SyncApi): SyncApi => ({
     ...api,
     async pushMutations(request) {
       const response = api.pushMutations(request);
-      await waitForMoment?.(response).then(interrupt);
-      waitForMoment = undefined;
+      await waitForTrigger?.(response).then(interrupt);
+      waitForTrigger = undefined;
       return response;
     },
   });
@@ -57,10 +57,10 @@ export async function pushThroughInterruptions(
   const invoiceId = await addSale(writer, await addCustomer(writer));
   await writer.sync();
 
-  for (const moment of moments) {
+  for (const trigger of triggers) {
     for (let index = 0; index < PAYMENTS_PER_ROUND; index++)
       await addPayment(writer, invoiceId, "1");
-    waitForMoment = moment;
+    waitForTrigger = trigger;
     await writer.engine.syncNow();
     await recover();
     await waitUntil("the outbox has drained", async () => {

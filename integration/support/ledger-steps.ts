@@ -1,23 +1,24 @@
-/** Short forms of the app's writes and reads. Amounts are USD. */
+/** Short forms of the app's writes and reads on a device. Amounts are USD. */
 import Decimal from "decimal.js";
 
 import type { RecordType } from "@/lib/api/generated";
-import { createCustomer, type CustomerInput } from "@/lib/db/customers";
+import type { CustomerInput } from "@/lib/db/customers";
 import { createInvoice } from "@/lib/db/invoices";
 import { listFailedItems } from "@/lib/db/outbox/outbox-items";
-import { type PaymentInput, recordPayment } from "@/lib/db/receipts";
+import type { PaymentInput } from "@/lib/db/receipts";
 import { decodeAmount } from "@/lib/db/records/columns";
 import { readRecords } from "@/lib/db/records/read-records";
 import type { RecordData } from "@/lib/db/records/record-types";
 import { addMonths } from "@/lib/ledger";
 import { getValueOrThrow } from "@/lib/ledger/result";
+import * as scenario from "@/testing/ledger-scenario";
 import type { TestDevice } from "@/testing/test-device";
 
 export async function addCustomer(
   { ledger }: TestDevice,
   fields: Partial<CustomerInput> = {},
 ): Promise<string> {
-  return getValueOrThrow(await createCustomer(ledger, { name: "Sami K.", ...fields })).id;
+  return scenario.addCustomer(ledger, fields);
 }
 
 /** `financedAmount` in two installments, with no interest. */
@@ -45,9 +46,7 @@ export async function addPayment(
   amount: string,
   fields: Partial<PaymentInput> = {},
 ): Promise<string> {
-  const target = { type: "invoice", id: invoiceId } as const;
-  const result = await recordPayment(ledger, { target, amount: new Decimal(amount), ...fields });
-  return getValueOrThrow(result).id;
+  return scenario.addPayment(ledger, invoiceId, amount, fields);
 }
 
 export async function getRemainingAmount(

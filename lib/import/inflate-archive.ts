@@ -1,6 +1,7 @@
 import { Unzip, UnzipInflate, zipSync } from "fflate";
 
 import { MAX_IMPORT_BYTE_COUNT } from "@/constants/limits";
+import { concatenateBytes } from "@/lib/bytes";
 import { createFailure, createSuccess } from "@/lib/ledger";
 
 import type { ImportResult } from "./errors";
@@ -12,16 +13,6 @@ const MAX_ENTRY_COUNT = 2_000;
 /** DEFLATE expands at most 1,032 times, so one chunk exceeds the limit by at most 17 MB. */
 const CHUNK_BYTE_COUNT = 16 * 1024;
 const XML_ENTRY_NAME = /\.(xml|rels)$/i;
-
-function concatenateChunks(chunks: readonly Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(chunks.reduce((count, chunk) => count + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
-}
 
 /**
  * Returns the archive's XML entries as an uncompressed archive, so that the workbook parser never
@@ -43,7 +34,7 @@ export async function inflateArchive(
       if (error) throw error;
       inflatedByteCount += chunk.length;
       chunks.push(chunk);
-      if (isFinal) entries[entry.name] = concatenateChunks(chunks.splice(0));
+      if (isFinal) entries[entry.name] = concatenateBytes(chunks.splice(0));
     };
     entry.start();
   });

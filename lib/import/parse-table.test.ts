@@ -1,7 +1,8 @@
-import { parseContractRows, parseCsvText, serializeResult } from "@/testing/import-files";
+import { parseContractRows, parseCsvText } from "@/testing/import-files";
+import { toPlain } from "@/testing/ledger-scenario";
 
 async function parseRows(overrides, options) {
-  return serializeResult(await parseContractRows(overrides, options));
+  return toPlain(await parseContractRows(overrides, options));
 }
 
 async function listImportKeys(overrides) {

@@ -11,6 +11,7 @@ import { type Cell, hasContent, type ImportTable, type TableRow } from "./table"
 
 const ENCODINGS = ["UTF-8", "windows-1256"];
 const ENCODING_SAMPLE_BYTE_COUNT = 64 * 1024;
+const DELIMITER_SAMPLE_LENGTH = 64 * 1024;
 const DELIMITERS = [",", ";", "\t", "|", "،", "؛"];
 /** NUL comes from binary data, and U+FFFD from bytes that the encoding does not define. */
 const UNDECODED_CHARACTER = /[\0\ufffd]/;
@@ -66,7 +67,11 @@ function splitRows(
  */
 function detectDelimiter(text: string): string {
   const candidates = DELIMITERS.map((delimiter) => {
-    const { rows } = splitRows(text.slice(0, 64 * 1024), delimiter, HEADER_SEARCH_ROW_COUNT);
+    const { rows } = splitRows(
+      text.slice(0, DELIMITER_SAMPLE_LENGTH),
+      delimiter,
+      HEADER_SEARCH_ROW_COUNT,
+    );
     return {
       delimiter,
       headerCount: countMappedColumns(detectLayout({ name: "", rows })),

@@ -6,13 +6,13 @@ import {
   buildWorkbook,
   parseCsvText,
   readImportSample,
-  serializeResult,
 } from "@/testing/import-files";
+import { toPlain } from "@/testing/ledger-scenario";
 
 import { parseImportFile } from ".";
 
 async function parseSheets(sheets) {
-  return serializeResult(await parseImportFile(buildWorkbook(sheets), "ledger.xlsx"));
+  return toPlain(await parseImportFile(buildWorkbook(sheets), "ledger.xlsx"));
 }
 
 describe("workbooks", () => {

@@ -1,6 +1,7 @@
 import fc from "fast-check";
 
-import { parseCsvText, readImportSample, serializeResult } from "@/testing/import-files";
+import { parseCsvText, readImportSample } from "@/testing/import-files";
+import { toPlain } from "@/testing/ledger-scenario";
 
 import { buildImportTemplate, parseImportFile } from ".";
 
@@ -42,7 +43,7 @@ describe.each(VALID_SAMPLES)("%s", (fileName) => {
   });
 
   it("totals each currency", async () => {
-    expect(serializeResult((await parseSample()).value.totals)).toEqual({
+    expect(toPlain((await parseSample()).value.totals)).toEqual({
       total: { USD: "1100", JOD: "1030.563" },
       paid: { USD: "330", JOD: "390.188" },
       remaining: { USD: "770", JOD: "640.375" },
@@ -61,7 +62,7 @@ describe.each(VALID_SAMPLES)("%s", (fileName) => {
 
 it("names the cell and cause of both bad rows", async () => {
   const result = await parseImportFile(readImportSample("two-bad-rows.csv"), "two-bad-rows.csv");
-  expect(serializeResult(result).error).toMatchObject({
+  expect(toPlain(result).error).toMatchObject({
     code: "invalid_rows",
     invalidRowCount: 2,
     rowErrors: [
@@ -98,7 +99,7 @@ it.each([
 
 it.each(["ar", "en"])("imports the %s template with every column matched", async (language) => {
   const { bytes, name } = buildImportTemplate(language);
-  const { value } = serializeResult(await parseImportFile(bytes, name));
+  const { value } = toPlain(await parseImportFile(bytes, name));
   expect(value.totals.remaining).toEqual({ JOD: "450" });
   expect(value.ignoredColumns).toEqual([]);
   expect(Object.keys(value.layout.columns)).toHaveLength(18);

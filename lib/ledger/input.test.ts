@@ -80,11 +80,17 @@ test.each(["0", "121", "1.5"])("rejects the month count %s with the allowed rang
 
 test("trims and lower-cases an e-mail address", () => {
   expect(parseEmail(" Omar@Example.COM ").value).toBe("omar@example.com");
+});
+
+test("rejects an e-mail address with no top-level domain", () => {
   expect(parseEmail("omar@example").error.code).toBe("invalid_email");
 });
 
 test("reads a paper receipt number however it is spaced", () => {
   expect(parseDocumentNumber("b ٧٧").value).toBe("B-0077");
+});
+
+test("rejects a paper receipt number with no device code", () => {
   expect(parseDocumentNumber("77").error.code).toBe("invalid_document_number");
 });
 

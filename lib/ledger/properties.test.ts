@@ -41,7 +41,7 @@ const sales = fc
     return { currency, terms, ...buildSchedule({ ...terms, monthCount }).value };
   });
 
-function takePercent({ totalAmount, currency }, percent) {
+function calculatePercentOfTotal({ totalAmount, currency }, percent) {
   const units = Math.floor((convertToMinorUnits(totalAmount, currency) * percent) / 100);
   return convertFromMinorUnits(units, currency);
 }
@@ -60,7 +60,10 @@ test("installments by month count are positive, ascending and sum to the total",
 test("installments by monthly payment are positive, ascending and sum to the total", () => {
   fc.assert(
     fc.property(sales, fc.integer({ min: 2, max: 150 }), (sale, percent) => {
-      const result = buildSchedule({ ...sale.terms, monthlyAmount: takePercent(sale, percent) });
+      const result = buildSchedule({
+        ...sale.terms,
+        monthlyAmount: calculatePercentOfTotal(sale, percent),
+      });
       expectValidSchedule(result.value.installments, sale.totalAmount);
     }),
   );
@@ -81,7 +84,7 @@ test("allocation does not depend on payment order", () => {
         }
         return paidAmounts;
       };
-      const amounts = paymentPercents.map((percent) => takePercent(sale, percent));
+      const amounts = paymentPercents.map((percent) => calculatePercentOfTotal(sale, percent));
       expect(applyInOrder(amounts)).toEqual(applyInOrder([...amounts].reverse()));
     }),
   );
@@ -90,7 +93,7 @@ test("allocation does not depend on payment order", () => {
 test("postponing keeps the total and leaves exactly the new rows unpaid", () => {
   fc.assert(
     fc.property(sales, fc.nat(99), fc.integer({ min: 1, max: 24 }), (sale, percent, monthCount) => {
-      const paidTotal = takePercent(sale, percent);
+      const paidTotal = calculatePercentOfTotal(sale, percent);
       const { paidInstallments, newInstallments } = buildReschedule(
         { ...sale, paidTotal, saleDate: "2027-01-01" },
         { mode: "postpone", monthCount },
@@ -112,7 +115,7 @@ test("a spread payment sums to its amount and overpays no invoice", () => {
   fc.assert(
     fc.property(jodSales, fc.integer({ min: 1, max: 100 }), (invoices, percent) => {
       const totalAmount = sumAmounts(invoices.map((invoice) => invoice.totalAmount));
-      const amount = takePercent({ totalAmount, currency: "JOD" }, percent);
+      const amount = calculatePercentOfTotal({ totalAmount, currency: "JOD" }, percent);
       const targets = invoices.map((invoice) => ({ ...invoice, paidTotal: ZERO }));
       const lines = spreadPayment(targets, amount, "JOD").value;
 

@@ -116,15 +116,16 @@ test("an installment is completed by the payment that reaches it in date order",
   expect(dates).toEqual(["2027-01-20", "2027-03-05", undefined]);
 });
 
-test("the capital alert names each exceeded limit and not one that is only reached", () => {
-  const limits = { capital: new Decimal(900), remainingCapital: new Decimal(700) };
-  const listExcesses = (invoiceLimit) =>
-    listCapitalAlerts(new Decimal(800), { ...limits, invoiceLimit }).map(
-      (alert) => `${alert.type} ${alert.excessAmount}`,
-    );
-
-  expect(listExcesses(new Decimal(500))).toEqual(["invoice_limit 300", "remaining_capital 100"]);
-  expect(listExcesses(new Decimal(800))).toEqual(["remaining_capital 100"]);
+test.each([
+  ["names each exceeded limit", 500, ["invoice_limit 300", "remaining_capital 100"]],
+  ["omits a limit that is only reached", 800, ["remaining_capital 100"]],
+])("the capital alert %s", (_, invoiceLimit, expected) => {
+  const alerts = listCapitalAlerts(new Decimal(800), {
+    capital: new Decimal(900),
+    remainingCapital: new Decimal(700),
+    invoiceLimit: new Decimal(invoiceLimit),
+  });
+  expect(alerts.map(({ type, excessAmount }) => `${type} ${excessAmount}`)).toEqual(expected);
 });
 
 test("the capital alert shows when no capital is set", () => {

@@ -143,7 +143,7 @@ export function buildOwedGroup(t: ReportTranslator, figures: ForecastFigures): F
   return { title: t("forecast.owed"), lines, totals: [{ label: t("total"), amount }] };
 }
 
-/** What a profit figure leaves unsaid: the part not yet collected, and sales with no cost. */
+/** The qualifications of a profit figure: the part not yet collected, and sales with no cost. */
 export function listProfitNotes(
   t: ReportTranslator,
   { uncollectedAmount, salesWithoutCostCount }: Figures & { uncollectedAmount: Decimal },

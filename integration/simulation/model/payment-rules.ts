@@ -43,13 +43,13 @@ function checkReceipt(state: ModelState, receipt: NewReceipt): void {
 }
 
 function isDuplicate(state: ModelState, receipt: NewReceipt, author: Author): boolean {
-  const describe = ({ kind, date, repId }: NewReceipt, { amount, balanceAfter }: Payment) =>
+  const getDuplicateKey = ({ kind, date, repId }: NewReceipt, { amount, balanceAfter }: Payment) =>
     [kind, date, repId, amount, balanceAfter].join();
   return receipt.payments.some((line) =>
     listPayments(state, line.targetId).some(
       (other) =>
         state.receiptDeviceCodes.get(other.receipt.id) !== author.deviceCode &&
-        describe(other.receipt, other) === describe(receipt, line),
+        getDuplicateKey(other.receipt, other) === getDuplicateKey(receipt, line),
     ),
   );
 }
@@ -115,7 +115,7 @@ export function resolvePayment(
 }
 
 /** The money that a mutation says was received. */
-export function extractMoney({ type, payload }: Mutation) {
+function extractMoney({ type, payload }: Mutation) {
   if (type === "receipt.create" && payload.kind === "payment") {
     const { id, number, customerId, currency, method, date, repId, payments } = payload;
     const amount = sumAmounts(payments).toFixed();

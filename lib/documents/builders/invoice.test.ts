@@ -16,7 +16,7 @@ beforeEach(async () => {
   ({ ledger, invoiceId } = await createDocumentShop());
 });
 
-test("shows each installment's standing", async () => {
+test("shows each installment's status", async () => {
   await addPayment(ledger, invoiceId, 150);
   expect((await loadTableRows(ledger, { type: "invoice", id: invoiceId })).slice(0, 3)).toEqual([
     ["1", "10 Feb 2026", "110.00", "Paid"],

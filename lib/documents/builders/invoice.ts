@@ -88,7 +88,7 @@ export function formatPaymentTotal(
   return total.gt(0) && formatMoney(total, currency);
 }
 
-function buildStandingBlock(context: DocumentContext, invoice: InvoiceDetail): FieldsBlock {
+function buildBalanceBlock(context: DocumentContext, invoice: InvoiceDetail): FieldsBlock {
   const { t, formatMoney } = context;
   const { currency, cancellation } = invoice;
   return buildFieldsBlock(
@@ -139,7 +139,7 @@ export function buildInvoiceDocument(
       buildScheduleBlock(context, invoice),
       // This block dates the schedule's statuses, which an invoice with nothing paid or overdue lacks.
       (invoice.paidTotal.gt(0) || invoice.status !== "active") &&
-        buildStandingBlock(context, invoice),
+        buildBalanceBlock(context, invoice),
       {
         type: "signatures",
         signers: [

@@ -109,7 +109,7 @@ function buildStatementDocument(context: DocumentContext, statement: Statement):
   });
 }
 
-function formatStandingDate({ t, formatDate, today }: DocumentContext): string {
+function formatAsOfDate({ t, formatDate, today }: DocumentContext): string {
   return t("standingTitle", { date: formatDate(today) });
 }
 
@@ -139,7 +139,7 @@ export function buildCustomerStatementDocument(
     phone: statement.customerPhone,
     dateLine: range
       ? `${context.formatDate(range.startDate)} – ${context.formatDate(range.endDate)}`
-      : formatStandingDate(context),
+      : formatAsOfDate(context),
     holderEntries: [],
     accounts: statement.currencies.map((figures) => ({
       ...figures,
@@ -163,7 +163,7 @@ export function buildPartyStatementDocument(
   const { sharePercent } = statement;
   return buildStatementDocument(context, {
     ...statement,
-    dateLine: formatStandingDate(context),
+    dateLine: formatAsOfDate(context),
     holderEntries: [[t("labels.share"), sharePercent && formatText(`${sharePercent.toFixed()}%`)]],
     accounts: statement.currencies.map((account) => ({
       ...account,

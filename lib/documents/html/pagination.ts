@@ -68,7 +68,7 @@ interface Layout {
 
 function getLayout(block: Block): Layout {
   const gap = SECTION_GAP + ("title" in block && block.title ? TITLE_HEIGHT : 0);
-  const keepWhole = (height: number): Layout => ({
+  const createUnsplitLayout = (height: number): Layout => ({
     fixedHeight: gap,
     rowHeights: [height],
     slice: () => block,
@@ -92,19 +92,19 @@ function getLayout(block: Block): Layout {
           sumNumbers(estimateFieldHeights(side, PAGE_WIDTH / 2 - CELL_PADDING)) +
           (side.title ? TITLE_HEIGHT : 0),
       );
-      return keepWhole(Math.max(...heights));
+      return createUnsplitLayout(Math.max(...heights));
     }
     case "chart":
       // Bars on two pages would be drawn to two scales.
-      return keepWhole(block.bars.length * (LINE_HEIGHT + ROW_SPACING));
+      return createUnsplitLayout(block.bars.length * (LINE_HEIGHT + ROW_SPACING));
     case "amount":
-      return keepWhole(AMOUNT_HEIGHT + estimateTextHeight(block.words, PAGE_WIDTH * 0.9));
+      return createUnsplitLayout(AMOUNT_HEIGHT + estimateTextHeight(block.words, PAGE_WIDTH * 0.9));
     case "paragraph":
-      return keepWhole(estimateTextHeight(block.text, PAGE_WIDTH, 1.2));
+      return createUnsplitLayout(estimateTextHeight(block.text, PAGE_WIDTH, 1.2));
     case "signatures": {
       const width = Math.min(SIGNATURE_WIDTH, (PAGE_WIDTH * 0.85) / block.signers.length);
       const heights = block.signers.map(({ name = "" }) => estimateTextHeight(name, width));
-      return keepWhole(SIGNATURES_HEIGHT + Math.max(...heights));
+      return createUnsplitLayout(SIGNATURES_HEIGHT + Math.max(...heights));
     }
   }
 }

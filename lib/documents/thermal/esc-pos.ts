@@ -1,3 +1,4 @@
+import { concatenateBytes } from "@/lib/bytes";
 import type { Bitmap } from "./bitmap";
 
 const INITIALIZE = [0x1b, 0x40];
@@ -26,13 +27,5 @@ export function encodeEscPos({ width, height, data }: Bitmap): Uint8Array {
       data.subarray(rowIndex * rowByteCount, (rowIndex + rowCount) * rowByteCount),
     );
   }
-  parts.push(FEED, CUT);
-
-  const bytes = new Uint8Array(parts.reduce((byteCount, part) => byteCount + part.length, 0));
-  let offset = 0;
-  for (const part of parts) {
-    bytes.set(part, offset);
-    offset += part.length;
-  }
-  return bytes;
+  return concatenateBytes([...parts, FEED, CUT]);
 }

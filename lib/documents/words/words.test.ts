@@ -1,7 +1,7 @@
 import Decimal from "decimal.js";
 import { spellAmount } from ".";
 
-const spell = (amount, currency, language) =>
+const spellText = (amount, currency, language) =>
   spellAmount({ amount: new Decimal(amount), currency }, language);
 
 test.each([
@@ -19,7 +19,7 @@ test.each([
     "Nine hundred ninety-nine million nine hundred ninety-nine thousand nine hundred ninety-nine Jordanian dinars and nine hundred ninety-nine fils only",
   ],
 ])("spells %s %s in English", (amount, currency, expected) => {
-  expect(spell(amount, currency, "en")).toBe(expected);
+  expect(spellText(amount, currency, "en")).toBe(expected);
 });
 
 test.each([
@@ -50,5 +50,5 @@ test.each([
   ["5.25", "JOD", "خمسة دنانير أردنية ومائتان وخمسون فلساً"],
   ["33.334", "JOD", "ثلاثة وثلاثون ديناراً أردنياً وثلاثمائة وأربعة وثلاثون فلساً"],
 ])("spells %s %s in Arabic", (amount, currency, expected) => {
-  expect(spell(amount, currency, "ar")).toBe(`فقط ${expected} لا غير`);
+  expect(spellText(amount, currency, "ar")).toBe(`فقط ${expected} لا غير`);
 });

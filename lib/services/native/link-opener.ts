@@ -5,10 +5,6 @@ import type { LinkOpener } from "../communication";
 /** WhatsApp, then WhatsApp Business. */
 const WHATSAPP_SCHEMES = ["whatsapp", "whatsapp-smb"];
 
-async function shareText(text: string): Promise<void> {
-  await Share.share({ message: text });
-}
-
 export const nativeLinkOpener: LinkOpener = {
   async openWhatsApp(phone, text) {
     const recipient = phone ? `phone=${phone.replace("+", "")}&` : "";
@@ -17,9 +13,8 @@ export const nativeLinkOpener: LinkOpener = {
       const url = `${scheme}://send?${recipient}text=${encodeURIComponent(text)}`;
       if (await openURL(url).catch(() => false)) return;
     }
-    await shareText(text);
+    await Share.share({ message: text });
   },
-  shareText,
   openDialer: async (phone) => void (await openURL(`tel:${phone}`)),
   openAppSettings: openSettings,
 };

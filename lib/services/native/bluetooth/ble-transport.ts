@@ -11,7 +11,7 @@ const CONNECT_TIMEOUT_MS = 10_000;
 const STATE_TIMEOUT_MS = 30_000;
 const REQUESTED_MTU = 185;
 const ATT_HEADER_BYTE_COUNT = 3;
-/** Cheap printers drop larger writes whatever MTU they agree to. */
+/** Low-end printers drop larger writes whatever MTU they agree to. */
 const MAX_CHUNK_BYTE_COUNT = 100;
 const UNACKNOWLEDGED_WRITE_DELAY_MS = 20;
 /** Disconnecting discards unacknowledged writes that the phone still has queued. */
@@ -50,14 +50,14 @@ function convertBleError(error: unknown): PrinterResult {
 function waitForKnownState(client: BleClient): Promise<PrinterResult> {
   return new Promise((resolve) => {
     const timer = setTimeout(
-      () => finish(createFailure({ code: "bluetooth_off" })),
+      () => resolveState(createFailure({ code: "bluetooth_off" })),
       STATE_TIMEOUT_MS,
     );
     const subscription = client.onStateChange((state) => {
       const result = RESULTS_BY_STATE[state];
-      if (result) finish(result);
+      if (result) resolveState(result);
     }, true);
-    function finish(result: PrinterResult): void {
+    function resolveState(result: PrinterResult): void {
       clearTimeout(timer);
       subscription.remove();
       resolve(result);
@@ -161,7 +161,7 @@ export function createBleTransport({
     scan: (onDiscover, signal) =>
       runWhenReady((client) => scanUntilAborted(client, onDiscover, signal)),
     send(deviceId, bytes, onProgress) {
-      // Jobs run one at a time, since interleaved writes would print garbage.
+      // Jobs run one at a time, since interleaved writes would corrupt both jobs.
       const job = lastJob.then(() =>
         runWhenReady((client) => sendJob(client, deviceId, bytes, onProgress)),
       );
