@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import type { FileContent } from "@/lib/services/files";
-import { MISLABELED_FILE, PNG_FILE } from "@/testing/book-scenario";
+import { MISLABELED_FILE, PNG_FILE } from "@/testing/sample-files";
 
 import { getButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";

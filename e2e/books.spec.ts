@@ -1,5 +1,4 @@
-import { addShareholder } from "@/testing/book-scenario";
-import { addCustomer } from "@/testing/ledger-scenario";
+import { addCustomer, addShareholder } from "@/testing/ledger-scenario";
 
 import { fillFields, getButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";

@@ -9,8 +9,8 @@ import { deleteCustomer } from "@/lib/db/customers";
 import { getUnsyncedCounts } from "@/lib/db/outbox/outbox-items";
 import { createFailure, getValueOrThrow } from "@/lib/ledger";
 import { loadAttachmentBytes, uploadAttachments } from "@/lib/sync/attachment-transfer";
-import { MISLABELED_FILE, PDF_FILE, PNG_FILE } from "@/testing/book-scenario";
 import { addCustomer, addDebt, addPayment, addSale } from "@/testing/ledger-scenario";
+import { MISLABELED_FILE, PDF_FILE, PNG_FILE } from "@/testing/sample-files";
 
 import { setUpServer, syncAll } from "./support/test-shop";
 

@@ -3,7 +3,14 @@ import path from "node:path";
 
 import { utils, type WorkSheet, write } from "@e965/xlsx";
 
-import { type ImportOptions, parseImportFile } from "@/lib/import";
+import {
+  type ImportOptions,
+  type ImportResult,
+  type ParsedImport,
+  parseImportTable,
+  readImportTables,
+  selectTable,
+} from "@/lib/import";
 
 const DEFAULT_CONTRACT = {
   Customer: "Sami K.",
@@ -35,10 +42,21 @@ export function buildContractSheet(overrides: readonly Record<string, unknown>[]
   return utils.aoa_to_sheet(buildContractRows(overrides));
 }
 
+/** The steps of the import screen in one call, for a file that needs no question. */
+export async function parseImportFile(
+  bytes: Uint8Array,
+  fileName: string,
+  options: ImportOptions = {},
+): Promise<ImportResult<ParsedImport>> {
+  const tables = await readImportTables(bytes, fileName, options.onProgress);
+  const table = tables.ok ? selectTable(tables.value) : tables;
+  return table.ok ? parseImportTable(table.value, options) : table;
+}
+
 export function parseCsvText(
   text: string,
   options?: ImportOptions,
-): ReturnType<typeof parseImportFile> {
+): Promise<ImportResult<ParsedImport>> {
   return parseImportFile(new TextEncoder().encode(text), "ledger.csv", options);
 }
 
@@ -46,7 +64,7 @@ export function parseCsvText(
 export function parseContractRows(
   overrides: readonly Record<string, unknown>[],
   options?: ImportOptions,
-): ReturnType<typeof parseImportFile> {
+): Promise<ImportResult<ParsedImport>> {
   const lines = buildContractRows(overrides).map((row) => row.join("\t"));
   return parseCsvText(lines.join("\n"), options);
 }

@@ -5,6 +5,7 @@ import type { NewDebt, NewLedgerEntry, NewTrustReceipt } from "@/lib/api/generat
 import { createCustomer, type CustomerInput } from "@/lib/db/customers";
 import { createInvoice, type SaleInput } from "@/lib/db/invoices";
 import type { Ledger } from "@/lib/db/ledger";
+import { createParty } from "@/lib/db/parties";
 import { type PaymentInput, recordPayment } from "@/lib/db/receipts";
 import { createRepresentative } from "@/lib/db/representatives";
 import { getValueOrThrow } from "@/lib/ledger";
@@ -26,6 +27,19 @@ export async function addRepresentative(
   phone = "0790000102",
 ): Promise<string> {
   return getValueOrThrow(await createRepresentative(ledger, { name, phone })).id;
+}
+
+export async function addSupplier(ledger: Ledger, name = "Petra"): Promise<string> {
+  return getValueOrThrow(await createParty(ledger, { kind: "supplier", name })).id;
+}
+
+export async function addShareholder(
+  ledger: Ledger,
+  name: string,
+  percent: Decimal.Value,
+): Promise<string> {
+  const sharePercent = new Decimal(percent);
+  return getValueOrThrow(await createParty(ledger, { kind: "shareholder", name, sharePercent })).id;
 }
 
 /** 1,200 USD with 200 down and 10% interest: ten installments of 110 from 10 February 2026. */

@@ -17,8 +17,3 @@ export async function layOutSlip(): Promise<void> {
   const slip = await screen.findByTestId("thermal-slip", { includeHiddenElements: true });
   await act(async () => fireEvent(slip, "layout"));
 }
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => fireEvent.press(button));
-}

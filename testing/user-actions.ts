@@ -16,3 +16,13 @@ export async function typeText(label: string, text: string): Promise<void> {
 export async function expectText(testId: string, text: string | RegExp): Promise<void> {
   await waitFor(() => expect(screen.getByTestId(testId)).toHaveTextContent(text));
 }
+
+export async function chooseOption(name: string | RegExp): Promise<void> {
+  await pressControl(name, "radio");
+}
+
+export async function fillFields(textsByLabel: Record<string, string>): Promise<void> {
+  for (const [label, text] of Object.entries(textsByLabel)) {
+    await typeText(label, text);
+  }
+}

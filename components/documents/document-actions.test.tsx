@@ -5,7 +5,8 @@ import { addCustomer, addPayment, addSale } from "@/testing/ledger-scenario";
 import { renderComponent, renderScreen } from "@/testing/render-screen";
 import { createTestLedger } from "@/testing/test-ledger";
 import { createTestServices } from "@/testing/test-services";
-import { createTestThermalPrinting, layOutSlip, pressButton } from "@/testing/thermal-printing";
+import { createTestThermalPrinting, layOutSlip } from "@/testing/thermal-printing";
+import { pressControl } from "@/testing/user-actions";
 import { DocumentActionBar, DocumentPreview } from ".";
 
 const PRINTER = { deviceId: "virtual-printer", name: "Virtual printer", widthMm: 80 };
@@ -40,7 +41,7 @@ test.each([
 
 test("sends the text to the customer's chat", async () => {
   const { log } = await renderReceipt();
-  await pressButton("WhatsApp");
+  await pressControl("WhatsApp");
   await waitFor(() =>
     expect(log.whatsAppMessages).toEqual([
       { phone: "+962791234567", text: expect.stringContaining("Remaining: 920.00 USD") },
@@ -50,9 +51,9 @@ test("sends the text to the customer's chat", async () => {
 
 test("offers the PDF when no printer is paired", async () => {
   const { log } = await renderReceipt();
-  await pressButton("Print receipt");
+  await pressControl("Print receipt");
   expect(await screen.findByText("No printer is paired")).toBeOnTheScreen();
-  await pressButton("Share as PDF");
+  await pressControl("Share as PDF");
   await waitFor(() => expect(screen.queryByText("No printer is paired")).toBeNull());
   expect(log.sharedDocuments).toEqual([
     { name: "Receipt A-0002", html: expect.stringContaining("180.00") },
@@ -61,8 +62,8 @@ test("offers the PDF when no printer is paired", async () => {
 
 test("leads from the prompt to printer set-up", async () => {
   const { navigation } = await renderReceipt();
-  await pressButton("Print receipt");
-  await pressButton("Set up a printer");
+  await pressControl("Print receipt");
+  await pressControl("Set up a printer");
   expect(navigation.getCurrentRoute().name).toBe("Printer");
 });
 
@@ -86,7 +87,7 @@ test("shows how much has been sent", async () => {
     onProgress(0.4);
     return new Promise(() => {});
   });
-  await pressButton("Print receipt");
+  await pressControl("Print receipt");
   await layOutSlip();
   expect(await screen.findByRole("progressbar", { name: "Sending" })).toHaveAccessibilityValue({
     now: 40,
@@ -110,7 +111,7 @@ test.each([
 ])("prompts after %j and offers the PDF", async (error, title, remedy) => {
   const { transport } = await renderReceipt({ printer: PRINTER });
   jest.spyOn(transport, "send").mockResolvedValue(createFailure(error));
-  await pressButton("Print receipt");
+  await pressControl("Print receipt");
   await layOutSlip();
   expect(await screen.findByText(title)).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: remedy })).toBeOnTheScreen();
@@ -120,12 +121,12 @@ test.each([
 test("prints again after a lost connection only when asked", async () => {
   const { transport } = await renderReceipt({ printer: PRINTER });
   jest.spyOn(transport, "send").mockResolvedValueOnce(createFailure({ code: "connection_lost" }));
-  await pressButton("Print receipt");
+  await pressControl("Print receipt");
   await layOutSlip();
   await screen.findByText("The connection was lost");
   expect(transport.output.getState().paper).toBeNull();
 
-  await pressButton("Print again");
+  await pressControl("Print again");
   await layOutSlip();
   await screen.findByText("Sent to the printer");
   expect(transport.output.getState().paper.isCut).toBe(true);
@@ -135,8 +136,8 @@ test("asks a computer for the paper and prints through the browser", async () =>
   const computer = createTestServices();
   const pdf = { ...computer.pdf, paperFormats: ["a4", "roll58", "roll80"] };
   await renderReceipt({ services: { thermalPrinting: undefined, pdf } });
-  await pressButton("Print receipt");
-  await pressButton(/58 mm receipt roll/);
+  await pressControl("Print receipt");
+  await pressControl(/58 mm receipt roll/);
   await waitFor(() => expect(computer.log.printedDocuments[0].html).toContain("size: 58mm"));
 });
 
@@ -150,7 +151,7 @@ test("prints a customer's statement on A4 even with a thermal printer paired", a
     params: { customerId },
     services: { thermalPrinting: createTestThermalPrinting() },
   });
-  await pressButton(/Customer statement/);
-  await pressButton(/Print$/);
+  await pressControl(/Customer statement/);
+  await pressControl(/Print$/);
   await waitFor(() => expect(services.log.printedDocuments[0].html).toContain("1,100.00 USD"));
 });

@@ -4,8 +4,8 @@ import { listInvoices } from "@/lib/db/invoices";
 import { listReceipts } from "@/lib/db/receipts";
 import { addSale, toPlain } from "@/testing/ledger-scenario";
 import { renderComponent } from "@/testing/render-screen";
-import { createSaleScenario, fillFields } from "@/testing/sale-steps";
-import { pressControl } from "@/testing/user-actions";
+import { createSaleScenario } from "@/testing/sale-scenario";
+import { fillFields, pressControl } from "@/testing/user-actions";
 
 import { CollectPayment } from "./collect-payment";
 

@@ -9,8 +9,8 @@ import { createSuccess } from "@/lib/ledger";
 import { chooseDate } from "@/testing/date-picker";
 import { addDebt, addPayment, addRepresentative, toPlain } from "@/testing/ledger-scenario";
 import { renderComponent } from "@/testing/render-screen";
-import { chooseOption, copyLedger, createSaleScenario, fillFields } from "@/testing/sale-steps";
-import { pressControl } from "@/testing/user-actions";
+import { copyLedger, createSaleScenario } from "@/testing/sale-scenario";
+import { chooseOption, fillFields, pressControl } from "@/testing/user-actions";
 
 import { PaymentSheet } from "./payment-sheet";
 

@@ -15,12 +15,7 @@ export {
 export type { DecimalSeparator } from "./numbers";
 export { buildCustomerKey, type CustomerConflict, type ImportedCustomer } from "./parse-customer";
 export type { ImportedInvoice, ParsedRows } from "./parse-rows";
-export {
-  type ImportOptions,
-  type ParsedImport,
-  parseImportFile,
-  parseImportTable,
-} from "./parse-table";
+export { type ImportOptions, type ParsedImport, parseImportTable } from "./parse-table";
 export { type ImportProgress, type ProgressListener, reportProgress } from "./progress";
 export { readImportTables } from "./read-file";
 export { type CellReference, formatColumnName, type ImportTable, type TableRow } from "./table";

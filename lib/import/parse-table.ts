@@ -10,13 +10,11 @@ import {
   findHeaderRow,
   listMissingFields,
   resolveLayout,
-  selectTable,
   type TableLayout,
 } from "./layout";
 import { type DecimalSeparator, detectDecimalSeparator } from "./numbers";
 import { type ParsedRows, parseRows } from "./parse-rows";
 import type { ProgressListener } from "./progress";
-import { readImportTables } from "./read-file";
 import { type CellReference, getCellReference, type ImportTable, type TableRow } from "./table";
 import { type ImportTotals, sumImportTotals } from "./totals";
 
@@ -95,14 +93,4 @@ export async function parseImportTable(
     ignoredColumns: headerRow ? listIgnoredColumns(headerRow, columns) : [],
     skippedRows,
   });
-}
-
-export async function parseImportFile(
-  bytes: Uint8Array,
-  fileName: string,
-  options: ImportOptions = {},
-): Promise<ImportResult<ParsedImport>> {
-  const tables = await readImportTables(bytes, fileName, options.onProgress);
-  const table = tables.ok ? selectTable(tables.value) : tables;
-  return table.ok ? parseImportTable(table.value, options) : table;
 }

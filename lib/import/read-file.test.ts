@@ -5,11 +5,10 @@ import {
   buildContractSheet,
   buildWorkbook,
   parseCsvText,
+  parseImportFile,
   readImportSample,
 } from "@/testing/import-files";
 import { toPlain } from "@/testing/ledger-scenario";
-
-import { parseImportFile } from ".";
 
 async function parseSheets(sheets) {
   return toPlain(await parseImportFile(buildWorkbook(sheets), "ledger.xlsx"));

@@ -1,9 +1,9 @@
 import fc from "fast-check";
 
-import { parseCsvText, readImportSample } from "@/testing/import-files";
+import { parseCsvText, parseImportFile, readImportSample } from "@/testing/import-files";
 import { toPlain } from "@/testing/ledger-scenario";
 
-import { buildImportTemplate, parseImportFile } from ".";
+import { buildImportTemplate } from ".";
 
 const VALID_SAMPLES = [
   "clean.csv",

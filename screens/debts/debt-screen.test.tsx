@@ -5,9 +5,9 @@ import { addAttachment } from "@/lib/db/attachments";
 import { getDebt } from "@/lib/db/debts";
 import { markUploadRefused } from "@/lib/db/outbox/attachment-uploads";
 import { recordPayment } from "@/lib/db/receipts";
-import { PDF_FILE, PNG_FILE } from "@/testing/book-scenario";
 import { addDebt } from "@/testing/ledger-scenario";
 import { renderScreen } from "@/testing/render-screen";
+import { PDF_FILE, PNG_FILE } from "@/testing/sample-files";
 import { createTestLedger, receiveRecords, TEST_NOW } from "@/testing/test-ledger";
 import { expectText, pressControl, typeText } from "@/testing/user-actions";
 

@@ -4,9 +4,9 @@ import { listAttachments } from "@/lib/db/attachments";
 import { updateCustomer } from "@/lib/db/customers";
 import { listDebts } from "@/lib/db/debts";
 import { createFailure, createSuccess } from "@/lib/ledger";
-import { MISLABELED_FILE, PNG_FILE } from "@/testing/book-scenario";
 import { addCustomer, addDebt } from "@/testing/ledger-scenario";
 import { renderScreen } from "@/testing/render-screen";
+import { MISLABELED_FILE, PNG_FILE } from "@/testing/sample-files";
 import { createTestLedger } from "@/testing/test-ledger";
 import { expectText, pressControl, typeText } from "@/testing/user-actions";
 

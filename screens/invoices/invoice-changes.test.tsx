@@ -3,8 +3,8 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { getInvoice, updateInvoice } from "@/lib/db/invoices";
 import { addPayment, toPlain } from "@/testing/ledger-scenario";
 import { HOST_ROUTE_NAME, renderScreen } from "@/testing/render-screen";
-import { chooseOption, createSaleScenario, fillFields } from "@/testing/sale-steps";
-import { pressControl } from "@/testing/user-actions";
+import { createSaleScenario } from "@/testing/sale-scenario";
+import { chooseOption, fillFields, pressControl } from "@/testing/user-actions";
 
 /** Opens the menu of an invoice of 1,100 USD with a down payment of 200. */
 async function openMenu({ paidAmount = 150, isExistingContract = false } = {}) {

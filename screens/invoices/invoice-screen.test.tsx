@@ -5,15 +5,9 @@ import { voidReceipt } from "@/lib/db/receipts";
 import { addPayment } from "@/testing/ledger-scenario";
 import { buildReceipt } from "@/testing/payloads";
 import { renderScreen } from "@/testing/render-screen";
-import {
-  chooseOption,
-  copyLedger,
-  createSaleScenario,
-  fillFields,
-  type SaleScenario,
-} from "@/testing/sale-steps";
+import { copyLedger, createSaleScenario, type SaleScenario } from "@/testing/sale-scenario";
 import { receiveRecords, TEST_NOW } from "@/testing/test-ledger";
-import { pressControl } from "@/testing/user-actions";
+import { chooseOption, fillFields, pressControl } from "@/testing/user-actions";
 
 async function openInvoice({ ledger, invoiceId }: SaleScenario) {
   const app = await renderScreen("Invoice", { ledger, params: { invoiceId } });

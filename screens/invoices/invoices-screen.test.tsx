@@ -2,8 +2,8 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { addCustomer, addPayment, addSale } from "@/testing/ledger-scenario";
 import { renderScreen } from "@/testing/render-screen";
-import { chooseOption, createSaleScenario, fillFields } from "@/testing/sale-steps";
-import { pressControl } from "@/testing/user-actions";
+import { createSaleScenario } from "@/testing/sale-scenario";
+import { chooseOption, fillFields, pressControl } from "@/testing/user-actions";
 
 /** An overdue fridge, and a washer that the paper receipt B-0077 settled. */
 async function openList() {

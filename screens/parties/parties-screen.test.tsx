@@ -1,7 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { addShareholder } from "@/testing/book-scenario";
-import { addEntry } from "@/testing/ledger-scenario";
+import { addEntry, addShareholder } from "@/testing/ledger-scenario";
 import { renderScreen } from "@/testing/render-screen";
 import { createTestLedger } from "@/testing/test-ledger";
 import { expectText, pressControl, typeText } from "@/testing/user-actions";

@@ -1,8 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { getParty } from "@/lib/db/parties";
-import { addSupplier } from "@/testing/book-scenario";
-import { addEntry } from "@/testing/ledger-scenario";
+import { addEntry, addSupplier } from "@/testing/ledger-scenario";
 import { HOST_ROUTE_NAME, renderScreen } from "@/testing/render-screen";
 import { createTestLedger } from "@/testing/test-ledger";
 import { pressControl, typeText } from "@/testing/user-actions";

@@ -3,8 +3,8 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { getInvoice } from "@/lib/db/invoices";
 import { addPayment, toPlain } from "@/testing/ledger-scenario";
 import { renderScreen } from "@/testing/render-screen";
-import { copyLedger, createSaleScenario, fillFields } from "@/testing/sale-steps";
-import { pressControl } from "@/testing/user-actions";
+import { copyLedger, createSaleScenario } from "@/testing/sale-scenario";
+import { fillFields, pressControl } from "@/testing/user-actions";
 
 async function createPayment() {
   const scenario = await createSaleScenario();

@@ -4,7 +4,8 @@ import { setDefaultPrinter, usePrinterSettings } from "@/store/printer";
 import { renderScreen } from "@/testing/render-screen";
 import { createTestLedger } from "@/testing/test-ledger";
 import { createTestServices } from "@/testing/test-services";
-import { createTestThermalPrinting, layOutSlip, pressButton } from "@/testing/thermal-printing";
+import { createTestThermalPrinting, layOutSlip } from "@/testing/thermal-printing";
+import { pressControl } from "@/testing/user-actions";
 
 async function renderSetup(printer = null) {
   await setDefaultPrinter(printer);
@@ -16,16 +17,16 @@ async function renderSetup(printer = null) {
 
 test("finds a printer, prints a test page and saves it as the default", async () => {
   const { transport } = await renderSetup();
-  await pressButton("Search for printers");
-  await pressButton(/Virtual printer/);
+  await pressControl("Search for printers");
+  await pressControl(/Virtual printer/);
   fireEvent.press(screen.getByRole("radio", { name: "80 mm" }));
-  await pressButton("Print a test page");
+  await pressControl("Print a test page");
   await layOutSlip();
   await screen.findByText("Sent to the printer");
   expect(transport.output.getState().paper.width).toBe(576);
   expect(usePrinterSettings.getState().defaultPrinter).toBeNull();
 
-  await pressButton("Save as default");
+  await pressControl("Save as default");
   await screen.findByText("Printer saved");
   expect(usePrinterSettings.getState().defaultPrinter).toEqual({
     deviceId: "virtual-printer",
@@ -37,7 +38,7 @@ test("finds a printer, prints a test page and saves it as the default", async ()
 test("says so when the search finds nothing", async () => {
   const { transport } = await renderSetup();
   jest.spyOn(transport, "scan").mockResolvedValue(createSuccess(undefined));
-  await pressButton("Search for printers");
+  await pressControl("Search for printers");
   expect(await screen.findByText("No printers found")).toBeOnTheScreen();
 });
 
@@ -46,14 +47,14 @@ test("opens the settings when the permission is denied for good", async () => {
   jest
     .spyOn(transport, "scan")
     .mockResolvedValue(createFailure({ code: "permission_denied", canAskAgain: false }));
-  await pressButton("Search for printers");
-  await pressButton("Open settings");
+  await pressControl("Search for printers");
+  await pressControl("Open settings");
   expect(links.openAppSettings).toHaveBeenCalledTimes(1);
 });
 
 test("forgets the default printer", async () => {
   await renderSetup({ deviceId: "id", name: "MTP-II", widthMm: 58 });
-  await pressButton("Forget this printer");
+  await pressControl("Forget this printer");
   await waitFor(() => expect(screen.queryByText("MTP-II")).toBeNull());
   expect(screen.getByText("No printer yet")).toBeOnTheScreen();
 });
@@ -62,6 +63,6 @@ test("is reached from a representative's settings", async () => {
   const ledger = await createTestLedger({ account: { role: "rep" } });
   const services = { thermalPrinting: createTestThermalPrinting() };
   const { navigation } = await renderScreen("Settings", { ledger, services });
-  await pressButton(/Printer/);
+  await pressControl(/Printer/);
   expect(navigation.getCurrentRoute().name).toBe("Printer");
 });

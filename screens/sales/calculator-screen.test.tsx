@@ -1,8 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { renderScreen } from "@/testing/render-screen";
-import { chooseOption, fillFields } from "@/testing/sale-steps";
-import { pressControl } from "@/testing/user-actions";
+import { chooseOption, fillFields, pressControl } from "@/testing/user-actions";
 
 async function enterTerms() {
   await renderScreen("Calculator");

@@ -9,9 +9,9 @@ import { updateShop } from "@/lib/db/shop";
 import { addCustomer, addEntry, addPayment, toPlain } from "@/testing/ledger-scenario";
 import { renderScreen } from "@/testing/render-screen";
 import { chooseDate } from "@/testing/date-picker";
-import { chooseOption, createSaleScenario, fillFields } from "@/testing/sale-steps";
+import { createSaleScenario } from "@/testing/sale-scenario";
 import { createTestLedger, enqueueMutations } from "@/testing/test-ledger";
-import { pressControl } from "@/testing/user-actions";
+import { chooseOption, fillFields, pressControl } from "@/testing/user-actions";
 
 const TERMS = {
   Item: "Samsung fridge",

@@ -1,13 +1,14 @@
 import Decimal from "decimal.js";
 
 import { listBookKinds } from "@/lib/ledger";
-import { addShareholder, addSupplier } from "@/testing/book-scenario";
 import {
   addCustomer,
   addEntry,
   addPayment,
   addRepresentative,
   addSale,
+  addShareholder,
+  addSupplier,
   toPlain,
 } from "@/testing/ledger-scenario";
 import { createTestLedger } from "@/testing/test-ledger";

@@ -1,5 +1,4 @@
-import { parseContractRows, readImportSample } from "@/testing/import-files";
-import { parseImportFile } from "@/lib/import";
+import { parseContractRows, parseImportFile, readImportSample } from "@/testing/import-files";
 import { getValueOrThrow } from "@/lib/ledger";
 import {
   addCustomer,

@@ -1,7 +1,6 @@
 import Decimal from "decimal.js";
 
-import { addShareholder, addSupplier } from "@/testing/book-scenario";
-import { addEntry, toPlain } from "@/testing/ledger-scenario";
+import { addEntry, addShareholder, addSupplier, toPlain } from "@/testing/ledger-scenario";
 import { createTestLedger } from "@/testing/test-ledger";
 
 import { voidEntry } from "../entries";

@@ -4,7 +4,7 @@ import fc from "fast-check";
 
 import { addDays, CURRENCIES, getTotal, sumAmounts } from "@/lib/ledger";
 import { addCustomer, addRepresentative } from "@/testing/ledger-scenario";
-import { counterActions, runCounterAction } from "@/testing/random-counter";
+import { randomWrites, runRandomWrite } from "@/testing/random-writes";
 import { buildReferenceModel } from "@/testing/reference-model";
 import { createTestLedger } from "@/testing/test-ledger";
 
@@ -88,7 +88,7 @@ async function checkBalances(ledger, model, currency, customerIds) {
 
 test("reports, Home and statements equal plain sums over the records", async () => {
   const acceptedTypes = new Set();
-  const actionLists = fc.array(counterActions, { minLength: 40, maxLength: 70 });
+  const actionLists = fc.array(randomWrites, { minLength: 40, maxLength: 70 });
 
   await fc.assert(
     fc.asyncProperty(actionLists, async (actions) => {
@@ -103,7 +103,7 @@ test("reports, Home and statements equal plain sums over the records", async () 
       for (const [index, action] of actions.entries()) {
         const date = DATES[Math.floor((index * DATES.length) / actions.length)];
         ledger.setNow(new Date(Date.parse(`${date}T09:00:00Z`) + index * 60_000).toISOString());
-        if (await runCounterAction(ledger, shop, action)) acceptedTypes.add(action.type);
+        if (await runRandomWrite(ledger, shop, action)) acceptedTypes.add(action.type);
       }
 
       const model = await buildReferenceModel(ledger);

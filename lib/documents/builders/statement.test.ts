@@ -1,12 +1,17 @@
 import { voidReceipt } from "@/lib/db/receipts";
-import { addShareholder, addSupplier } from "@/testing/book-scenario";
 import {
   createDocumentShop,
   loadContent,
   loadTableRows,
   loadText,
 } from "@/testing/document-scenario";
-import { addDebt, addEntry, addPayment } from "@/testing/ledger-scenario";
+import {
+  addDebt,
+  addEntry,
+  addPayment,
+  addShareholder,
+  addSupplier,
+} from "@/testing/ledger-scenario";
 import { enqueueMutations } from "@/testing/test-ledger";
 import { renderText } from "../text";
 

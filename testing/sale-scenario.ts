@@ -1,5 +1,3 @@
-/** Steps and ledgers that the component tests of sales, invoices and payments share. */
-
 import type { AccountSummary, MerchantRecord } from "@/lib/api/generated";
 import type { SaleInput } from "@/lib/db/invoices";
 import type { Ledger } from "@/lib/db/ledger";
@@ -7,7 +5,6 @@ import { readRecords } from "@/lib/db/records/read-records";
 
 import { addCustomer, addSale } from "./ledger-scenario";
 import { createTestLedger } from "./test-ledger";
-import { pressControl, typeText } from "./user-actions";
 
 export interface SaleScenario {
   ledger: Ledger;
@@ -41,14 +38,4 @@ export async function copyLedger(
     for (const data of await readRecords(db, type, ids)) records.push({ type, data });
   }
   return createTestLedger({ account, records: records as MerchantRecord[] });
-}
-
-export async function chooseOption(name: string | RegExp): Promise<void> {
-  await pressControl(name, "radio");
-}
-
-export async function fillFields(textsByLabel: Record<string, string>): Promise<void> {
-  for (const [label, text] of Object.entries(textsByLabel)) {
-    await typeText(label, text);
-  }
 }

@@ -1,4 +1,4 @@
-/** Random work at the counter, for property tests. A rejected action changes nothing. */
+/** Random writes for property tests. A rejected action changes nothing. */
 import Decimal from "decimal.js";
 import fc from "fast-check";
 
@@ -18,7 +18,7 @@ import { addDays, type Currency, roundAmount } from "@/lib/ledger";
 import { addDebt, addEntry, addSale, addTrustReceipt } from "./ledger-scenario";
 import { enqueueMutations, receiveRecords } from "./test-ledger";
 
-export interface CounterShop {
+export interface ShopIds {
   customerIds: string[];
   repIds: string[];
 }
@@ -59,7 +59,7 @@ const ENTRY_KINDS: LedgerEntryKind[] = [
   "handover",
 ];
 
-export interface CounterAction {
+export interface RandomWrite {
   type: (typeof INVOICE_ACTIONS | typeof OTHER_ACTIONS)[number];
   /** Chooses the record, the kind and the variant. */
   choice: number;
@@ -69,7 +69,7 @@ export interface CounterAction {
   daysAgo: number;
 }
 
-export const counterActions: fc.Arbitrary<CounterAction> = fc.noBias(
+export const randomWrites: fc.Arbitrary<RandomWrite> = fc.noBias(
   fc.record({
     type: fc.constantFrom(...INVOICE_ACTIONS, ...OTHER_ACTIONS, ...FREQUENT_ACTIONS),
     choice: fc.nat(100_000),
@@ -84,7 +84,7 @@ function pickItem<Item>(items: readonly Item[], choice: number): Item | undefine
   return items[choice % items.length];
 }
 
-function buildStep(ledger: Ledger, shop: CounterShop, action: CounterAction) {
+function buildStep(ledger: Ledger, shop: ShopIds, action: RandomWrite) {
   return {
     ...action,
     amount: new Decimal(action.cents).div(100),
@@ -164,7 +164,7 @@ async function addRejectedPayment(ledger: Ledger, step: Step): Promise<void> {
   ]);
 }
 
-async function addBookRecord(ledger: Ledger, step: Step, shop: CounterShop): Promise<void> {
+async function addBookRecord(ledger: Ledger, step: Step, shop: ShopIds): Promise<void> {
   const { currency, method, date, choice } = step;
   const fields = { currency, date, amount: step.amount.toFixed() };
   const isOpeningBalance = step.cents % 5 === 0;
@@ -189,10 +189,10 @@ async function addBookRecord(ledger: Ledger, step: Step, shop: CounterShop): Pro
 }
 
 /** Returns whether the action was accepted. */
-export async function runCounterAction(
+export async function runRandomWrite(
   ledger: Ledger,
-  shop: CounterShop,
-  action: CounterAction,
+  shop: ShopIds,
+  action: RandomWrite,
 ): Promise<boolean> {
   const step = buildStep(ledger, shop, action);
   const reason = "Entered by mistake";
