@@ -18,6 +18,7 @@ export const BACKDROP_COLOR = "rgba(9, 9, 11, 0.55)";
 export const WIDE_LAYOUT_MIN_WIDTH = 900;
 /** Below this window width, titles and grid labels are a size smaller. */
 export const NARROW_LAYOUT_MAX_WIDTH = 360;
+export const MIN_SCREEN_WIDTH = 320;
 export const MAX_FONT_SCALE = 1.6;
 
 export type FontWeight = "regular" | "medium" | "semibold" | "heading";

@@ -1,7 +1,7 @@
 import type Decimal from "decimal.js";
-import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
+import { createContext } from "react";
 
+import { i18n } from "@/lib/i18n";
 import { isolateText, joinTextParts, type TextPart } from "@/lib/i18n/bidi";
 import {
   formatDate,
@@ -13,12 +13,15 @@ import {
 import type { Language } from "@/lib/i18n/instance";
 import { formatAmount, formatPhone, type Currency } from "@/lib/ledger";
 
-import { useAppearance } from "./use-theme";
+import { useRequiredContext } from "./use-required-context";
+import type { Appearance } from "./use-theme";
 
 export const HIDDEN_AMOUNT = "••••";
 
 export interface Formatters {
   language: Language;
+  /** `JOD`, or its Arabic sign. */
+  formatCurrency: (currency: Currency) => string;
   /** `1,250.500` */
   formatAmount: (amount: Decimal, currency: Currency) => string;
   /** `1,250.500 JOD`, for forms, questions and messages, which never hide an amount. */
@@ -37,29 +40,34 @@ export interface Formatters {
   joinParts: (...parts: TextPart[]) => string;
 }
 
+export function createFormatters({ direction, areAmountsHidden }: Appearance): Formatters {
+  const language = direction === "rtl" ? "ar" : "en";
+  const currencyLabels = i18n.t("currency", { lng: language, returnObjects: true });
+  const isolate = (text: string): string => isolateText(text, direction);
+  const appendCurrency = (figures: string, currency: Currency): string =>
+    `${isolate(figures)} ${currencyLabels[currency]}`;
+  const formatPrivateAmount = (amount: Decimal, currency: Currency): string =>
+    areAmountsHidden ? HIDDEN_AMOUNT : formatAmount(amount, currency);
+  return {
+    language,
+    formatCurrency: (currency) => currencyLabels[currency],
+    formatAmount,
+    formatMoney: (amount, currency) => appendCurrency(formatAmount(amount, currency), currency),
+    formatPrivateAmount,
+    formatPrivateMoney: (amount, currency) =>
+      appendCurrency(formatPrivateAmount(amount, currency), currency),
+    formatDate: (date, style) => formatDate(date, language, style),
+    formatTime,
+    formatDateTime: (instant) => formatDateTime(instant, language),
+    formatPhone: (e164Phone) => isolate(formatPhone(e164Phone)),
+    isolate,
+    joinParts: (...parts) => joinTextParts(parts, direction),
+  };
+}
+
+/** Every amount and row formats text, so they share one set of formatters. */
+export const FormattersContext = createContext<Formatters | null>(null);
+
 export function useFormat(): Formatters {
-  const { t } = useTranslation();
-  const { direction, areAmountsHidden } = useAppearance();
-  return useMemo(() => {
-    const language = direction === "rtl" ? "ar" : "en";
-    const isolate = (text: string): string => isolateText(text, direction);
-    const appendCurrency = (figures: string, currency: Currency): string =>
-      `${isolate(figures)} ${t(`currency.${currency}`)}`;
-    const formatPrivateAmount = (amount: Decimal, currency: Currency): string =>
-      areAmountsHidden ? HIDDEN_AMOUNT : formatAmount(amount, currency);
-    return {
-      language,
-      formatAmount,
-      formatMoney: (amount, currency) => appendCurrency(formatAmount(amount, currency), currency),
-      formatPrivateAmount,
-      formatPrivateMoney: (amount, currency) =>
-        appendCurrency(formatPrivateAmount(amount, currency), currency),
-      formatDate: (date, style) => formatDate(date, language, style),
-      formatTime,
-      formatDateTime: (instant) => formatDateTime(instant, language),
-      formatPhone: (e164Phone) => isolate(formatPhone(e164Phone)),
-      isolate,
-      joinParts: (...parts) => joinTextParts(parts, direction),
-    };
-  }, [t, direction, areAmountsHidden]);
+  return useRequiredContext(FormattersContext, "FormattersContext");
 }

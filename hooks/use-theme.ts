@@ -13,16 +13,22 @@ import {
 } from "@/constants/theme";
 import type { Direction } from "@/lib/i18n/bidi";
 
-interface Appearance {
+export interface Appearance {
   colorScheme: ColorScheme;
   direction: Direction;
   areAmountsHidden: boolean;
+  /** The system's font scale, at least 1. */
+  fontScale: number;
+  /** The `maxFontSizeMultiplier` of text that just fits on the narrowest screen and must not wrap. */
+  fittingFontScale: number;
 }
 
 export const AppearanceContext = createContext<Appearance>({
   colorScheme: "light",
   direction: "ltr",
   areAmountsHidden: false,
+  fontScale: 1,
+  fittingFontScale: 1,
 });
 
 export function useAppearance(): Appearance {

@@ -3,11 +3,11 @@ import { useIsFocused } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ComponentType, ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon, Text } from "@/components/ui";
-import { useIsWideLayout } from "@/hooks/use-theme";
+import { useAppearance, useIsWideLayout } from "@/hooks/use-theme";
 
 import type { RoleRoutes } from "./role-routes";
 import type { AnyRoute } from "./route";
@@ -25,19 +25,31 @@ function getComponent(route: AnyRoute): ComponentType<object> {
   return route.getComponent() as ComponentType<object>;
 }
 
-/** In a browser an inactive tab is only covered, so the Tab key would reach its controls. */
-function TabScene({ children }: { children: ReactNode }): ReactElement {
-  return <View className={useIsFocused() ? "flex-1" : "flex-1 web:invisible"}>{children}</View>;
+/** In a browser an inactive screen is only covered, so the Tab key would reach its controls. */
+function Scene({ children }: { children: ReactNode }): ReactElement {
+  const className = useIsFocused() ? "flex-1" : "flex-1 web:[content-visibility:hidden]";
+  return <View className={className}>{children}</View>;
 }
+
+function renderScene({ children }: { children: ReactNode }): ReactElement {
+  return <Scene>{children}</Scene>;
+}
+
+/**
+ * In a browser, the default presentation takes the screens below out of the layout. A list there
+ * would measure its rows as empty and render all of them.
+ */
+const STACK_PRESENTATION = Platform.OS === "web" ? "transparentModal" : "card";
 
 function TabNavigator({ tabs }: Pick<RoleRoutes, "tabs">): ReactElement {
   const { t } = useTranslation("shell");
   const isWideLayout = useIsWideLayout();
+  const { fittingFontScale } = useAppearance();
   const bottomInset = useSafeAreaInsets().bottom;
   return (
     <Tab.Navigator
       backBehavior={isWideLayout ? "fullHistory" : "history"}
-      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenLayout={renderScene}
       tabBar={isWideLayout ? () => null : undefined}
       screenOptions={{
         headerShown: false,
@@ -62,7 +74,7 @@ function TabNavigator({ tabs }: Pick<RoleRoutes, "tabs">): ReactElement {
                 tone={focused ? "primary" : "muted"}
                 align="center"
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.1}
+                maxFontSizeMultiplier={Math.min(1.1, fittingFontScale)}
                 className="-mx-1"
                 style={{ fontSize: 11 }}
               >
@@ -79,12 +91,18 @@ function TabNavigator({ tabs }: Pick<RoleRoutes, "tabs">): ReactElement {
 /** A role's tabs, with its other screens on a stack above them. Screens draw their own headers. */
 export function RoleNavigator(routes: RoleRoutes): ReactElement {
   const { tabs, stackRoutes } = routes;
-  const { findParent } = useDestinations(routes);
+  const destinations = useDestinations(routes);
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, presentation: STACK_PRESENTATION }}
+      screenLayout={renderScene}
       layout={({ state, navigation, children }) => (
-        <SidebarLayout routes={routes} stackState={state} dispatch={navigation.dispatch}>
+        <SidebarLayout
+          routes={routes}
+          destinations={destinations}
+          stackState={state}
+          dispatch={navigation.dispatch}
+        >
           {children}
         </SidebarLayout>
       )}
@@ -95,7 +113,7 @@ export function RoleNavigator(routes: RoleRoutes): ReactElement {
           key={route.name}
           name={route.name}
           getComponent={() => getComponent(route)}
-          options={{ title: findParent(route)?.label, ...route.options }}
+          options={() => ({ title: destinations.findParent(route)?.label, ...route.options })}
         />
       ))}
     </Stack.Navigator>

@@ -1,6 +1,5 @@
 import type {
   NativeStackNavigationOptions,
-  NativeStackNavigationProp,
   NativeStackScreenProps,
 } from "@react-navigation/native-stack";
 import type { NavigatorScreenParams, ParamListBase } from "@react-navigation/native";
@@ -19,7 +18,6 @@ export interface RouteParams {
 export type RouteName = keyof RouteParams;
 export type RouteParamList = { [Name in RouteName]: RouteParams[Name] };
 export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RouteParamList, Name>;
-export type AppNavigation = NativeStackNavigationProp<RouteParamList>;
 
 export interface RouteDefinition<Name extends RouteName = RouteName> {
   name: Name;

@@ -13,13 +13,14 @@ import { useIsWideLayout } from "@/hooks/use-theme";
 
 import type { RoleRoutes } from "./role-routes";
 import { Sidebar } from "./sidebar";
-import { useDestinations, type Destination } from "./use-destinations";
+import type { Destination, Destinations } from "./use-destinations";
 
 /** The sidebar pushes, so that the browser's Back works. Covered screens stay mounted, hence a limit. */
 const MAX_STACK_DEPTH = 10;
 
 interface SidebarLayoutProps {
   routes: RoleRoutes;
+  destinations: Destinations;
   stackState: NavigationState;
   dispatch: (action: NavigationAction) => void;
   children: ReactNode;
@@ -27,9 +28,9 @@ interface SidebarLayoutProps {
 
 /** Puts the sidebar beside the whole stack in a wide window. Resizing does not remount `children`. */
 export function SidebarLayout(props: SidebarLayoutProps): ReactElement {
-  const { routes, stackState, dispatch, children } = props;
+  const { routes, destinations, stackState, dispatch, children } = props;
   const isWideLayout = useIsWideLayout();
-  const { groups, findParent } = useDestinations(routes);
+  const { groups, findParent } = destinations;
   const { preventedRoutes } = usePreventRemoveContext();
   const contentRef = useRef<View>(null);
 

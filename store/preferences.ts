@@ -22,7 +22,7 @@ export interface Preferences {
   choices: Record<string, Record<string, string>>;
 }
 
-export const PREFERENCES_STORAGE_KEY = "preferences";
+const PREFERENCES_STORAGE_KEY = "preferences";
 
 export const usePreferences = create<Preferences>()(
   persist(

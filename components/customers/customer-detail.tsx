@@ -6,6 +6,7 @@ import { InvoiceCard } from "@/components/invoices/invoice-card";
 import { CollectPayment } from "@/components/payments/collect-payment";
 import {
   Button,
+  Deferred,
   EmptyState,
   IconButton,
   ListGroup,
@@ -100,11 +101,13 @@ export function CustomerDetail({
                 </ListGroup>
               )}
             </Section>
-            <CustomerDebts customerId={customerId} debts={customer.debts} />
-            <ContactNotes customerId={customerId} />
-            <CustomerProfile customer={customer} />
-            {canManage && <AttachmentSection owner={{ type: "customer", id: customerId }} />}
-            {canManage && <CustomerManagement customer={customer} onDeleted={onClose} />}
+            <Deferred>
+              <CustomerDebts customerId={customerId} debts={customer.debts} />
+              <ContactNotes customerId={customerId} />
+              <CustomerProfile customer={customer} />
+              {canManage && <AttachmentSection owner={{ type: "customer", id: customerId }} />}
+              {canManage && <CustomerManagement customer={customer} onDeleted={onClose} />}
+            </Deferred>
             {openSheet === "form" && <CustomerFormSheet customer={customer} onClose={closeSheet} />}
             {openSheet === "payment" && (
               <CollectPayment customerId={customerId} onClose={closeSheet} />

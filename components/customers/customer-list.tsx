@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useCallback, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ChipGroup, IconButton, ListScreen, OptionSheet } from "@/components/ui";
@@ -7,6 +7,7 @@ import { usePageLimit } from "@/hooks/use-page-limit";
 import { usePermission } from "@/hooks/use-permission";
 import { useRememberedChoice } from "@/hooks/use-remembered-choice";
 import { useSyncNow } from "@/hooks/use-sync-status";
+import type { CustomerSummary } from "@/lib/db/customers";
 import { useCustomerCounts, useCustomers } from "@/lib/queries/customers";
 
 import { CustomerFormSheet } from "./customer-form-sheet";
@@ -34,6 +35,17 @@ export function CustomerList({ currentCustomerId, onOpen }: CustomerListProps): 
   const counts = useCustomerCounts({ search }).data;
   const addAction = { label: t("add"), onPress: () => setOpenSheet("form") };
   const hasCustomers = counts?.all !== 0 || search !== "";
+
+  const renderCustomer = useCallback(
+    (customer: CustomerSummary) => (
+      <CustomerRow
+        customer={customer}
+        isCurrent={customer.id === currentCustomerId}
+        onPress={() => onOpen(customer.id)}
+      />
+    ),
+    [currentCustomerId, onOpen],
+  );
 
   const filterOptions = FILTERS.map((value) => ({
     value,
@@ -71,13 +83,7 @@ export function CustomerList({ currentCustomerId, onOpen }: CustomerListProps): 
       query={customers}
       isFiltered={hasCustomers && filter !== "all"}
       getKey={(customer) => customer.id}
-      renderItem={(customer) => (
-        <CustomerRow
-          customer={customer}
-          isCurrent={customer.id === currentCustomerId}
-          onPress={() => onOpen(customer.id)}
-        />
-      )}
+      renderItem={renderCustomer}
       empty={{
         icon: "people",
         title: t("empty.title"),

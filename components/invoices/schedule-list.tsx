@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useDeferredValue, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -21,6 +21,9 @@ const STATUS_STYLES: Record<DisplayedInstallment["status"], { icon?: IconName; t
   cancelled: { icon: "block" },
 };
 
+/** As many as a phone shows without scrolling. The rest mount after the first frame. */
+const FIRST_FRAME_ROW_COUNT = 5;
+
 interface ScheduleListProps {
   /** Allocated installments show their status; plain ones only their date and amount. */
   installments: readonly ScheduleEntry[];
@@ -35,9 +38,10 @@ export function ScheduleList({
   firstNumber = 1,
   ...row
 }: ScheduleListProps): ReactElement {
+  const rowLimit = useDeferredValue(Infinity, FIRST_FRAME_ROW_COUNT);
   return (
     <ListGroup>
-      {installments.map((installment, index) => (
+      {installments.slice(0, rowLimit).map((installment, index) => (
         <ScheduleRow key={index} {...row} installment={installment} number={firstNumber + index} />
       ))}
     </ListGroup>

@@ -6,9 +6,14 @@ import { useAccount } from "@/hooks/use-account";
 import { useAccounts } from "@/hooks/use-accounts";
 import { useServices } from "@/hooks/use-services";
 
-const TAP_SCHEMA = z.object({ accountId: z.string(), notificationId: z.string() });
+interface NotificationTap {
+  accountId: string;
+  notificationId: string;
+}
 
-type NotificationTap = z.infer<typeof TAP_SCHEMA>;
+function parseTap(data: unknown): NotificationTap | undefined {
+  return z.object({ accountId: z.string(), notificationId: z.string() }).safeParse(data).data;
+}
 
 export interface PendingTap {
   tap?: NotificationTap;
@@ -23,7 +28,7 @@ export function usePendingTap(): PendingTap {
   const [tap, setTap] = useState<NotificationTap>();
 
   const handleTap = useEffectEvent((data: unknown): void => {
-    const parsedTap = TAP_SCHEMA.safeParse(data).data;
+    const parsedTap = parseTap(data);
     if (!parsedTap || !runtimes.some(({ account }) => account.id === parsedTap.accountId)) return;
     setTap(parsedTap);
     void switchAccount(parsedTap.accountId);

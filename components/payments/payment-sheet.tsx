@@ -1,24 +1,19 @@
 import type Decimal from "decimal.js";
 import { useState, type ReactElement } from "react";
-import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Platform } from "react-native";
 
 import { useAttachmentDraft } from "@/components/attachments/use-attachment-draft";
-import { AmountField, FormSheet, MethodField, useZodForm } from "@/components/ui";
-import { useFormat } from "@/hooks/use-format";
+import { MethodField, Sheet, useZodForm } from "@/components/ui";
 import { usePermission } from "@/hooks/use-permission";
-import { previewPayment } from "@/lib/db/receipts";
-import { formatPlainAmount, listCoveredInstallments, parseAmount } from "@/lib/ledger";
+import { formatPlainAmount, listCoveredInstallments } from "@/lib/ledger";
 import { useToday } from "@/lib/queries";
 import { useRecordPayment } from "@/lib/queries/receipts";
 
-import { AllocationPreview } from "./allocation-preview";
 import { InstallmentPicker } from "./installment-picker";
 import { PayableLoader, type PayableFormProps, type TargetSheetProps } from "./payable-loader";
+import { PaymentAmountField, PaymentOutcome, SavePaymentButton } from "./payment-amount";
 import { PaymentOptions } from "./payment-options";
 import { createPaymentSchema, getDefaultPaymentValues } from "./payment-schema";
-import { QuickAmounts } from "./quick-amounts";
 import { useShowReceipt } from "./use-show-receipt";
 
 interface PaymentSheetProps extends TargetSheetProps {
@@ -44,8 +39,6 @@ function PaymentForm({
   defaultAmount,
   ...sheet
 }: PayableFormProps & { defaultAmount: Decimal }): ReactElement {
-  const { t } = useTranslation(["payments", "common"]);
-  const { formatMoney } = useFormat();
   const canChooseInstallment = usePermission("chooseInstallment");
   const today = useToday();
   const recordPayment = useRecordPayment();
@@ -70,24 +63,17 @@ function PaymentForm({
       return result;
     },
   });
-  const parsedAmount = parseAmount(useWatch({ control: form.control, name: "amount" }), currency);
-  const amount = parsedAmount.ok ? parsedAmount.value : undefined;
-  const preview = amount && previewPayment(payable, amount);
-  const isOverpayment = preview?.ok === false && preview.error.code === "overpayment";
 
   function setAmount(value: Decimal): void {
     form.setValue("amount", formatPlainAmount(value, currency), { shouldValidate: true });
   }
 
+  const draft = { form, payable, target };
   return (
-    <FormSheet
+    <Sheet
       {...sheet}
-      form={{ ...form, isDirty: form.isDirty || attachments.hasFiles }}
-      submitLabel={
-        amount && preview?.ok
-          ? t("saveAmount", { amount: formatMoney(amount, currency) })
-          : undefined
-      }
+      isDirty={form.isDirty || attachments.hasFiles}
+      footer={<SavePaymentButton {...draft} />}
     >
       {invoice && (
         <InstallmentPicker
@@ -99,32 +85,11 @@ function PaymentForm({
           }}
         />
       )}
-      <AmountField
-        large
-        hideLabel
-        form={form}
-        name="amount"
-        label={t("common:fields.amount")}
-        currency={currency}
-        // On a phone, the keyboard would cover the preview of an amount that is usually right.
-        autoFocus={Platform.OS === "web"}
-        {...(isOverpayment && {
-          errorOverride: t(`overpayment.${target.type}`, {
-            amount: formatMoney(payable.remainingAmount, currency),
-          }),
-        })}
-      />
-      {!invoice && <QuickAmounts payable={payable} amount={amount} onChange={setAmount} />}
+      <PaymentAmountField {...draft} onChooseAmount={invoice ? undefined : setAmount} />
       <MethodField hideLabel form={form} name="method" />
       <PaymentOptions form={form}>{attachments.chip}</PaymentOptions>
       {attachments.list}
-      {preview?.ok && (
-        <AllocationPreview
-          preview={preview.value}
-          currency={currency}
-          isSpread={target.type === "customer"}
-        />
-      )}
-    </FormSheet>
+      <PaymentOutcome {...draft} />
+    </Sheet>
   );
 }

@@ -1,7 +1,15 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Card, EmptyState, HeroCard, KeyValue, Money, MoneyTotals } from "@/components/ui";
+import {
+  Card,
+  Deferred,
+  EmptyState,
+  HeroCard,
+  KeyValue,
+  Money,
+  MoneyTotals,
+} from "@/components/ui";
 import { useFormat } from "@/hooks/use-format";
 import type { DailyFigures, DailyReport as DailyReportData } from "@/lib/db/reports";
 import { addDays, type Currency } from "@/lib/ledger";
@@ -72,13 +80,16 @@ function DayFigures({ date, figures }: { date: string; figures: DailyFigures }):
         isProfit
         notes={listProfitNotes(t, figures, (amount) => formatPrivateMoney(amount, currency))}
       />
-      <CollectionsChart date={date} currency={currency} />
-      <FigureSection group={buildDrawerGroup(t, figures)} currency={currency} />
-      <FigureSection group={buildNetCashGroup(t, figures)} currency={currency} />
-      {figures.collectors.length > 0 && (
-        <FigureSection group={buildCollectorGroup(t, figures)} currency={currency} />
-      )}
-      <TransactionList transactions={figures.transactions} />
+      <Deferred>
+        {" "}
+        <CollectionsChart date={date} currency={currency} />
+        <FigureSection group={buildDrawerGroup(t, figures)} currency={currency} />
+        <FigureSection group={buildNetCashGroup(t, figures)} currency={currency} />
+        {figures.collectors.length > 0 && (
+          <FigureSection group={buildCollectorGroup(t, figures)} currency={currency} />
+        )}
+        <TransactionList transactions={figures.transactions} />
+      </Deferred>
     </>
   );
 }

@@ -11,6 +11,7 @@ import { detectRepeatedTap } from "./double-tap";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
+import { useIsSlow } from "./use-is-slow";
 
 const LABEL_TONES = {
   primary: "inverse",
@@ -67,6 +68,7 @@ export function Button({
   const isPendingRef = useRef(false);
   const tone = LABEL_TONES[variant];
   const isBusy = loading || isPending;
+  const hasSpinner = useIsSlow(isBusy);
 
   async function handlePress(event: GestureResponderEvent): Promise<void> {
     // The first tap can put a button that saves in the same position, before its content is read.
@@ -96,7 +98,7 @@ export function Button({
         className,
       )}
     >
-      {isBusy ? (
+      {hasSpinner ? (
         <ActivityIndicator aria-hidden size={18} color={colors[tone]} />
       ) : (
         icon && <Icon name={icon} tone={tone} size={size === "sm" ? 18 : 20} />

@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import type { Tone } from "@/constants/theme";
 import { useFormat } from "@/hooks/use-format";
-import { useIsNarrowLayout } from "@/hooks/use-theme";
+import { useAppearance, useIsNarrowLayout } from "@/hooks/use-theme";
 
 import { mergeClasses, SOLID_CLASSES } from "./class-names";
 import { Icon, type IconName } from "./icon";
@@ -84,6 +84,7 @@ export function StatTile({
 }: StatTileProps): ReactElement {
   const { joinParts } = useFormat();
   const isNarrowLayout = useIsNarrowLayout();
+  const { fittingFontScale } = useAppearance();
   const Container = onPress ? Touchable : View;
   return (
     <Container
@@ -99,6 +100,7 @@ export function StatTile({
           variant={isNarrowLayout ? "small" : "caption"}
           weight="medium"
           tone="inverse"
+          maxFontSizeMultiplier={fittingFontScale}
           className="flex-1"
         >
           {joinParts(label, count)}

@@ -1,16 +1,22 @@
 import MaterialIcons from "@expo/vector-icons/MaterialIcons";
 import { memo, type ComponentProps, type ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
 
 import type { TextTone, Tone } from "@/constants/theme";
 import { useDirection, useThemeColors } from "@/hooks/use-theme";
 
 import { mergeClasses, SOFT_CLASSES } from "./class-names";
+import { getFontStyle } from "./font-styles";
 
 export type IconName = ComponentProps<typeof MaterialIcons>["name"];
 
 const DIRECTIONAL_ICON_PATTERN =
   /^(arrow-(back|forward)|chevron-|send$|logout$|login$|undo$|redo$|sort$|reply$|backspace$)/;
+
+const styles = StyleSheet.create({
+  icon: { userSelect: "none" },
+  mirrored: { transform: [{ scaleX: -1 }] },
+});
 
 interface IconProps {
   name: IconName;
@@ -24,16 +30,22 @@ export const Icon = memo(function Icon({
   size = 20,
   tone = "muted",
 }: IconProps): ReactElement {
-  const colors = useThemeColors();
+  const color = useThemeColors()[tone];
   const isMirrored = useDirection() === "rtl" && DIRECTIONAL_ICON_PATTERN.test(name);
+  // The icon set's own component checks its font at every mount, which in a browser reads a style sheet.
   return (
-    <MaterialIcons
+    <Text
       aria-hidden
-      name={name}
-      size={size}
-      color={colors[tone]}
-      style={isMirrored ? { transform: [{ scaleX: -1 }] } : undefined}
-    />
+      allowFontScaling={false}
+      style={[
+        getFontStyle(MaterialIcons.getFontFamily(), size),
+        styles.icon,
+        isMirrored && styles.mirrored,
+        { color },
+      ]}
+    >
+      {String.fromCodePoint(Number(MaterialIcons.glyphMap[name]))}
+    </Text>
   );
 });
 

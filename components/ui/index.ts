@@ -8,6 +8,7 @@ export { Card, Columns, Divider, ListGroup } from "./card";
 export { Chip, ChipGroup, ChipRow, type Option } from "./chip";
 export { mergeClasses } from "./class-names";
 export { ConfirmDialog, OverlayHost, useConfirm } from "./confirm";
+export { Deferred } from "./deferred";
 export { useConfirmDiscard, useDiscardGuard } from "./discard-guard";
 export { useUnloadGuard } from "./unload-guard";
 export {
@@ -43,7 +44,6 @@ export {
   ErrorState,
   NoResultsState,
   QueryState,
-  Skeleton,
   SkeletonList,
   type EmptyStateProps,
   type QueryResult,

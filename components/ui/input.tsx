@@ -56,7 +56,7 @@ export function Input({
   ...props
 }: InputProps): ReactElement {
   const colors = useThemeColors();
-  const { colorScheme, direction } = useAppearance();
+  const { colorScheme, direction, fittingFontScale } = useAppearance();
   const fontFamily = useFontFamily("regular");
   const [isFocused, setIsFocused] = useState(false);
   // Unlike Text, a TextInput's left and right are not mirrored on any platform.
@@ -75,7 +75,7 @@ export function Input({
         placeholderTextColor={colors.muted}
         cursorColor={colors.primary}
         keyboardAppearance={colorScheme}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={large ? fittingFontScale : MAX_FONT_SCALE}
         textAlignVertical={props.multiline ? "top" : "center"}
         autoComplete={autoComplete}
         aria-invalid={invalid}

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
 import type { TextTone, Tone } from "@/constants/theme";
+import { useAppearance } from "@/hooks/use-theme";
 
 import { mergeClasses, SOFT_CLASSES } from "./class-names";
 import { Icon, IconTile, type IconName } from "./icon";
@@ -35,8 +36,8 @@ export interface ListRowProps {
   testID?: string;
 }
 
-export function ListRow(props: ListRowProps): ReactElement {
-  const { action, tone, selected, onPress, testID } = props;
+export function ListRow(props: ListRowProps & { className?: string }): ReactElement {
+  const { action, tone, selected, onPress, testID, className } = props;
   const classes = mergeClasses(
     "min-h-14 min-w-0 flex-1 justify-center gap-2.5 px-3.5 py-2.5",
     action ? "pe-2" : null,
@@ -44,7 +45,7 @@ export function ListRow(props: ListRowProps): ReactElement {
   return (
     <View
       testID={testID}
-      className={mergeClasses("flex-row items-center", tone && SOFT_CLASSES[tone])}
+      className={mergeClasses("flex-row items-center", className, tone && SOFT_CLASSES[tone])}
     >
       {onPress ? (
         <Touchable
@@ -66,13 +67,16 @@ export function ListRow(props: ListRowProps): ReactElement {
 
 function RowContent(props: ListRowProps): ReactElement {
   const { title, subtitle, icon, leading, value, tone, voided } = props;
+  const { fontScale } = useAppearance();
+  const isEnlarged = fontScale > 1;
+  const titleBasis = subtitle ? 96 * fontScale : isEnlarged ? "auto" : 64;
   return (
     <>
       <View className="flex-row items-center gap-3">
         {leading ?? (icon && <IconTile icon={icon} tone={props.iconTone} />)}
         {/* A value that would squeeze the title wraps onto a line of its own. */}
         <View className="min-w-0 flex-1 flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1">
-          <View className="min-w-0 shrink grow gap-0.5" style={{ flexBasis: subtitle ? 96 : 64 }}>
+          <View className="min-w-0 shrink grow gap-0.5" style={{ flexBasis: titleBasis }}>
             <Text
               variant="strong"
               tone={voided ? "muted" : props.titleTone}
@@ -97,7 +101,7 @@ function RowContent(props: ListRowProps): ReactElement {
               tone="muted"
               align="end"
               numberOfLines={2}
-              className="max-w-[45%]"
+              className={isEnlarged ? "max-w-full" : "max-w-[45%]"}
             >
               {value}
             </Text>
@@ -118,13 +122,12 @@ export function CardRow({
   ...props
 }: ListRowProps & { highlighted?: boolean }): ReactElement {
   return (
-    <View
+    <ListRow
+      {...props}
       className={mergeClasses(
         "overflow-hidden rounded-2xl border bg-card py-0.5",
         highlighted ? "border-primary" : "border-border",
       )}
-    >
-      <ListRow {...props} />
-    </View>
+    />
   );
 }

@@ -1,5 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
-import type { ReactElement, ReactNode } from "react";
+import { FlashList, type ListRenderItem } from "@shopify/flash-list";
+import { useCallback, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { SearchField, type SearchFieldProps } from "./input";
@@ -15,6 +15,7 @@ import {
 
 interface QueryListProps<Item> {
   query: QueryResult<readonly Item[]>;
+  /** While it keeps its identity, a keystroke in `search` renders no row again. */
   renderItem: (item: Item, index: number) => ReactElement;
   getKey: (item: Item) => string;
   empty: EmptyStateProps;
@@ -33,6 +34,10 @@ interface QueryListProps<Item> {
 export function QueryList<Item>(props: QueryListProps<Item>): ReactElement {
   const { query, renderItem, search, header, bottomPadding = 20 } = props;
   const refreshControl = useRefreshControl(props.onRefresh);
+  const renderRow = useCallback<ListRenderItem<Item>>(
+    ({ item, index }) => <View className="px-4 pb-2.5">{renderItem(item, index)}</View>,
+    [renderItem],
+  );
 
   function renderPlaceholder(): ReactElement {
     if (query.isError) return <ErrorState onRetry={() => query.refetch()} />;
@@ -51,9 +56,7 @@ export function QueryList<Item>(props: QueryListProps<Item>): ReactElement {
       <FlashList
         data={query.isError ? [] : (query.data ?? [])}
         keyExtractor={props.getKey}
-        renderItem={({ item, index }) => (
-          <View className="px-4 pb-2.5">{renderItem(item, index)}</View>
-        )}
+        renderItem={renderRow}
         ListHeaderComponent={header ? <View className="gap-3 px-4 pb-3 pt-1">{header}</View> : null}
         ListEmptyComponent={<View className="px-4">{renderPlaceholder()}</View>}
         contentContainerStyle={{ paddingBottom: bottomPadding }}

@@ -1,14 +1,15 @@
 import Decimal from "decimal.js";
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, Text as NativeText, View } from "react-native";
 
 import { FONT_FAMILIES, type TextTone } from "@/constants/theme";
 import { HIDDEN_AMOUNT, useFormat } from "@/hooks/use-format";
 import { useAppearance } from "@/hooks/use-theme";
+import { i18n } from "@/lib/i18n";
 import { CURRENCIES, type Currency, type CurrencyTotals } from "@/lib/ledger";
 
-import { mergeClasses } from "./class-names";
+import { mergeClasses, TEXT_CLASSES } from "./class-names";
+import { getFontStyle } from "./font-styles";
 import { Text, type TextAlignment } from "./text";
 
 /** `fittingLength` is the number of characters that fit at `fontSize` on a 320 pt screen. */
@@ -19,6 +20,13 @@ const MONEY_SIZES = {
   xl: { fontSize: 26, fittingLength: 13 },
   hero: { fontSize: 34, fittingLength: 11 },
 };
+
+const CURRENCY_STYLES = {
+  ltr: getFontStyle(FONT_FAMILIES.latin.regular, 11),
+  rtl: getFontStyle(FONT_FAMILIES.arabic.regular, 12),
+};
+
+const styles = StyleSheet.create({ figures: { fontVariant: ["tabular-nums"] } });
 
 interface MoneyStyleProps {
   size?: keyof typeof MONEY_SIZES;
@@ -51,39 +59,43 @@ export const Money = memo(function Money({
   alwaysVisible = false,
   testID,
 }: MoneyProps): ReactElement {
-  const { t } = useTranslation();
-  const { formatAmount, isolate } = useFormat();
-  const { areAmountsHidden, direction } = useAppearance();
+  const { formatAmount, formatCurrency, isolate } = useFormat();
+  const { areAmountsHidden, direction, fittingFontScale } = useAppearance();
   const isHidden = areAmountsHidden && !alwaysVisible;
   const sign = signed && amount.greaterThan(0) ? "+" : "";
   const figures = isHidden ? HIDDEN_AMOUNT : `${sign}${formatAmount(amount, currency)}`;
   const { fontSize, fittingLength } = MONEY_SIZES[size];
   const scale = Math.min(1, fittingLength / figures.length);
+  // Only a short amount in a row has room to grow. Any other would break between two digits.
+  const hasRoom =
+    fontSize <= MONEY_SIZES.md.fontSize && figures.length <= MONEY_SIZES.md.fittingLength;
+  const maxFontScale = hasRoom ? 1.3 : fittingFontScale;
   return (
     <Text
       testID={testID}
       tone={voided ? "muted" : tone}
       align={align}
-      maxFontSizeMultiplier={1.3}
-      accessibilityHint={isHidden ? t("hiddenAmount") : undefined}
+      maxFontSizeMultiplier={maxFontScale}
+      accessibilityHint={isHidden ? i18n.t("hiddenAmount") : undefined}
       className={voided ? "line-through" : undefined}
-      style={{
-        fontFamily: FONT_FAMILIES.latin.heading,
-        fontSize: Math.floor(fontSize * scale),
-        lineHeight: Math.round(fontSize * 1.3),
-        fontVariant: ["tabular-nums"],
-      }}
+      style={[
+        getFontStyle(
+          FONT_FAMILIES.latin.heading,
+          Math.floor(fontSize * scale),
+          Math.round(fontSize * 1.3),
+        ),
+        styles.figures,
+      ]}
     >
       {hideCurrency ? isolate(figures) : `${isolate(figures)} `}
       {!hideCurrency && (
-        <Text
-          variant="small"
-          weight="regular"
-          tone={tone === "foreground" ? "muted" : tone}
-          style={{ fontSize: direction === "rtl" ? 12 : 11, lineHeight: undefined }}
+        <NativeText
+          maxFontSizeMultiplier={maxFontScale}
+          className={TEXT_CLASSES[tone === "foreground" ? "muted" : tone]}
+          style={CURRENCY_STYLES[direction]}
         >
-          {t(`currency.${currency}`)}
-        </Text>
+          {formatCurrency(currency)}
+        </NativeText>
       )}
     </Text>
   );

@@ -6,7 +6,12 @@ import { RefreshControl, View, type RefreshControlProps } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useIsNarrowLayout, useIsWideLayout, useThemeColors } from "@/hooks/use-theme";
+import {
+  useAppearance,
+  useIsNarrowLayout,
+  useIsWideLayout,
+  useThemeColors,
+} from "@/hooks/use-theme";
 
 import { Fab, IconButton, type FabProps } from "./button";
 import { CONTENT_WIDTH_CLASSES, mergeClasses } from "./class-names";
@@ -28,6 +33,7 @@ function Header({ title, subtitle, leading = "back", onBack, actions }: HeaderPr
   const { t } = useTranslation();
   const navigation = useContext(NavigationContext);
   const isNarrowLayout = useIsNarrowLayout();
+  const { fittingFontScale } = useAppearance();
   return (
     <View
       className={mergeClasses(
@@ -49,13 +55,18 @@ function Header({ title, subtitle, leading = "back", onBack, actions }: HeaderPr
             aria-level={1}
             variant={leading === "none" && !isNarrowLayout ? "title" : "heading"}
             numberOfLines={2}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={fittingFontScale}
           >
             {title}
           </Text>
         ) : null}
         {subtitle ? (
-          <Text variant="caption" tone="muted" numberOfLines={2}>
+          <Text
+            variant="caption"
+            tone="muted"
+            numberOfLines={2}
+            maxFontSizeMultiplier={fittingFontScale}
+          >
             {subtitle}
           </Text>
         ) : null}

@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { useAppearance } from "@/hooks/use-theme";
+
 import type { OptionGroupProps } from "./chip";
 import { mergeClasses } from "./class-names";
 import { Text } from "./text";
@@ -12,6 +14,7 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: OptionGroupProps<Value>): ReactElement {
+  const { fittingFontScale } = useAppearance();
   return (
     <View role="radiogroup" aria-label={label} className="flex-row rounded-xl bg-neutral-soft">
       {options.map((option) => {
@@ -31,7 +34,12 @@ export function SegmentedControl<Value extends string>({
                 isSelected ? "border-border bg-raised" : "border-transparent bg-neutral-soft",
               )}
             >
-              <Text variant="label" tone={isSelected ? "foreground" : "muted"} align="center">
+              <Text
+                variant="label"
+                tone={isSelected ? "foreground" : "muted"}
+                align="center"
+                maxFontSizeMultiplier={fittingFontScale}
+              >
                 {option.label}
               </Text>
             </View>

@@ -9,16 +9,18 @@ import { Card } from "./card";
 import { mergeClasses } from "./class-names";
 import { IconTile, type IconName } from "./icon";
 import { Text } from "./text";
+import { useIsSlow } from "./use-is-slow";
 
-export function Skeleton({ className }: { className?: string }): ReactElement {
+function Skeleton({ className }: { className?: string }): ReactElement {
   return <View className={mergeClasses("h-3 rounded-full bg-neutral-soft", className)} />;
 }
 
 export function SkeletonList({ rowCount = 5 }: { rowCount?: number }): ReactElement {
   const { t } = useTranslation();
+  const shownRowCount = useIsSlow(true) ? rowCount : 0;
   return (
     <View accessible role="progressbar" aria-label={t("states.loading")} className="gap-2.5">
-      {Array.from({ length: rowCount }, (_, index) => (
+      {Array.from({ length: shownRowCount }, (_, index) => (
         <Card key={index} className="flex-row items-center gap-3">
           <Skeleton className="h-10 w-10" />
           <View className="flex-1 gap-2">

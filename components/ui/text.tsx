@@ -13,6 +13,7 @@ import { useDirection } from "@/hooks/use-theme";
 import { containsArabic, startsWithIsolate } from "@/lib/i18n/bidi";
 
 import { mergeClasses, TEXT_CLASSES } from "./class-names";
+import { getFontStyle } from "./font-styles";
 
 export type TextAlignment = "start" | "center" | "end";
 
@@ -52,11 +53,11 @@ export const Text = memo(function Text({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={mergeClasses(TEXT_CLASSES[tone], ALIGN_CLASSES[textAlign], className)}
       style={[
-        {
-          fontFamily: FONT_FAMILIES[isArabic ? "arabic" : "latin"][weight],
+        getFontStyle(
+          FONT_FAMILIES[isArabic ? "arabic" : "latin"][weight],
           fontSize,
-          lineHeight: Math.round(fontSize * (isArabic ? 1.55 : 1.35)),
-        },
+          Math.round(fontSize * (isArabic ? 1.55 : 1.35)),
+        ),
         // A browser takes a sentence's direction from its first letter, even from an isolated name.
         startsWithIsolate(text) ? { writingDirection: direction } : undefined,
         style,

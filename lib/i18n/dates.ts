@@ -40,7 +40,7 @@ export type DateStyle = keyof typeof DATE_PATTERNS;
 
 /** Formats a `YYYY-MM-DD` date with Latin digits, and Levantine month names in Arabic. */
 export function formatDate(date: string, language: Language, style: DateStyle = "medium"): string {
-  const day = moment.utc(date, "YYYY-MM-DD");
+  const day = moment.utc(Date.parse(date));
   const pattern = DATE_PATTERNS[style];
   if (language === "en") return day.format(pattern);
   return day.format(

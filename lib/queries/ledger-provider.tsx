@@ -12,7 +12,7 @@ import { AppState } from "react-native";
 import type { Ledger } from "@/lib/db/ledger";
 import { getMillisecondsUntilMidnight } from "@/lib/ledger";
 
-import { createQueryClient, LEDGER_QUERY_KEY } from "./query-client";
+import { createQueryClient, invalidateLedgerQueries } from "./query-client";
 
 const LedgerContext = createContext<Ledger | null>(null);
 const TodayContext = createContext<string | null>(null);
@@ -52,10 +52,8 @@ export function LedgerProvider(props: { ledger: Ledger; children: ReactNode }): 
 
   useEffect(() => {
     const unsubscribe = subscribeToLedgerAndDate(ledger, () => {
-      const filters = { queryKey: [LEDGER_QUERY_KEY] };
       setToday(ledger.getToday());
-      // Invalidation alone lets a first read that began before the change finish as current.
-      void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
+      void invalidateLedgerQueries(queryClient);
     });
     return () => {
       unsubscribe();

@@ -21,3 +21,20 @@ export function createQueryClient(): QueryClient {
     },
   });
 }
+
+/** Runs the invalidated reads of the focused screen again. */
+export function refetchLedgerQueries(queryClient: QueryClient): Promise<void> {
+  return queryClient.refetchQueries(
+    { queryKey: [LEDGER_QUERY_KEY], type: "active", predicate: ({ state }) => state.isInvalidated },
+    { cancelRefetch: false },
+  );
+}
+
+export async function invalidateLedgerQueries(queryClient: QueryClient): Promise<void> {
+  const filters = { queryKey: [LEDGER_QUERY_KEY] };
+  // Invalidation alone lets a first read that began before the change finish as current.
+  await queryClient.cancelQueries(filters);
+  await queryClient.invalidateQueries({ ...filters, refetchType: "none" });
+  // A form that has saved first closes or navigates, so that a screen that it covers reads nothing.
+  setTimeout(() => void refetchLedgerQueries(queryClient));
+}

@@ -10,7 +10,7 @@ import { useContext, useEffect } from "react";
 import type { Ledger } from "@/lib/db/ledger";
 
 import { useLedger } from "./ledger-provider";
-import { LEDGER_QUERY_KEY } from "./query-client";
+import { LEDGER_QUERY_KEY, refetchLedgerQueries } from "./query-client";
 
 export interface LedgerQueryOptions {
   isEnabled?: boolean;
@@ -25,17 +25,7 @@ function useRefreshOnFocus(): () => boolean {
   const navigation = useContext(NavigationContext);
   const queryClient = useQueryClient();
   useEffect(
-    () =>
-      navigation?.addListener("focus", () => {
-        void queryClient.refetchQueries(
-          {
-            queryKey: [LEDGER_QUERY_KEY],
-            type: "active",
-            predicate: ({ state }) => state.isInvalidated,
-          },
-          { cancelRefetch: false },
-        );
-      }),
+    () => navigation?.addListener("focus", () => void refetchLedgerQueries(queryClient)),
     [navigation, queryClient],
   );
   return () => navigation?.isFocused() ?? true;

@@ -16,7 +16,6 @@ export const home: Translation<typeof source> = {
   capitalUsed: "رأس المال المستخدم",
   newSale: "بيع جديد",
   payment: "دفعة",
-  newCustomer: "عميل",
   seeAll: "عرض الكل ({{total}})",
   sections: "الأقسام",
   firstSale: {

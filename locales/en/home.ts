@@ -13,7 +13,6 @@ export const home = {
   capitalUsed: "Capital used",
   newSale: "New sale",
   payment: "Payment",
-  newCustomer: "Customer",
   seeAll: "See all {{total}}",
   sections: "Sections",
   firstSale: {

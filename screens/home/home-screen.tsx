@@ -11,7 +11,15 @@ import { useGreeting } from "@/components/home/use-greeting";
 import { InboxButton } from "@/components/notifications/inbox-button";
 import { SyncNotices } from "@/components/sync/sync-notices";
 import { SyncPill } from "@/components/sync/sync-pill";
-import { ActionGrid, EmptyState, ListGroup, QueryState, Screen, Section } from "@/components/ui";
+import {
+  ActionGrid,
+  Deferred,
+  EmptyState,
+  ListGroup,
+  QueryState,
+  Screen,
+  Section,
+} from "@/components/ui";
 import { useAccountNames } from "@/hooks/use-account-names";
 import { useFormat } from "@/hooks/use-format";
 import { useRememberedChoice } from "@/hooks/use-remembered-choice";
@@ -21,6 +29,7 @@ import { CURRENCIES } from "@/lib/ledger";
 import { useToday } from "@/lib/queries";
 import { useHomeSummary } from "@/lib/queries/home";
 import type { ScreenProps } from "@/navigation/route";
+import { TabPreloader } from "@/navigation/tab-preloader";
 import { useSectionActions } from "@/navigation/use-section-actions";
 
 const CURRENCY_CHOICES = ["all", ...CURRENCIES] as const;
@@ -85,12 +94,15 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
                 />
               </ListGroup>
             )}
-            <Section title={t("sections")}>
-              <ActionGrid
-                maxColumnCount={3}
-                actions={sections.filter((section) => !section.isQuickAction)}
-              />
-            </Section>
+            <Deferred>
+              <Section title={t("sections")}>
+                <ActionGrid
+                  maxColumnCount={3}
+                  actions={sections.filter((section) => !section.isQuickAction)}
+                />
+              </Section>
+              <TabPreloader />
+            </Deferred>
           </>
         )}
       </QueryState>

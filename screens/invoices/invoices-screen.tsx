@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from "react";
+import { useCallback, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { InvoiceCard } from "@/components/invoices/invoice-card";
@@ -16,7 +16,7 @@ import { useFormat } from "@/hooks/use-format";
 import { usePageLimit } from "@/hooks/use-page-limit";
 import { useSyncNow } from "@/hooks/use-sync-status";
 import { useIsWideLayout } from "@/hooks/use-theme";
-import type { InvoiceFilter } from "@/lib/db/invoices";
+import type { InvoiceFilter, InvoiceSummary } from "@/lib/db/invoices";
 import { listTotals } from "@/lib/ledger";
 import { useInvoices, useInvoiceTotals } from "@/lib/queries/invoices";
 import type { ScreenProps } from "@/navigation/route";
@@ -30,17 +30,28 @@ export function InvoicesScreen({ route, navigation }: ScreenProps<"Invoices">): 
   const syncNow = useSyncNow();
   const isWideLayout = useIsWideLayout();
   const selectedId = route.params?.selectedId;
-  const selectInvoice = (id?: string): void => navigation.setParams({ selectedId: id });
   const [search, setSearch] = useState("");
   const filter = FILTERS.find((name) => name === route.params?.filter) ?? "all";
-  const scope = { search: useDeferredValue(search), filter };
-  const { limit, loadMore } = usePageLimit(`${filter}:${scope.search}`);
+  const scope = { search, filter };
+  const { limit, loadMore } = usePageLimit(`${filter}:${search}`);
   const isByDueDate = filter === "active" || filter === "overdue";
   const invoices = useInvoices({ ...scope, sort: isByDueDate ? "due_date" : "newest", limit });
   const { data: totals, isPending: areTotalsPending } = useInvoiceTotals(scope);
   // The summary stands above the rows, which would move under a finger if they came first.
   const rows = areTotalsPending ? undefined : invoices.data;
   const newSale = { label: t("sales:title"), onPress: () => navigation.navigate("NewSale") };
+
+  const renderInvoice = useCallback(
+    (invoice: InvoiceSummary) => (
+      <InvoiceCard
+        showsCustomer
+        invoice={invoice}
+        highlighted={isWideLayout && invoice.id === selectedId}
+        onPress={isWideLayout ? () => navigation.setParams({ selectedId: invoice.id }) : undefined}
+      />
+    ),
+    [isWideLayout, selectedId, navigation],
+  );
 
   const filterOptions = FILTERS.filter(
     (name) => COMMON_FILTERS.includes(name) || name === filter || totals?.counts[name],
@@ -67,14 +78,7 @@ export function InvoicesScreen({ route, navigation }: ScreenProps<"Invoices">): 
       fab={newSale}
       query={{ data: rows, isError: invoices.isError, refetch: invoices.refetch }}
       getKey={({ id }) => id}
-      renderItem={(invoice) => (
-        <InvoiceCard
-          showsCustomer
-          invoice={invoice}
-          highlighted={isWideLayout && invoice.id === selectedId}
-          onPress={isWideLayout ? () => selectInvoice(invoice.id) : undefined}
-        />
-      )}
+      renderItem={renderInvoice}
       search={{
         value: search,
         placeholder: t("list.search"),
@@ -115,7 +119,11 @@ export function InvoicesScreen({ route, navigation }: ScreenProps<"Invoices">): 
       list={list}
       detail={
         selectedId && (
-          <InvoiceView invoiceId={selectedId} leading="close" onClose={() => selectInvoice()} />
+          <InvoiceView
+            invoiceId={selectedId}
+            leading="close"
+            onClose={() => navigation.setParams({ selectedId: undefined })}
+          />
         )
       }
       placeholder={{

@@ -14,9 +14,14 @@ export function createWebServices(serverUrl: string): AppServices {
   const databases = createWebDatabaseStore();
   const instanceLock = createInstanceLock();
   instanceLock.subscribeToLoss(databases.release);
+  // SQLite then compiles in its worker while the page evaluates the app's modules.
+  void instanceLock.acquire().then((isHeld) => isHeld && databases.prepare());
   return {
     serverUrl,
-    deviceName: osName ?? "Web",
+    // Only signing in reads it, and parsing the user agent is slow.
+    get deviceName() {
+      return osName ?? "Web";
+    },
     databases,
     instanceLock,
     secrets: createWebSecretStore(),

@@ -6,6 +6,8 @@ const START_ATTEMPT_COUNT = 3;
 const START_RETRY_DELAY_MS = 300;
 
 export interface WebDatabaseStore extends DatabaseStore {
+  /** Starts the worker ahead of the first call, which reports a failure to start. */
+  prepare(): void;
   /** Ends the worker, so that another tab can open the files. Open connections then reject. */
   release(): void;
 }
@@ -48,6 +50,7 @@ export function createWebDatabaseStore(): WebDatabaseStore {
     },
     exists: async (name) => (await getClient()).call((api) => api.exists(name)),
     erase: async (name) => (await getClient()).call((api) => api.erase(name)),
+    prepare: () => void getClient().catch(() => undefined),
     release() {
       // A failed start has already ended its worker and rejected its callers.
       clientPromise?.then(

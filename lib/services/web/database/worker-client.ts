@@ -9,12 +9,6 @@ export interface WorkerClient {
   isTerminated(): boolean;
 }
 
-async function fetchWasmBinary(): Promise<ArrayBuffer> {
-  const response = await fetch(wasmUrl);
-  if (!response.ok) throw new Error(`GET ${wasmUrl} returned ${response.status}`);
-  return response.arrayBuffer();
-}
-
 export async function startWorkerClient(): Promise<WorkerClient> {
   const worker = new Worker(new URL("./worker", window.location.href));
   const api = wrap<DatabaseWorkerApi>(worker);
@@ -43,8 +37,7 @@ export async function startWorkerClient(): Promise<WorkerClient> {
   worker.addEventListener("error", (event) => terminate(`failed: ${event.message}`));
 
   try {
-    const wasmBinary = await fetchWasmBinary();
-    await client.call((remote) => remote.initialize(wasmBinary));
+    await client.call((remote) => remote.initialize(new URL(wasmUrl, window.location.href).href));
   } catch (error) {
     client.terminate();
     throw error;

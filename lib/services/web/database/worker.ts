@@ -13,6 +13,12 @@ const FILES_PER_DATABASE = 3;
 let engine: { sqlite: Sqlite3Static; pool: SAHPoolUtil } | undefined;
 const databases = new Map<string, Database>();
 
+async function loadSqlite(wasmUrl: string): Promise<Sqlite3Static> {
+  const response = await fetch(wasmUrl);
+  if (!response.ok) throw new Error(`GET ${wasmUrl} returned ${response.status}`);
+  return initializeSqlite({ wasmBinary: await response.arrayBuffer() });
+}
+
 /** The lock is released when the worker ends, so a new worker never races the old one's handles. */
 function acquirePoolLock(): Promise<void> {
   return new Promise((resolve, reject) => {
@@ -62,8 +68,8 @@ function configureDatabase(database: Database, key: string): void {
 }
 
 const workerApi = {
-  async initialize(wasmBinary: ArrayBuffer): Promise<void> {
-    const [sqlite] = await Promise.all([initializeSqlite({ wasmBinary }), acquirePoolLock()]);
+  async initialize(wasmUrl: string): Promise<void> {
+    const [sqlite] = await Promise.all([loadSqlite(wasmUrl), acquirePoolLock()]);
     disableRecursiveRemoval();
     const pool = await sqlite.installOpfsSAHPoolVfs({ name: POOL_VFS_NAME });
     const resultCode = sqlite.capi.sqlite3mc_vfs_create(POOL_VFS_NAME, 0);
