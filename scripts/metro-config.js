@@ -12,7 +12,9 @@ function createDirectoryPattern(directoryName) {
 
 /** Hermes cannot compile the dynamic `import()` in Kysely's ES build, so its CommonJS build is used. */
 function resolveRequest(context, moduleName, platform) {
-  const importContext = moduleName === "kysely" ? { ...context, isESMImport: false } : context;
+  const importContext = /^kysely($|\/)/.test(moduleName)
+    ? { ...context, isESMImport: false }
+    : context;
   return context.resolveRequest(importContext, moduleName, platform);
 }
 

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { memo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useDocumentActions } from "@/components/documents";
@@ -42,16 +42,12 @@ function Invoice({
   leading,
   onClose,
 }: Omit<InvoiceViewProps, "invoiceId"> & { invoice: InvoiceDetail }): ReactElement {
-  const { t } = useTranslation(["invoices", "payments", "common"]);
+  const { t } = useTranslation(["invoices", "payments"]);
   const { joinParts } = useFormat();
   const canRecordPayment = usePermission("recordPayment");
   const canViewCustomers = usePermission("viewCustomers");
-  const canSendDocuments = usePermission("sendDocuments");
-  const canViewClearance = usePermission("viewClearance");
-  const documents = useDocumentActions();
   const clearance = useClearanceAction(invoice);
   const [isPaymentOpen, setIsPaymentOpen] = useState(false);
-  const source = { type: "invoice", id: invoice.id } as const;
 
   function renderMainAction(): ReactElement | undefined {
     if (clearance.canIssue) {
@@ -87,6 +83,31 @@ function Invoice({
       actions={<InvoiceMenu invoice={invoice} onDeleted={onClose} />}
       footer={renderMainAction()}
     >
+      <InvoiceBody invoice={invoice} />
+      {isPaymentOpen && (
+        <PaymentSheet
+          target={{ type: "invoice", id: invoice.id }}
+          onClose={() => setIsPaymentOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+/** Memoized, so that opening the payment form does not render it again. */
+const InvoiceBody = memo(function InvoiceBody({
+  invoice,
+}: {
+  invoice: InvoiceDetail;
+}): ReactElement {
+  const { t } = useTranslation(["invoices", "common"]);
+  const canSendDocuments = usePermission("sendDocuments");
+  const canViewClearance = usePermission("viewClearance");
+  const documents = useDocumentActions();
+  const clearance = useClearanceAction(invoice);
+  const source = { type: "invoice", id: invoice.id } as const;
+  return (
+    <>
       <InvoiceHero invoice={invoice} />
       <ActionGrid
         actions={[
@@ -117,10 +138,9 @@ function Invoice({
       />
       {canViewClearance && <ClearanceNotice invoice={invoice} />}
       <InvoiceTabs invoice={invoice} />
-      {isPaymentOpen && <PaymentSheet target={source} onClose={() => setIsPaymentOpen(false)} />}
-    </Screen>
+    </>
   );
-}
+});
 
 function InvoiceTabs({ invoice }: { invoice: InvoiceDetail }): ReactElement {
   const { t } = useTranslation(["invoices", "payments"]);

@@ -6,15 +6,10 @@ import { I18nextProvider, useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
-import { MD3DarkTheme, MD3LightTheme, PaperProvider } from "react-native-paper";
+import { PaperProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
-import {
-  BACKDROP_COLOR,
-  MIN_SCREEN_WIDTH,
-  THEME_COLORS,
-  type ColorScheme,
-} from "@/constants/theme";
+import { MIN_SCREEN_WIDTH, THEME_COLORS, type ColorScheme } from "@/constants/theme";
 import { createFormatters, FormattersContext } from "@/hooks/use-format";
 import { AppearanceContext } from "@/hooks/use-theme";
 import { i18n } from "@/lib/i18n";
@@ -23,28 +18,10 @@ import { getDirection } from "@/lib/i18n/bidi";
 import { ThemeScope } from "./theme-scope";
 import { ToastHost } from "./toast";
 
-type PaperTheme = typeof MD3LightTheme;
-
-function createPaperTheme(base: PaperTheme, colorScheme: ColorScheme): PaperTheme {
-  const colors = THEME_COLORS[colorScheme];
-  return {
-    ...base,
-    colors: {
-      ...base.colors,
-      primary: colors.primary,
-      background: colors.background,
-      surface: colors.card,
-      onSurface: colors.foreground,
-      outline: colors.outline,
-      error: colors.danger,
-      backdrop: BACKDROP_COLOR,
-    },
-  };
-}
-
+/** Paper draws only switches and spinners here, which read no other part of its theme. */
 const PAPER_THEMES = {
-  light: createPaperTheme(MD3LightTheme, "light"),
-  dark: createPaperTheme(MD3DarkTheme, "dark"),
+  light: { dark: false, colors: { primary: THEME_COLORS.light.primary } },
+  dark: { dark: true, colors: { primary: THEME_COLORS.dark.primary } },
 };
 
 interface UiProviderProps {

@@ -28,8 +28,8 @@ import { useIsNarrowLayout } from "@/hooks/use-theme";
 import { CURRENCIES } from "@/lib/ledger";
 import { useToday } from "@/lib/queries";
 import { useHomeSummary } from "@/lib/queries/home";
+import { Preloader } from "@/navigation/preloader";
 import type { ScreenProps } from "@/navigation/route";
-import { TabPreloader } from "@/navigation/tab-preloader";
 import { useSectionActions } from "@/navigation/use-section-actions";
 
 const CURRENCY_CHOICES = ["all", ...CURRENCIES] as const;
@@ -101,7 +101,7 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
                   actions={sections.filter((section) => !section.isQuickAction)}
                 />
               </Section>
-              <TabPreloader />
+              <Preloader />
             </Deferred>
           </>
         )}
