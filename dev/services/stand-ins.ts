@@ -1,8 +1,7 @@
-import "./view-capture.css";
-
 import { createSuccess } from "@/lib/ledger/result";
 import type { AppServices } from "@/lib/services/app-services";
-import { captureView } from "@/lib/services/native/capture-view";
+
+import { captureBrowserView } from "./view-capture";
 import type { VirtualPrinter } from "./virtual-printer";
 
 /** Services to spread over the real ones where there is no Bluetooth printer or push account. */
@@ -13,6 +12,6 @@ export function createStandIns(
     pushRegistrar: {
       register: async () => createSuccess({ platform: "android", token: "dev-push-token" }),
     },
-    thermalPrinting: { transport: printer, captureView },
+    thermalPrinting: { transport: printer, captureView: captureBrowserView },
   };
 }
