@@ -4,9 +4,15 @@
  *   npm run screenshots -- [--variant ar-dark-320] [--height 844] [--only <regex of names>]
  *   npm run screenshots -- [--variant ar-dark-320] [--login merchant] target...
  *
- * A target is a path with optional steps after `>`: a name to tap, `label=text` to type, or
- * `scroll`. For example: "/invoices/:invoiceId>Record payment>Amount=150". `--login` takes a key of
- * LOGINS, a phone, or `none`.
+ * A variant is a language, a theme, a width and an optional font scale in percent. A target is a
+ * list of steps joined by `>`, such as "/invoices/:invoiceId>Record payment>Amount=150":
+ *
+ *   /path          opens a route              name<file.csv  taps a control and picks the file
+ *   name           taps a control             wait=text      waits for a text
+ *   label=text     types into a field         fault=name     makes a service or the server fail
+ *   scroll         scrolls down
+ *
+ * `--login` takes a key of LOGINS, a phone, or `none`.
  */
 import path from "node:path";
 import { parseArgs } from "node:util";
@@ -14,13 +20,9 @@ import { parseArgs } from "node:util";
 import { type Browser, chromium, type Page } from "@playwright/test";
 
 import { CATALOGUE } from "@/dev/screenshots/catalogue";
+import { reportFontScale } from "@/dev/screenshots/font-scale";
 import { LOGINS, seedScreenshotShops } from "@/dev/screenshots/logins";
-import {
-  navigateToPath,
-  openUrl,
-  runStep,
-  saveStableScreenshot,
-} from "@/dev/screenshots/page-actions";
+import { createPageDriver } from "@/dev/screenshots/page-driver";
 import {
   createRecordPlaceholders,
   createSignInPlaceholders,
@@ -35,7 +37,14 @@ import { openSyncedDevice } from "@/testing/test-device";
 import { startWebApp, type WebApp } from "@/testing/web-app";
 
 const OUTPUT_DIRECTORY = path.join(__dirname, "..", "screenshots");
-const DEFAULT_VARIANTS = ["en-light-390", "en-dark-390", "ar-light-390", "ar-dark-390"];
+const DEFAULT_VARIANTS = [
+  "en-light-390",
+  "en-dark-390",
+  "ar-light-390",
+  "ar-dark-390",
+  "en-light-320-130",
+  "ar-dark-320-130",
+];
 const STEP_TIMEOUT_MS = 15_000;
 
 const { values: options, positionals } = parseArgs({
@@ -48,10 +57,16 @@ const { values: options, positionals } = parseArgs({
   },
 });
 
+interface Variant {
+  locale: string | undefined;
+  colorScheme: "light" | "dark";
+  width: number;
+  fontScale: number;
+}
+
 interface Target {
   name: string;
-  /** The path, then the steps. */
-  parts: string[];
+  steps: string[];
 }
 
 /** One login's targets in one variant, which share a page. */
@@ -75,7 +90,7 @@ function listBatches(): Batch[] {
   const namePattern = new RegExp(options.only);
   return Object.entries<Record<string, string>>(catalogue).flatMap(([login, targetsByName]) => {
     const targets = Object.entries(targetsByName)
-      .map(([name, text]) => ({ name: `${login}-${name}`, parts: text.split(">") }))
+      .map(([name, text]) => ({ name: `${login}-${name}`, steps: text.split(">") }))
       .filter(({ name }) => namePattern.test(name));
     return targets.length > 0
       ? options.variant.map((variant) => ({ login, variant, targets }))
@@ -83,14 +98,26 @@ function listBatches(): Batch[] {
   });
 }
 
-async function openPage(browser: Browser, variant: string): Promise<Page> {
-  const [locale, theme, width] = variant.split("-");
-  const page = await browser.newPage({
+function parseVariant(variant: string): Variant {
+  const [locale, theme, width = PHONE_VIEWPORT.width, fontPercent = 100] = variant.split("-");
+  return {
     locale,
     colorScheme: theme === "dark" ? "dark" : "light",
+    width: Number(width),
+    fontScale: Number(fontPercent) / 100,
+  };
+}
+
+async function openPage(browser: Browser, variant: string): Promise<Page> {
+  const { locale, colorScheme, width, fontScale } = parseVariant(variant);
+  const page = await browser.newPage({
+    locale,
+    colorScheme,
+    reducedMotion: "reduce",
     timezoneId: "Asia/Amman",
-    viewport: { width: Number(width ?? PHONE_VIEWPORT.width), height: Number(options.height) },
+    viewport: { width, height: Number(options.height) },
   });
+  await reportFontScale(page, fontScale);
   page.setDefaultTimeout(STEP_TIMEOUT_MS);
   page.on("pageerror", (error) => console.error(error));
   page.on("console", (message) => message.type() === "error" && console.error(message.text()));
@@ -100,35 +127,39 @@ async function openPage(browser: Browser, variant: string): Promise<Page> {
 /** A target that extends the previous one runs only its further steps. A failure skips one target. */
 async function captureTargets(
   page: Page,
-  { variant, targets }: Batch,
+  { login, variant, targets }: Batch,
   placeholders: Placeholders,
-  openPath: (targetPath: string) => Promise<void>,
+  getUrl: (targetPath: string) => string,
 ): Promise<void> {
-  let completedParts: string[] = [];
-  for (const { name, parts } of targets) {
+  const driver = createPageDriver(page, {
+    fontScale: parseVariant(variant).fontScale,
+    getUrl,
+    // The sign-in screens have no paths, so only a page load returns to the first one.
+    reloadsForEachPath: login === "none",
+  });
+  let completedSteps: string[] = [];
+  for (const { name, steps } of targets) {
     try {
-      const isExtension = completedParts.every((part, index) => part === parts[index]);
-      for (let index = isExtension ? completedParts.length : 0; index < parts.length; index++) {
-        const part = await fillPlaceholders(parts[index] ?? "", placeholders);
-        await (index === 0 ? openPath(part) : runStep(page, part));
+      if (completedSteps.some((step, index) => step !== steps[index])) completedSteps = [];
+      if (completedSteps.length === 0) await driver.setFault(undefined);
+      for (const step of steps.slice(completedSteps.length)) {
+        await driver.runStep(await fillPlaceholders(step, placeholders));
       }
-      completedParts = parts;
+      completedSteps = steps;
       const filePath = path.join(OUTPUT_DIRECTORY, variant, `${name}.png`);
-      await saveStableScreenshot(page, filePath);
+      await page.screenshot({ path: filePath, animations: "disabled" });
       console.log(filePath);
     } catch (error) {
       console.error(`Target ${name} failed in variant ${variant}: ${String(error)}`);
-      completedParts = [];
+      completedSteps = [];
       process.exitCode = 1;
     }
   }
 }
 
 async function captureSignedOut(page: Page, app: WebApp, batch: Batch): Promise<void> {
-  // The sign-in screens have no paths, so only a page load returns to the first one.
-  await captureTargets(page, batch, createSignInPlaceholders(app.serverUrl), (targetPath) =>
-    openUrl(page, app.appUrl + targetPath),
-  );
+  const placeholders = createSignInPlaceholders(app.serverUrl);
+  await captureTargets(page, batch, placeholders, (targetPath) => app.appUrl + targetPath);
 }
 
 async function captureSignedIn(page: Page, app: WebApp, batch: Batch): Promise<void> {
@@ -136,9 +167,8 @@ async function captureSignedIn(page: Page, app: WebApp, batch: Batch): Promise<v
   const session = await signIn(app.serverUrl, phone);
   const device = await openSyncedDevice(app.serverUrl, await signIn(app.serverUrl, phone));
   await device.api.signOut();
-  await openUrl(page, createSessionLink(app.appUrl, "/", session));
   await captureTargets(page, batch, createRecordPlaceholders(device.ledger), (targetPath) =>
-    navigateToPath(page, targetPath),
+    createSessionLink(app.appUrl, targetPath, session),
   );
   await device.close();
   await createAccountApi(app.serverUrl, session.token).signOut();

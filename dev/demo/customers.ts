@@ -44,6 +44,7 @@ export const APPLIANCE_CUSTOMERS: DemoCustomer[] = [
     name: TEST_LOGINS.customer.name, phone: TEST_LOGINS.customer.phone, rep: 0,
     guarantorName: "Nabil K.", guarantorPhone: "0780000164", address: "Jabal Al-Hussein, Amman",
     notes: "Salary arrives on the 25th. Prefers a WhatsApp message to a call.",
+    debt: { amount: 25, note: "Wall bracket and fitting", dueIn: 20 },
     sales: [
       { item: "Samsung fridge", currency: "USD", price: 1200, down: 200, interest: 10, months: 10, paid: 1, dueIn: -5, extra: 40 },
       { item: "Washing machine", price: 500, down: 100, interest: 20, months: 12, paid: 6, dueIn: 10 },

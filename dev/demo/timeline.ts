@@ -2,7 +2,7 @@ import type { Ledger } from "@/lib/db/ledger";
 import { addDays, compareText } from "@/lib/ledger";
 
 const MILLISECONDS_PER_MINUTE = 60_000;
-const OPENING_TIME_MINUTES = 9 * 60;
+const OPENING_TIME_MINUTES = 9 * 60 + 15;
 const MINUTES_BETWEEN_EVENTS = 23;
 
 /** The device's clock, which the timeline moves into the past. */

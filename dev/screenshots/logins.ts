@@ -15,6 +15,8 @@ export const LOGINS = {
   merchant: TEST_LOGINS.merchant,
   rep: TEST_LOGINS.rep,
   customer: TEST_LOGINS.customer,
+  /** The merchant again, on a device that has to download the ledger and has no cached query. */
+  faults: TEST_LOGINS.merchant,
   /** A shop with 60-character names and nine-digit amounts. */
   longText: {
     role: "merchant",

@@ -36,8 +36,10 @@ export function createRecordPlaceholders(ledger: Ledger): Placeholders {
     settledInvoiceId: () => findInvoiceId("Television"),
     multiInvoiceCustomerId: () => findCustomerId("محمد الزعبي"),
     receiptId: () => getFirstId(listReceipts(ledger, {})),
-    // An account without a debt shows the screen's missing state.
-    debtId: async () => (await getFirstId(listDebts(ledger, {}))) ?? "unknown",
+    writtenOffCustomerId: () => findCustomerId("ليث العدوان"),
+    blockedCustomerId: () => findCustomerId("Khaled Nasser"),
+    cancelledInvoiceId: () => findInvoiceId("مكنسة دايسون"),
+    debtId: () => getFirstId(listDebts(ledger, {})),
     attachedDebtId: () => getFirstId(listDebts(ledger, { search: "سلفة" })),
     supplierId: () => getFirstId(listParties(ledger, { kind: "supplier" })),
     shareholderId: () => getFirstId(listParties(ledger, { kind: "shareholder" })),
