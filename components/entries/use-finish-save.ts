@@ -8,13 +8,13 @@ type FinishSave = <Value>(
   onSaved?: (value: Value) => void,
 ) => Promise<LedgerResult<Value>>;
 
-/** For a sheet's `onSubmit`: a successful write is confirmed and closes the sheet. */
-export function useFinishSave(onClose: () => void): FinishSave {
+/** For a sheet's `onSubmit`: a successful write is confirmed in a toast and closes the sheet. */
+export function useFinishSave(onClose: () => void, title?: string, message?: string): FinishSave {
   const { t } = useTranslation();
   return async (write, onSaved) => {
     const result = await write;
     if (result.ok) {
-      showToast(t("savedOnDevice"));
+      showToast(title ?? t("savedOnDevice"), { message });
       onClose();
       onSaved?.(result.value);
     }

@@ -3,6 +3,7 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
+import { useFinishSave } from "@/components/entries/use-finish-save";
 import { METHOD_RULE } from "@/components/payments/payment-schema";
 import {
   AmountField,
@@ -10,7 +11,6 @@ import {
   ChipRow,
   FormSheet,
   MethodField,
-  showToast,
   Text,
   TextField,
   useZodForm,
@@ -28,6 +28,7 @@ export function CancelInvoiceSheet({ invoice, onClose }: InvoiceSheetProps): Rea
   const cancelInvoice = useCancelInvoice();
   const { id, currency, refundableAmount } = invoice;
   const isRefundable = !refundableAmount.isZero();
+  const finishSave = useFinishSave(onClose, t("cancel.done"));
   const form = useZodForm({
     // The refund moves money, so it has no default while there is something to refund.
     defaultValues: {
@@ -41,14 +42,7 @@ export function CancelInvoiceSheet({ invoice, onClose }: InvoiceSheetProps): Rea
         refund: rules.amountOrZero(currency),
         refundMethod: METHOD_RULE,
       }),
-    onSubmit: async (cancellation) => {
-      const result = await cancelInvoice.mutateAsync({ ...cancellation, id });
-      if (result.ok) {
-        showToast(t("cancel.done"));
-        onClose();
-      }
-      return result;
-    },
+    onSubmit: (cancellation) => finishSave(cancelInvoice.mutateAsync({ ...cancellation, id })),
   });
   const refund = useWatch({ control: form.control, name: "refund" });
   const refundOptions = [

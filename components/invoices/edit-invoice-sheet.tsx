@@ -3,7 +3,8 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { AmountField, FormSheet, showToast, Text, TextField, useZodForm } from "@/components/ui";
+import { useFinishSave } from "@/components/entries/use-finish-save";
+import { AmountField, FormSheet, Text, TextField, useZodForm } from "@/components/ui";
 import type { InvoiceDetail } from "@/lib/db/invoices";
 import { formatPlainAmount } from "@/lib/ledger";
 import { useUpdateInvoice } from "@/lib/queries/invoices";
@@ -19,6 +20,7 @@ export function EditInvoiceSheet({ invoice, onClose }: InvoiceSheetProps): React
   const { t } = useTranslation("invoices");
   const updateInvoice = useUpdateInvoice();
   const { id, currency } = invoice;
+  const finishSave = useFinishSave(onClose, t("edit.done"));
   const form = useZodForm({
     defaultValues: {
       item: invoice.item,
@@ -33,21 +35,18 @@ export function EditInvoiceSheet({ invoice, onClose }: InvoiceSheetProps): React
         purchaseId: rules.optional(z.string()),
         notes: rules.optional(rules.longText),
       }),
-    onSubmit: async ({ item, cost = null, purchaseId = null, notes = null }) => {
+    onSubmit: ({ item, cost = null, purchaseId = null, notes = null }) => {
       // An untouched field stays out of the write, where it would undo another device's edit.
       const isChanged = (name: "item" | "cost" | "purchaseId" | "notes"): boolean =>
         form.getFieldState(name).isDirty;
-      const result = await updateInvoice.mutateAsync({
-        id,
-        ...(isChanged("item") && { item }),
-        ...(isChanged("notes") && { notes }),
-        ...((isChanged("cost") || isChanged("purchaseId")) && { cost, purchaseId }),
-      });
-      if (result.ok) {
-        showToast(t("edit.done"));
-        onClose();
-      }
-      return result;
+      return finishSave(
+        updateInvoice.mutateAsync({
+          id,
+          ...(isChanged("item") && { item }),
+          ...(isChanged("notes") && { notes }),
+          ...((isChanged("cost") || isChanged("purchaseId")) && { cost, purchaseId }),
+        }),
+      );
     },
   });
   const purchase = useController({ control: form.control, name: "purchaseId" });

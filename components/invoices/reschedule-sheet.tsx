@@ -3,6 +3,7 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
+import { useFinishSave } from "@/components/entries/use-finish-save";
 import { createPlanRules, getRepaymentPlan } from "@/components/sales/sale-schema";
 import {
   AmountField,
@@ -12,7 +13,6 @@ import {
   FormSheet,
   Section,
   SegmentedField,
-  showToast,
   TextField,
   useZodForm,
   type FieldRules,
@@ -74,17 +74,11 @@ export function RescheduleSheet({ invoice, onClose }: InvoiceSheetProps): ReactE
     firstDueDate: getDefaultFirstDueDate(nextDueDate > today ? nextDueDate : today),
     reason: "",
   };
+  const finishSave = useFinishSave(onClose, t("reschedule.done"));
   const form = useZodForm({
     defaultValues,
     schema: (rules, values) => createSchema(rules, values, currency),
-    onSubmit: async (change) => {
-      const result = await rescheduleInvoice.mutateAsync({ ...change, id });
-      if (result.ok) {
-        showToast(t("reschedule.done"));
-        onClose();
-      }
-      return result;
-    },
+    onSubmit: (change) => finishSave(rescheduleInvoice.mutateAsync({ ...change, id })),
   });
   const values = { ...defaultValues, ...useWatch({ control: form.control }) };
   // The preview depends on the plan alone, so it does not wait for the reason.

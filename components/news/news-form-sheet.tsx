@@ -4,12 +4,12 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import { CustomerSelectionSheet } from "@/components/customers/customer-selection-sheet";
+import { useFinishSave } from "@/components/entries/use-finish-save";
 import {
   Field,
   FormSheet,
   PickerButton,
   SegmentedField,
-  showToast,
   Text,
   TextField,
   useZodForm,
@@ -24,6 +24,7 @@ export function NewsFormSheet({ onClose }: { onClose: () => void }): ReactElemen
   const { t } = useTranslation(["news", "common"]);
   const createNews = useCreateNews();
   const [isSelecting, setIsSelecting] = useState(false);
+  const finishSave = useFinishSave(onClose, t("form.saved"), t("form.savedMessage"));
   const form = useZodForm({
     defaultValues: DEFAULT_VALUES,
     schema: (rules, values) =>
@@ -35,14 +36,7 @@ export function NewsFormSheet({ onClose }: { onClose: () => void }): ReactElemen
           .array(z.string())
           .min(values.audience === "selected" ? 1 : 0, t("form.noRecipients")),
       }),
-    onSubmit: async (input) => {
-      const result = await createNews.mutateAsync(input);
-      if (result.ok) {
-        showToast(t("form.saved"), { message: t("form.savedMessage") });
-        onClose();
-      }
-      return result;
-    },
+    onSubmit: (input) => finishSave(createNews.mutateAsync(input)),
   });
   const audience = useWatch({ control: form.control, name: "audience" });
   const recipients = useController({ control: form.control, name: "customerIds" });

@@ -5,11 +5,11 @@ import { View } from "react-native";
 import { ChipGroup, QueryState, useCurrencyOptions, type QueryResult } from "@/components/ui";
 import { useRememberedChoice } from "@/hooks/use-remembered-choice";
 import { CURRENCIES, type Currency } from "@/lib/ledger";
-import { useShop } from "@/lib/queries/shop";
+import { useDefaultCurrency } from "@/lib/queries/shop";
 
 /** The currency that reports open in: the last one chosen, at first the shop's default. */
 export function useReportCurrency(): [Currency, (currency: Currency) => void] {
-  const defaultCurrency = useShop().data?.defaultCurrency ?? "JOD";
+  const defaultCurrency = useDefaultCurrency();
   return useRememberedChoice("reportCurrency", CURRENCIES, defaultCurrency);
 }
 

@@ -3,7 +3,8 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import { ContactPickerButton } from "@/components/customers/contact-picker-button";
-import { FormSheet, PhoneField, showToast, TextField, useZodForm } from "@/components/ui";
+import { useFinishSave } from "@/components/entries/use-finish-save";
+import { FormSheet, PhoneField, TextField, useZodForm } from "@/components/ui";
 import { useIsWideLayout } from "@/hooks/use-theme";
 import type { RepresentativeInput, RepresentativeSummary } from "@/lib/db/representatives";
 import { pickChangedFields } from "@/lib/db/write-rules";
@@ -25,26 +26,23 @@ export function RepresentativeFormSheet(props: RepresentativeFormSheetProps): Re
   const updateRepresentative = useUpdateRepresentative();
   // Edits are measured against this copy, so that a change synced while the form is open survives.
   const [original] = useState(props.representative);
+  const finishSave = useFinishSave(props.onClose, t("form.saved"));
   const form = useZodForm({
     defaultValues: {
       name: original?.name ?? "",
       phone: original ? formatPhone(original.phone) : "",
     },
     schema: (rules) => z.object({ name: rules.text, phone: rules.phone }),
-    onSubmit: async (input) => {
-      const result = await (original
-        ? updateRepresentative.mutateAsync({
-            id: original.id,
-            ...pickChangedFields(input, original),
-          })
-        : createRepresentative.mutateAsync(input));
-      if (result.ok) {
-        showToast(t("form.saved"));
-        props.onClose();
-        props.onSaved?.(result.value.id);
-      }
-      return result;
-    },
+    onSubmit: (input) =>
+      finishSave(
+        original
+          ? updateRepresentative.mutateAsync({
+              id: original.id,
+              ...pickChangedFields(input, original),
+            })
+          : createRepresentative.mutateAsync(input),
+        ({ id }) => props.onSaved?.(id),
+      ),
   });
   const fillField = (field: keyof RepresentativeInput) => (text: string) =>
     form.setValue(field, text, { shouldDirty: true, shouldValidate: true });

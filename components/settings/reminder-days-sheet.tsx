@@ -2,7 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { CountField, FormSheet, showToast, Text, useZodForm } from "@/components/ui";
+import { useFinishSave } from "@/components/entries/use-finish-save";
+import { CountField, FormSheet, Text, useZodForm } from "@/components/ui";
 import { REMINDER_DAYS_RANGE } from "@/lib/db/shop";
 import { useUpdateShop } from "@/lib/queries/shop";
 
@@ -15,17 +16,11 @@ export function ReminderDaysSheet({
 }): ReactElement {
   const { t } = useTranslation("settings");
   const updateShop = useUpdateShop();
+  const finishSave = useFinishSave(onClose, t("saved"));
   const form = useZodForm({
     defaultValues: { reminderDays: String(dayCount) },
     schema: (rules) => z.object({ reminderDays: rules.count(REMINDER_DAYS_RANGE) }),
-    onSubmit: async (changes) => {
-      const result = await updateShop.mutateAsync(changes);
-      if (result.ok) {
-        showToast(t("saved"));
-        onClose();
-      }
-      return result;
-    },
+    onSubmit: (changes) => finishSave(updateShop.mutateAsync(changes)),
   });
   return (
     <FormSheet form={form} title={t("reminders.title")} onClose={onClose}>

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
+import { useFinishSave } from "@/components/entries/use-finish-save";
 import {
   AmountField,
   Banner,
@@ -10,7 +11,6 @@ import {
   FormSheet,
   PercentField,
   PhoneField,
-  showToast,
   useZodForm,
   type FieldRule,
   type FieldRules,
@@ -54,16 +54,12 @@ export function CorrectionSheet({ item, correction, onClose }: CorrectionSheetPr
   const today = useToday();
   const getRejectionMessage = useRejectionMessage();
   const correct = useCorrectFailedItem();
+  const finishSave = useFinishSave(onClose, t("failed.retried"));
   const form = useZodForm({
     defaultValues: { value: formatValue(correction) },
     schema: (rules) => z.object({ value: getRule(rules, correction, today) }),
-    async onSubmit({ value }) {
-      const result = await correct.mutateAsync({ id: item.id, mutation: correction.apply(value) });
-      if (!result.ok) return result;
-      showToast(t("failed.retried"));
-      onClose();
-      return result;
-    },
+    onSubmit: ({ value }) =>
+      finishSave(correct.mutateAsync({ id: item.id, mutation: correction.apply(value) })),
   });
   const field = { form, name: "value" } as const;
   return (

@@ -10,7 +10,7 @@ import { useFormat } from "@/hooks/use-format";
 import type { RepCollections } from "@/lib/db/reports";
 import { listTotals } from "@/lib/ledger";
 import { useRepCollections } from "@/lib/queries/reports";
-import { useShop } from "@/lib/queries/shop";
+import { useDefaultCurrency } from "@/lib/queries/shop";
 import type { ScreenProps } from "@/navigation/route";
 
 export function RepresentativeScreen({ route }: ScreenProps<"Representative">): ReactElement {
@@ -36,7 +36,7 @@ function RepresentativeDetail({
 }): ReactElement {
   const { t } = useTranslation("representatives");
   const { formatPhone } = useFormat();
-  const defaultCurrency = useShop().data?.defaultCurrency ?? "JOD";
+  const defaultCurrency = useDefaultCurrency();
   const [isReceiving, setIsReceiving] = useState(false);
   const { id, name, phone, isRemoved } = representative;
   const heldCash = listTotals(representative.cashOnHand).find(({ amount }) => amount.gt(0));
