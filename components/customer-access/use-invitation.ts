@@ -4,6 +4,7 @@ import { showToast } from "@/components/ui";
 import { useAccountNames } from "@/hooks/use-account-names";
 import { useFormat } from "@/hooks/use-format";
 import { useServices } from "@/hooks/use-services";
+import { escapeMessageMarkup } from "@/lib/documents/message-markup";
 
 const TEXT_KEYS = {
   customer: "customerAccess:invitationText",
@@ -22,7 +23,7 @@ export function useInvitation(
     const text = t(TEXT_KEYS[role], { name, shop: shopName, phone: formatPhone(phone) });
     // Interpolation would add Unicode isolates, which WhatsApp takes for a part of the link.
     void links
-      .openWhatsApp(phone, `${text}\n${serverUrl}`)
+      .openWhatsApp(phone, `${escapeMessageMarkup(text)}\n${serverUrl}`)
       .catch(() => showToast(t("linkFailed"), { tone: "danger" }));
   };
 }

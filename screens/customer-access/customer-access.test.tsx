@@ -44,6 +44,14 @@ describe("the list", () => {
       { phone: "+962790000117", text: expect.stringContaining("sign in with 079 000 0117") },
     ]);
   });
+
+  it("keeps WhatsApp from styling a name in an invitation", async () => {
+    const scenario = await createScenario();
+    await addCustomer(scenario.ledger, { name: "*Hala*", phone: "0790000121" });
+    const { services } = await renderScreen("CustomerAccess", scenario);
+    await pressControl("Invite *Hala*");
+    expect(services.log.whatsAppMessages[0]?.text).toContain("Hello ∗Hala∗,");
+  });
 });
 
 describe("the customer screen", () => {
