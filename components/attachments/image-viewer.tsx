@@ -37,12 +37,14 @@ export function ImageViewer({ file, onClose }: ImageViewerProps): ReactElement {
             variant="secondary"
             icon={isZoomed ? "zoom-out" : "zoom-in"}
             label={t(isZoomed ? "viewer.zoomOut" : "viewer.zoomIn")}
+            className="grow px-2"
             disabled={hasFailed}
             onPress={() => setIsZoomed(!isZoomed)}
           />
           <Button
             variant="secondary"
             icon="ios-share"
+            className="grow px-2"
             label={t("common:actions.share")}
             onPress={() => fileSharing.share(file)}
           />

@@ -52,6 +52,7 @@ export function MonthSummary({ month, currency, onChange }: MonthSummaryProps): 
             </Text>
             <Money
               size="lg"
+              align="center"
               tone={kind === "expense" ? "danger" : "success"}
               amount={getTotal(totals?.[kind] ?? {}, currency)}
               currency={currency}

@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Animated, { type CSSAnimationProperties, useReducedMotion } from "react-native-reanimated";
 
-import { IconTile, Text } from "@/components/ui";
+import { Paragraph } from "@/components/paragraph";
+import { IconTile } from "@/components/ui";
 import { HIDDEN_AMOUNT } from "@/hooks/use-format";
 import { useAppearance } from "@/hooks/use-theme";
 import type { ChatMessage, ChatThread } from "@/lib/api/generated";
 import { PHONE_PLACEHOLDER } from "@/lib/chat/phone-removal";
-import { containsArabic } from "@/lib/i18n/bidi";
 
 import { THREADS } from "./threads";
 
@@ -41,20 +41,15 @@ function AnswerFrame({
 
 export function MessageBubble({ message }: { message: ChatMessage }): ReactElement {
   const { t } = useTranslation("chat");
-  const { direction, areAmountsHidden } = useAppearance();
+  const { areAmountsHidden } = useAppearance();
   // Free text does not say which of its numbers are amounts, so all of them are masked.
   const text = areAmountsHidden
     ? message.text.replace(NUMBER_PATTERN, HIDDEN_AMOUNT)
     : message.text;
-  const isArabic = containsArabic(text);
   const content = (
-    <Text
-      selectable
-      tone={message.role === "user" ? "inverse" : "foreground"}
-      align={isArabic === (direction === "rtl") ? "start" : "end"}
-    >
+    <Paragraph selectable tone={message.role === "user" ? "inverse" : "foreground"}>
       {text.replaceAll(PHONE_PLACEHOLDER, t("removedPhone"))}
-    </Text>
+    </Paragraph>
   );
   if (message.role === "ai") return <AnswerFrame thread={message.thread}>{content}</AnswerFrame>;
   return (

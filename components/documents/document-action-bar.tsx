@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button, Columns } from "@/components/ui";
 import { usePermission } from "@/hooks/use-permission";
+import { useIsNarrowLayout } from "@/hooks/use-theme";
 import type { DocumentSource } from "@/lib/documents/load-document";
 import { useDocumentActions } from "./use-document-actions";
 
@@ -13,6 +14,7 @@ export function DocumentActionBar({ source }: { source: DocumentSource }): React
   const { t } = useTranslation("printing");
   const actions = useDocumentActions();
   const canSendDocuments = usePermission("sendDocuments");
+  const isNarrowLayout = useIsNarrowLayout();
   const pdfButtonProps = {
     label: t("actions.sharePdf"),
     icon: "picture-as-pdf",
@@ -24,12 +26,17 @@ export function DocumentActionBar({ source }: { source: DocumentSource }): React
       <Columns>
         <Button
           label={t("actions.whatsApp")}
-          icon="chat"
+          icon={isNarrowLayout ? undefined : "chat"}
           variant="secondary"
           className="grow px-2"
           onPress={() => actions.sendWhatsApp(source)}
         />
-        <Button {...pdfButtonProps} variant="secondary" className="grow px-2" />
+        <Button
+          {...pdfButtonProps}
+          icon={isNarrowLayout ? undefined : pdfButtonProps.icon}
+          variant="secondary"
+          className="grow px-2"
+        />
       </Columns>
       <Button
         label={t(RECEIPT_TYPES.includes(source.type) ? "actions.printReceipt" : "actions.print")}

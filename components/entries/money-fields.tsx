@@ -37,7 +37,7 @@ export function MoneyFields<Values extends FieldValues, Output>({
         <AmountField {...amount} label={label ?? t("fields.amount")} currency={currency} />
       </View>
       {!isCurrencyFixed && (
-        <View className="w-[38%]">
+        <View className="w-[38%] min-w-[116px]">
           <CurrencyField form={amount.form} name={currencyName} />
         </View>
       )}

@@ -38,6 +38,10 @@ export function PreviewStep({ flow, step }: StepProps<"preview">): ReactElement 
   const { source, parsed, plan } = step;
   const { newInvoices, newCustomers, matchedCustomerCount } = plan;
   const hasNewRows = newInvoices.length + newCustomers.length > 0;
+  const hints = [
+    ...(newInvoices.length > 0 ? [t("preview.effect")] : []),
+    ...(matchedCustomerCount > 0 ? [t("preview.matchedHint")] : []),
+  ];
   return (
     <ListScreen
       title={t("preview.title")}
@@ -56,10 +60,11 @@ export function PreviewStep({ flow, step }: StepProps<"preview">): ReactElement 
                   value={String(matchedCustomerCount)}
                 />
               )}
-              <Text variant="caption" tone="muted">
-                {t("preview.effect")}
-                {matchedCustomerCount > 0 && ` ${t("preview.matchedHint")}`}
-              </Text>
+              {hints.length > 0 && (
+                <Text variant="caption" tone="muted">
+                  {hints.join(" ")}
+                </Text>
+              )}
             </ImportSummary>
           )}
           <Omissions parsed={parsed} plan={plan} />

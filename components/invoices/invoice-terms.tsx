@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Card, KeyValue, ListGroup, ListRow, Section, Sheet, Text } from "@/components/ui";
+import { Paragraph } from "@/components/paragraph";
+import { Card, KeyValue, ListGroup, ListRow, Section, Sheet } from "@/components/ui";
 import { useFormat } from "@/hooks/use-format";
 import { usePermission } from "@/hooks/use-permission";
 import type { InvoiceDetail, PreviousSchedule } from "@/lib/db/invoices";
@@ -32,7 +33,7 @@ export function InvoiceTerms({ invoice }: { invoice: InvoiceDetail }): ReactElem
       {notes && (
         <Section title={t("terms.notes")}>
           <Card>
-            <Text selectable>{notes}</Text>
+            <Paragraph selectable>{notes}</Paragraph>
           </Card>
         </Section>
       )}

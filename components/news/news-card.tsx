@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { Paragraph } from "@/components/paragraph";
 import { Badge, Card, Text } from "@/components/ui";
 import { useFormat } from "@/hooks/use-format";
 import type { NewsSummary } from "@/lib/db/news";
@@ -29,12 +30,12 @@ export function NewsCard({ news }: { news: NewsSummary }): ReactElement {
   const navigation = useNavigation();
   return (
     <Card className="gap-1" onPress={() => navigation.navigate("NewsItem", { newsId: news.id })}>
-      <Text variant="strong" numberOfLines={2}>
+      <Paragraph variant="strong" numberOfLines={2}>
         {news.title}
-      </Text>
-      <Text tone="muted" numberOfLines={3} className="mb-1">
+      </Paragraph>
+      <Paragraph tone="muted" numberOfLines={3} className="mb-1">
         {news.body}
-      </Text>
+      </Paragraph>
       <NewsCaption news={news} />
     </Card>
   );

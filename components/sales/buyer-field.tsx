@@ -80,7 +80,7 @@ function RecordSummary({ record }: { record: PaymentRecord }): ReactElement {
       {installmentCount > 0 && (
         <Badge
           tone={worstDelayDays === 0 ? "success" : "neutral"}
-          icon="check"
+          icon={worstDelayDays === 0 ? "check" : "history"}
           label={t("record.onTime", { onTime: onTimeCount, total: installmentCount })}
         />
       )}

@@ -25,7 +25,7 @@ export function CapitalUseCard({
   ] as const;
   return (
     <Card testID="capital-use">
-      <View className="flex-row items-center gap-4 py-1">
+      <View className="flex-row flex-wrap items-center justify-center gap-4 py-1">
         <RingChart segments={segments}>
           <Text variant="title" maxFontSizeMultiplier={1.15}>
             {isolate(`${Math.round(figures.investedRatio * 100)}%`)}
@@ -34,14 +34,14 @@ export function CapitalUseCard({
             {t("use.invested")}
           </Text>
         </RingChart>
-        <View className="min-w-0 flex-1 gap-2">
+        <View className="shrink grow gap-2">
           {segments.map(({ label, amount, tone }) => (
             <View key={tone} className="flex-row gap-2">
               <View
                 className="mt-1.5 h-2.5 w-2.5 rounded-full"
                 style={{ backgroundColor: colors[tone] }}
               />
-              <View className="min-w-0 flex-1 items-start">
+              <View className="shrink items-start">
                 <Text variant="caption" tone="muted">
                   {label}
                 </Text>

@@ -41,10 +41,17 @@ export function TreasuryOverview({ figures, onAddCapital }: TreasuryOverviewProp
         />
       </HeroCard>
       <Columns>
-        <Button variant="soft" icon="add" label={t("add")} onPress={onAddCapital} />
+        <Button
+          variant="soft"
+          icon="add"
+          className="px-2"
+          label={t("add")}
+          onPress={onAddCapital}
+        />
         <Button
           variant="secondary"
           icon="remove"
+          className="px-2"
           label={t("withdraw")}
           onPress={() => setOpenSheet("withdrawal")}
         />

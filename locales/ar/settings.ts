@@ -68,7 +68,7 @@ export const settings: Translation<typeof source> = {
   needsConnection: {
     title: "يحتاج إلى اتصال",
     message: "اتصل بالإنترنت لعرض هذا وتغييره.",
-    action: "اتصل الآن",
+    action: "العمل مع اتصال",
   },
   identities: {
     title: "الهاتف والبريد",

@@ -22,7 +22,7 @@ export const sync: Translation<typeof source> = {
     expired:
       "انتهت صلاحية تسجيل دخولك. كل شيء محفوظ على هذا الجهاز، ويُزامَن عند تسجيل الدخول من جديد.",
   },
-  goOnline: "اتصل الآن",
+  goOnline: "العمل مع اتصال",
   goOffline: "اعمل دون اتصال",
   wentOffline: "تعمل دون اتصال",
   wentOfflineMessage: "لن يُزامَن شيء إلى أن تتصل.",

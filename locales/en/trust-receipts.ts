@@ -1,7 +1,7 @@
 export const trustReceipts = {
   subtitle: "Money you hold for others",
   add: "Add trust receipt",
-  search: "Depositor, purpose or number",
+  search: "Name, purpose or no.",
   totalHeld: "Held in trust",
   totalHint: "Not part of your capital or profit",
   heldCount: "{{number}} held",

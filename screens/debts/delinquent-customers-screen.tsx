@@ -36,7 +36,12 @@ export function DelinquentCustomersScreen({
               label={t("delinquent.total")}
               caption={t("delinquent.count", { count: totals.delinquentCount })}
             >
-              <MoneyTotals size="xl" tone="inverse" totals={totals.owedByDelinquents} />
+              <MoneyTotals
+                size="xl"
+                layout="row"
+                tone="inverse"
+                totals={totals.owedByDelinquents}
+              />
             </HeroCard>
             <ChipGroup
               label={t("filter")}

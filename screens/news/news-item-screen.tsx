@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { NewsCaption } from "@/components/news/news-card";
+import { Paragraph } from "@/components/paragraph";
 import { Card, QueryState, Screen, Section, Text } from "@/components/ui";
 import { useAccountNames } from "@/hooks/use-account-names";
 import { useFormat } from "@/hooks/use-format";
@@ -19,11 +20,11 @@ export function NewsItemScreen({ route }: ScreenProps<"NewsItem">): ReactElement
         {(news) => (
           <>
             <Card className="p-4">
-              <Text selectable role="heading" aria-level={2} variant="heading">
+              <Paragraph selectable role="heading" aria-level={2} variant="heading">
                 {news.title}
-              </Text>
+              </Paragraph>
               <NewsCaption news={news} />
-              <Text selectable>{news.body}</Text>
+              <Paragraph selectable>{news.body}</Paragraph>
             </Card>
             {news.recipientNames.length > 0 && (
               <Section title={t("recipients")} count={news.recipientNames.length}>

@@ -45,6 +45,7 @@ function PartiesScreen({ kind }: { kind: PartyKind }): ReactElement {
       >
         <MoneyTotals
           size="xl"
+          layout="row"
           tone="inverse"
           totals={isSupplier ? totals.positiveBalances : totals.balances}
           emptyCurrency={defaultCurrency}

@@ -6,6 +6,7 @@ import { DocumentRow } from "@/components/documents";
 import { EntryListScreen } from "@/components/entries/entry-list-screen";
 import { EntrySheet, type FormKind } from "@/components/entries/entry-sheet";
 import { MissingRecordScreen } from "@/components/entries/missing-record-screen";
+import { Paragraph } from "@/components/paragraph";
 import { PartyFormSheet } from "@/components/parties/party-form-sheet";
 import { hasSupplierCredit } from "@/components/parties/party-row";
 import {
@@ -17,10 +18,10 @@ import {
   IconButton,
   MoneyTotals,
   SectionHeader,
-  Text,
   useConfirm,
 } from "@/components/ui";
 import { useFormat } from "@/hooks/use-format";
+import { useIsNarrowLayout } from "@/hooks/use-theme";
 import { useWriteFeedback } from "@/hooks/use-write-feedback";
 import type { PartySummary } from "@/lib/db/parties";
 import { listBookKinds, listTotals, serializeDecimal } from "@/lib/ledger";
@@ -49,6 +50,7 @@ function PartyAccount({ party, onDeleted }: PartyAccountProps): ReactElement {
   const { t } = useTranslation(["parties", "entries", "common"]);
   const { formatPhone, joinParts } = useFormat();
   const { callPhone } = useContactActions();
+  const isNarrowLayout = useIsNarrowLayout();
   const confirm = useConfirm();
   const showFeedback = useWriteFeedback();
   const deleteParty = useDeleteParty();
@@ -122,7 +124,7 @@ function PartyAccount({ party, onDeleted }: PartyAccountProps): ReactElement {
           </HeroCard>
           {notes !== undefined && (
             <Card>
-              <Text selectable>{notes}</Text>
+              <Paragraph selectable>{notes}</Paragraph>
             </Card>
           )}
           {lastEntryDate && (
@@ -144,7 +146,7 @@ function PartyAccount({ party, onDeleted }: PartyAccountProps): ReactElement {
               key={entryKind}
               size="lg"
               variant={entryKind === increase ? "primary" : "soft"}
-              icon={entryKind === increase ? "add" : "payments"}
+              icon={isNarrowLayout ? undefined : entryKind === increase ? "add" : "payments"}
               label={t(`entries:kinds.${entryKind}.name`)}
               accessibilityLabel={t(`entries:kinds.${entryKind}.action`)}
               className="grow px-2"

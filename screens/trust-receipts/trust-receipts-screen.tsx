@@ -45,6 +45,7 @@ export function TrustReceiptsScreen({ navigation }: ScreenProps<"TrustReceipts">
             <HeroCard tone="success" label={t("totalHeld")} caption={t("totalHint")}>
               <MoneyTotals
                 size="xl"
+                layout="row"
                 tone="inverse"
                 totals={totals.heldAmounts}
                 emptyCurrency={defaultCurrency}
