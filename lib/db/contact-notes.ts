@@ -1,4 +1,4 @@
-import { sql } from "kysely";
+import type { NotNull } from "kysely";
 
 import { MAX_LONG_TEXT_LENGTH } from "@/constants/limits";
 import {
@@ -10,6 +10,7 @@ import {
   validateRequiredText,
 } from "@/lib/ledger";
 
+import { selectRows } from "./bulk";
 import type { Ledger } from "./ledger";
 import { readRecord } from "./records/read-records";
 import { writeLedger } from "./write-ledger";
@@ -56,24 +57,14 @@ export async function listContactNotes(
   }));
 }
 
-/**
- * A promise is open until the customer pays anything, makes a new promise, or is contacted again
- * after the promised date.
- */
 export async function listOpenPromises(ledger: Ledger): Promise<PromiseDates> {
-  const { rows } = await sql<{ customer_id: string; promise_date: string }>`
-    SELECT customer_id, promise_date FROM contact_notes AS note
-    WHERE promise_date IS NOT NULL
-      AND NOT EXISTS (
-        SELECT 1 FROM contact_notes
-        WHERE customer_id = note.customer_id AND created_at > note.created_at
-          AND (promise_date IS NOT NULL OR substr(created_at, 1, 10) > note.promise_date))
-      AND NOT EXISTS (
-        SELECT 1 FROM payments
-        WHERE customer_id = note.customer_id AND created_at > note.created_at
-          AND kind = 'payment' AND voided_at IS NULL)
-  `.execute(ledger.db);
-  return new Map(rows.map((row) => [row.customer_id, row.promise_date]));
+  const query = ledger.db
+    .selectFrom("customers")
+    .select(["id", "promise_date"])
+    .where("promise_date", "is not", null)
+    .$narrowType<{ promise_date: NotNull }>();
+  const rows = await selectRows(ledger.db, query);
+  return new Map(rows.map((row) => [row.id, row.promise_date]));
 }
 
 export function createContactNote(

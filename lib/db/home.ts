@@ -3,7 +3,6 @@ import { sql } from "kysely";
 import { type Currency, type CurrencyTotals, filterTotals } from "@/lib/ledger";
 
 import { getInvestedAmounts } from "./capital";
-import { listOpenPromises } from "./contact-notes";
 import type { Ledger } from "./ledger";
 import { getReceiptTotals, type ReceiptTotals } from "./receipts/list";
 import type { Flag } from "./schema";
@@ -69,11 +68,12 @@ export async function getHomeSummary(
   const today = ledger.getToday();
   const listGroups = (period: CollectionPeriod): Promise<DueGroup[]> =>
     listDueGroups(ledger.db, buildPeriodCondition(period, today), { currency });
-  const [dueGroups, todayGroups, promiseDates, collectedToday, investedAmounts, presence] =
+  const dueGroupsRead = listGroups("due");
+  const [dueGroups, todayGroups, toCollect, collectedToday, investedAmounts, presence] =
     await Promise.all([
-      listGroups("due"),
+      dueGroupsRead,
       listGroups("today"),
-      listOpenPromises(ledger),
+      buildToCollect(ledger, dueGroupsRead, { currency, limit }),
       getReceiptTotals(ledger, { range: { startDate: today, endDate: today }, currency }),
       getInvestedAmounts(ledger),
       getRecordPresence(ledger),
@@ -85,7 +85,7 @@ export async function getHomeSummary(
     overdue: sumDueGroups(subtractDueGroups(dueGroups, todayGroups)),
     collectedToday,
     capitalUsed: filterTotals(investedAmounts, currency),
-    toCollect: await buildToCollect(ledger, dueGroups, promiseDates, { currency, limit }),
+    toCollect,
     hasCustomers: presence.has_customers === 1,
     hasInvoices: presence.has_invoices === 1,
   };

@@ -49,7 +49,6 @@ test("caches balances and dues after a partial payment", async () => {
     balance_usd: 18000,
     balance_jod: 0,
     next_due_date: "2026-03-10",
-    active_invoice_count: 1,
   });
 });
 

@@ -4,6 +4,7 @@ import type { CurrencyTotals } from "@/lib/ledger";
 
 import type { Ledger } from "../ledger";
 import { listDueGroups, sumDueGroups } from "../to-collect";
+import { selectTargetIds } from "./target-ids";
 
 /**
  * What a reminder asks for: everything due by today or, when nothing is, on the next due date.
@@ -11,9 +12,7 @@ import { listDueGroups, sumDueGroups } from "../to-collect";
  */
 export async function getAmountsDue(ledger: Ledger, customerId: string): Promise<CurrencyTotals> {
   const nextDueDate = sql`(SELECT next_due_date FROM customers WHERE id = ${customerId})`;
-  const condition = sql<boolean>`target_id IN (
-      SELECT id FROM invoices WHERE customer_id = ${customerId}
-      UNION ALL SELECT id FROM debts WHERE customer_id = ${customerId})
+  const condition = sql<boolean>`target_id IN ${selectTargetIds(sql.val(customerId))}
     AND (due_date <= ${ledger.getToday()} OR due_date IS ${nextDueDate})`;
   return sumDueGroups(await listDueGroups(ledger.db, condition, {})).amounts;
 }

@@ -47,14 +47,11 @@ async function getUpcomingAmounts(ledger: Ledger, currency: Currency): Promise<U
     SELECT sum(upcoming_amount) AS amount,
       sum(max(min(upcoming_amount, price - down_payment - paid_total - overdue_amount), 0)) AS capital
     FROM (
-      SELECT price, down_payment, paid_total,
-        sum(iif(due_date < ${today}, unpaid_amount, 0)) AS overdue_amount,
+      SELECT target_id AS id, sum(iif(due_date < ${today}, unpaid_amount, 0)) AS overdue_amount,
         sum(iif(due_date < ${today}, 0, unpaid_amount)) AS upcoming_amount
-      FROM invoices CROSS JOIN dues ON target_id = id
-      WHERE status = 'active' AND invoices.currency = ${currency}
-        AND due_date < ${addDays(today, FINDING_DAY_COUNT)}
-      GROUP BY invoices.rowid
-    )
+      FROM dues WHERE currency = ${currency} AND due_date < ${addDays(today, FINDING_DAY_COUNT)}
+      GROUP BY +target_id
+    ) JOIN invoices USING (id)
   `.execute(ledger.db);
   const capital = rows[0]?.capital ?? 0;
   return {

@@ -11,6 +11,7 @@ import {
 } from "@/lib/ledger";
 
 import { selectRows } from "../bulk";
+import { selectTargetIds } from "../customers/target-ids";
 import { PAYER_NAME, selectTargetLabel } from "../labels";
 import type { Ledger } from "../ledger";
 import { buildPendingCondition } from "../outbox/outbox-filters";
@@ -75,7 +76,7 @@ function selectPayments(ledger: Ledger, scope: ReceiptScope) {
   );
   if (id) query = query.where("receipt_id", "=", id);
   if (range) query = query.where((eb) => eb.between("date", range.startDate, range.endDate));
-  if (customerId) query = query.where("customer_id", "=", customerId);
+  if (customerId) query = query.where("target_id", "in", selectTargetIds(sql.val(customerId)));
   if (targetId) query = query.where("target_id", "=", targetId);
   if (repId !== undefined) query = query.where("rep_id", "is", repId);
   if (kind) query = query.where("kind", "=", kind);

@@ -1,9 +1,10 @@
-/** The cached balances of invoices, debts and customers, and the `dues` table. */
+/** The cached columns of invoices, debts and customers, and the `dues` table. */
 import { type RawBuilder, sql } from "kysely";
 
-import type { Debt, Invoice, Receipt } from "@/lib/api/generated";
+import type { ContactNote, Debt, Invoice, Receipt } from "@/lib/api/generated";
 
 import { listTableChunks, toSqlList } from "../bulk";
+import { selectTargetIds } from "../customers/target-ids";
 import type { Database } from "../schema";
 import type { RecordState } from "./record-types";
 
@@ -18,9 +19,9 @@ export function findBalanceScope(states: readonly RecordState[]): BalanceScope {
   const scope: BalanceScope = { invoice: new Set(), debt: new Set(), customer: new Set() };
   for (const { type, id, data } of states) {
     if (type === "customer") scope.customer.add(id);
-    if (type === "invoice" || type === "debt") {
-      scope[type].add(id);
-      const customerId = (data as Invoice | Debt | null)?.customerId;
+    if (type === "invoice" || type === "debt") scope[type].add(id);
+    if (type === "invoice" || type === "debt" || type === "contact_note") {
+      const customerId = (data as Invoice | Debt | ContactNote | null)?.customerId;
       if (customerId) scope.customer.add(customerId);
     }
     if (type === "receipt") {
@@ -110,19 +111,36 @@ async function refreshDebts(db: Database, ids: IdList): Promise<void> {
   `.execute(db);
 }
 
+/**
+ * A promise is open until the customer pays anything, makes a new promise, or is contacted again
+ * after the promised date.
+ */
+const OPEN_PROMISE_DATE = sql`(
+  SELECT promise_date FROM contact_notes AS note
+  WHERE customer_id = customers.id AND promise_date IS NOT NULL
+    AND NOT EXISTS (
+      SELECT 1 FROM contact_notes
+      WHERE customer_id = note.customer_id AND created_at > note.created_at
+        AND (promise_date IS NOT NULL OR substr(created_at, 1, 10) > note.promise_date))
+    AND NOT EXISTS (
+      SELECT 1 FROM payments
+      WHERE target_id IN ${selectTargetIds(sql`note.customer_id`)}
+        AND +created_at > note.created_at AND kind = 'payment' AND voided_at IS NULL)
+  ORDER BY id DESC LIMIT 1)`;
+
 async function refreshCustomers(db: Database, ids: IdList): Promise<void> {
   await sql`
-    UPDATE customers SET (balance_jod, balance_usd, next_due_date, active_invoice_count) = (
+    UPDATE customers SET (balance_jod, balance_usd, next_due_date, promise_date) = (
       SELECT
         coalesce(sum(remaining_amount) FILTER (WHERE currency = 'JOD'), 0),
         coalesce(sum(remaining_amount) FILTER (WHERE currency = 'USD'), 0),
         min(due_date),
-        count(*) FILTER (WHERE is_invoice)
+        ${OPEN_PROMISE_DATE}
       FROM (
-        SELECT currency, remaining_amount, invoices.next_due_date AS due_date, 1 AS is_invoice
+        SELECT currency, remaining_amount, invoices.next_due_date AS due_date
         FROM invoices WHERE customer_id = customers.id AND remaining_amount > 0
         UNION ALL
-        SELECT currency, remaining_amount, due_date, 0
+        SELECT currency, remaining_amount, due_date
         FROM debts WHERE customer_id = customers.id AND remaining_amount > 0
       )
     ) WHERE id IN ${ids}

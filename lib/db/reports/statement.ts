@@ -10,6 +10,7 @@ import {
   ZERO,
 } from "@/lib/ledger";
 
+import { selectTargetIds } from "../customers/target-ids";
 import { selectTargetLabel } from "../labels";
 import type { Ledger } from "../ledger";
 import { convertOptionalAmount } from "../select";
@@ -113,7 +114,7 @@ async function readRows(ledger: Ledger, customerId: string): Promise<StatementRo
       ${selectTargetLabel(sql`target_id`)},
       iif(kind = 'payment', method, NULL), amount, -1, voided_at IS NOT NULL, NULL, created_at,
       2 + line_index
-    FROM payments WHERE customer_id = ${customerId}
+    FROM payments WHERE target_id IN ${selectTargetIds(sql.val(customerId))}
     UNION ALL
     SELECT 'under_review', 'rejected_payment', id, date, currency, number, NULL, method, amount, 0,
       0, NULL, created_at, 2

@@ -24,11 +24,10 @@ const INDEXES = {
   /** Sorting once is several times faster than inserting in random order. */
   afterRecords: {
     customers_by_phone: "customers (phone) WHERE phone IS NOT NULL",
-    invoices_by_customer: "invoices (customer_id)",
+    invoices_by_customer: "invoices (customer_id, id)",
     invoices_by_import_key: "invoices (import_key) WHERE import_key IS NOT NULL",
     debts_by_customer: "debts (customer_id)",
     payments_by_target: "payments (target_id, voided_at, kind, amount)",
-    payments_by_customer: "payments (customer_id, created_at)",
     clearances_by_invoice: "clearances (invoice_id)",
     ledger_entries_by_date: "ledger_entries (date)",
     ledger_entries_by_kind: "ledger_entries (kind, currency, voided_at, amount)",
@@ -43,6 +42,8 @@ const INDEXES = {
   afterBalances: {
     customers_by_name:
       "customers (sort_name, search_text, id, name, phone, rep_id, is_blocked, balance_jod, balance_usd, next_due_date)",
+    customers_by_promise:
+      "customers (promise_date, next_due_date, id) WHERE promise_date IS NOT NULL",
     invoices_by_status:
       "invoices (status, currency, next_due_date, remaining_amount, price, down_payment, paid_total)",
     dues_by_date: "dues (due_date, currency, unpaid_amount, target_type, customer_id)",

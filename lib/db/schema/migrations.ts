@@ -3,7 +3,23 @@ import { sql } from "kysely";
 import type { Database } from "./index";
 import { dropIndexes } from "./indexes";
 import { INITIAL_MIGRATION } from "./initial-migration";
-import { MOVEMENT_TOTALS_MIGRATION } from "./movement-totals-migration";
+
+const MOVEMENT_TOTALS_MIGRATION = [
+  `CREATE TABLE movement_totals (
+    unit TEXT NOT NULL, date TEXT NOT NULL, type TEXT NOT NULL, currency TEXT NOT NULL,
+    method TEXT NOT NULL, rep_id TEXT NOT NULL, amount INTEGER NOT NULL, count INTEGER NOT NULL,
+    PRIMARY KEY (unit, date, type, currency, method, rep_id)
+  ) STRICT, WITHOUT ROWID`,
+  "ALTER TABLE invoices DROP COLUMN next_due_amount",
+  // A query names it, so it must exist at every stage of a download.
+  "CREATE INDEX invoice_items ON invoices (id, item)",
+];
+
+const PROMISE_DATE_MIGRATION = [
+  "ALTER TABLE customers ADD COLUMN promise_date TEXT",
+  "ALTER TABLE customers DROP COLUMN active_invoice_count",
+  "DROP INDEX IF EXISTS payments_by_customer",
+];
 
 /**
  * Append only: `PRAGMA user_version` counts the migrations that a database has had. Indexes and
@@ -12,6 +28,7 @@ import { MOVEMENT_TOTALS_MIGRATION } from "./movement-totals-migration";
 export const MIGRATIONS: readonly (readonly string[])[] = [
   INITIAL_MIGRATION,
   MOVEMENT_TOTALS_MIGRATION,
+  PROMISE_DATE_MIGRATION,
 ];
 
 export async function listPendingMigrations(db: Database): Promise<typeof MIGRATIONS> {

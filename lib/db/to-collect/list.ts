@@ -2,8 +2,8 @@ import { sql } from "kysely";
 
 import { compareText } from "@/lib/ledger";
 
-import { toSqlList } from "../bulk";
-import { listOpenPromises, type PromiseDates } from "../contact-notes";
+import { listOpenPromises } from "../contact-notes";
+import { selectTargetIds } from "../customers/target-ids";
 import type { Ledger } from "../ledger";
 import { type CollectionItem, describeDueGroups } from "./collection-items";
 import {
@@ -27,20 +27,12 @@ export interface ToCollect extends DueTotals {
 }
 
 /** The next amounts of the customers who promised to pay by today but have nothing due yet. */
-function listPromisedGroups(
-  ledger: Ledger,
-  promiseDates: PromiseDates,
-  scope: DueScope,
-): Promise<DueGroup[]> {
+function listPromisedGroups(ledger: Ledger, scope: DueScope): Promise<DueGroup[]> {
   const today = ledger.getToday();
-  const customerIds = toSqlList(
-    [...promiseDates].flatMap(([id, date]) => (id && date <= today ? [id] : [])),
-  );
-  const condition = sql<boolean>`target_id IN (
-      SELECT id FROM invoices WHERE customer_id IN ${customerIds}
-      UNION ALL SELECT id FROM debts WHERE customer_id IN ${customerIds})
-    AND due_date IS (SELECT next_due_date FROM customers WHERE id = customer_id)
-    AND (due_date IS NULL OR due_date > ${today})`;
+  const customerIds = sql`SELECT id FROM customers
+    WHERE promise_date <= ${today} AND (next_due_date IS NULL OR next_due_date > ${today})`;
+  const condition = sql<boolean>`target_id IN ${selectTargetIds(customerIds)}
+    AND due_date IS (SELECT next_due_date FROM customers WHERE id = customer_id)`;
   return listDueGroups(ledger.db, condition, scope);
 }
 
@@ -51,18 +43,19 @@ function rankPromise(promiseDate: string | undefined, today: string): number {
   return promiseDate < today ? 1 : 3;
 }
 
-/** The list of `dueGroups`, which are the groups of the period and scope in `options`. */
+/** The list of `dueGroups`, which is a pending read of the period and scope in `options`. */
 export async function buildToCollect(
   ledger: Ledger,
-  dueGroups: DueGroup[],
-  promiseDates: PromiseDates,
+  dueGroups: Promise<DueGroup[]>,
   { period = "due", limit, ...scope }: ToCollectOptions,
 ): Promise<ToCollect> {
   const today = ledger.getToday();
-  const groups = [
-    ...dueGroups,
-    ...(period === "due" ? await listPromisedGroups(ledger, promiseDates, scope) : []),
-  ];
+  const [promiseDates, ...groupLists] = await Promise.all([
+    listOpenPromises(ledger),
+    dueGroups,
+    period === "due" ? listPromisedGroups(ledger, scope) : [],
+  ]);
+  const groups = groupLists.flat();
   const shownGroups = groups
     .map((group) => ({
       group,
@@ -83,9 +76,5 @@ export async function listToCollect(
   options: ToCollectOptions = {},
 ): Promise<ToCollect> {
   const condition = buildPeriodCondition(options.period ?? "due", ledger.getToday());
-  const [groups, promiseDates] = await Promise.all([
-    listDueGroups(ledger.db, condition, options),
-    listOpenPromises(ledger),
-  ]);
-  return buildToCollect(ledger, groups, promiseDates, options);
+  return buildToCollect(ledger, listDueGroups(ledger.db, condition, options), options);
 }

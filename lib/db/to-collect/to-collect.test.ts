@@ -9,7 +9,9 @@ import {
 import { createTestLedger } from "@/testing/test-ledger";
 
 import { createContactNote } from "../contact-notes";
+import { updateCustomer } from "../customers";
 import { getHomeSummary } from "../home";
+import { listReceipts, voidReceipt } from "../receipts";
 import { listToCollect } from ".";
 
 let ledger;
@@ -73,6 +75,38 @@ test("a promise for today lists a customer with nothing due, until they pay", as
 
   await addPayment(ledger, invoiceId, 10);
   expect(await listRows()).toEqual([]);
+});
+
+test("a promise opens again when the payment that kept it is voided", async () => {
+  const { customerId, invoiceId } = await addDebtor("Early", "2026-04-01");
+  await createContactNote(ledger, { customerId, text: "Called", promiseDate: "2026-03-15" });
+  await addPayment(ledger, invoiceId, 10);
+  const [{ id }] = await listReceipts(ledger, { customerId });
+
+  await voidReceipt(ledger, { id, reason: "Mistake" });
+
+  expect(await listRows()).toEqual(["Early 110"]);
+});
+
+test("a contact after the promised date closes the promise, and one before it does not", async () => {
+  const { customerId } = await addDebtor("Early", "2026-04-01");
+  await createContactNote(ledger, { customerId, text: "Called", promiseDate: "2026-03-15" });
+  await createContactNote(ledger, { customerId, text: "Sent a reminder" });
+  expect(await listRows()).toEqual(["Early 110"]);
+
+  ledger.setNow("2026-03-16T09:00:00Z");
+  await createContactNote(ledger, { customerId, text: "No answer" });
+
+  expect(await listRows()).toEqual([]);
+});
+
+test("a promise survives an edit of its customer", async () => {
+  const { customerId } = await addDebtor("Early", "2026-04-01");
+  await createContactNote(ledger, { customerId, text: "Called", promiseDate: "2026-03-15" });
+
+  await updateCustomer(ledger, { id: customerId, name: "Renamed" });
+
+  expect(await listRows()).toEqual(["Renamed 110"]);
 });
 
 test("Home shows each figure per currency and narrows to one", async () => {

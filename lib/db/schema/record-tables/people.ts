@@ -52,7 +52,8 @@ export interface CustomersTable {
   balance_usd: Generated<number>;
   /** The earliest unpaid due date; the customer is overdue when it precedes today. */
   next_due_date: Generated<string | null>;
-  active_invoice_count: Generated<number>;
+  /** The date of an open promise to pay. */
+  promise_date: Generated<string | null>;
 }
 
 export interface PartiesTable {
