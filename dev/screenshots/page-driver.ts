@@ -41,7 +41,12 @@ async function waitUntilIdle(page: Page): Promise<void> {
       observer.observe(document.body, { subtree: true, childList: true, attributes: true });
       while (performance.now() < Math.min(deadline, activityTime + idleDurationMs)) {
         await new Promise((resolve) => setTimeout(resolve, idleDurationMs / 5));
-        if (window.faultControl?.getPendingStatementCount()) activityTime = performance.now();
+        // A skeleton has no rows until its read has been slow.
+        const skeletons = [...document.querySelectorAll("[role=progressbar]:empty")];
+        const isWaiting =
+          Boolean(window.faultControl?.getPendingStatementCount()) ||
+          skeletons.some((skeleton) => skeleton.checkVisibility({ visibilityProperty: true }));
+        if (isWaiting) activityTime = performance.now();
       }
       observer.disconnect();
       await document.fonts.ready;
