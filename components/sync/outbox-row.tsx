@@ -37,7 +37,12 @@ export function OutboxRow({
       value={amount && currency && <Money amount={amount} currency={currency} />}
     >
       {description !== "" && (
-        <Text weight="medium" variant="caption" numberOfLines={4} className="-mt-1">
+        <Text
+          weight="medium"
+          variant="caption"
+          numberOfLines={4}
+          className={row.icon ? "-mt-2 ps-12" : "-mt-2"}
+        >
           {description}
         </Text>
       )}

@@ -14,6 +14,8 @@ const IDLE_DURATION_MS = 150;
 const IDLE_TIMEOUT_MS = 4_000;
 /** A route of every role. */
 const NEUTRAL_PATH = "/settings/about";
+const MAX_NAVIGATION_ATTEMPT_COUNT = 4;
+const TOAST_SELECTOR = "[role=status]:not([aria-hidden=true])";
 const SCROLL_DISTANCE = 640;
 const FAULTY_ROUTE_PATTERN = /\/(sync|sessions)(\?|$)/;
 
@@ -108,14 +110,25 @@ export function createPageDriver(page: Page, options: PageDriverOptions): PageDr
     else if (await page.getByRole("dialog").last().isVisible()) await page.keyboard.press("Escape");
   }
 
+  function isPathOpen(path: string): boolean {
+    return new URL(path, page.url()).pathname === new URL(page.url()).pathname;
+  }
+
+  /** A screen with steps answers an attempt to leave it by going back one step. */
+  async function pushPathUntilOpen(path: string): Promise<void> {
+    for (let attemptCount = 0; attemptCount < MAX_NAVIGATION_ATTEMPT_COUNT; attemptCount++) {
+      await pushPath(path);
+      if (isPathOpen(path)) return;
+    }
+    throw new Error(`Navigation to ${path} ended at ${page.url()}`);
+  }
+
   /** Resets the running app's navigation to `path`, which is much faster than a page load. */
   async function navigateToPath(path: string): Promise<void> {
+    await page.locator(TOAST_SELECTOR).first().waitFor({ state: "hidden" });
     // A screen that stays mounted keeps its open sheet, typed text and scroll offset.
-    const { pathname } = new URL(path, page.url());
-    const isOpen = (): boolean => new URL(page.url()).pathname === pathname;
-    if (isOpen()) await pushPath(NEUTRAL_PATH);
-    await pushPath(path);
-    if (!isOpen()) throw new Error(`Navigation to ${path} ended at ${page.url()}`);
+    if (isPathOpen(path)) await pushPathUntilOpen(NEUTRAL_PATH);
+    await pushPathUntilOpen(path);
   }
 
   async function scrollDown(): Promise<void> {

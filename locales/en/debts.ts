@@ -1,5 +1,5 @@
 export const debts = {
-  subtitle: "What you are owed, and what you owe",
+  subtitle: "Owed to you, and by you",
   freeDebt: "Free debt",
   freeDebts: "Free debts",
   add: "Add debt",
