@@ -13,7 +13,6 @@ export interface LinkOpener {
    * With a null `phone` the user picks the chat.
    */
   openWhatsApp(phone: string | null, text: string): Promise<void>;
-  shareText?(text: string): Promise<void>;
   openDialer(phone: string): Promise<void>;
   /** The app's page in the system settings, where permissions are granted. Absent on a computer. */
   openAppSettings?(): Promise<void>;

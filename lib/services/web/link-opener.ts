@@ -7,6 +7,5 @@ async function openWhatsApp(phone: string | null, text: string): Promise<void> {
 
 export const webLinkOpener: LinkOpener = {
   openWhatsApp,
-  shareText: (text) => openWhatsApp(null, text),
   openDialer: async (phone) => void window.open(`tel:${phone}`, "_self"),
 };
