@@ -6,12 +6,13 @@ import type { AppServices } from "@/lib/services/app-services";
 import type { AccountsStore } from "@/store/accounts";
 import { resolveLanguage } from "@/store/language";
 import { loadPreferences, usePreferences } from "@/store/preferences";
+import { loadPrinterSettings } from "@/store/printer";
 
 export type StartupPhase = "starting" | "ready" | "open_elsewhere" | "failed";
 
 async function startApp(services: AppServices, store: AccountsStore): Promise<StartupPhase> {
   try {
-    await loadPreferences();
+    await Promise.all([loadPreferences(), loadPrinterSettings()]);
     const { language, isOnline } = usePreferences.getState();
     await applyLanguage(resolveLanguage(language));
     if (services.instanceLock && !(await services.instanceLock.acquire())) return "open_elsewhere";

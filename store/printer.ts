@@ -17,8 +17,14 @@ export const usePrinterSettings = create<PrinterSettings>()(
   persist((): PrinterSettings => ({ defaultPrinter: null }), {
     name: "printer",
     storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
   }),
 );
+
+/** Start-up awaits this, so that the first print finds the default printer. */
+export async function loadPrinterSettings(): Promise<void> {
+  await usePrinterSettings.persist.rehydrate();
+}
 
 export async function setDefaultPrinter(defaultPrinter: Printer | null): Promise<void> {
   await usePrinterSettings.setState({ defaultPrinter });
