@@ -51,8 +51,8 @@ export async function listTableChunks(db: Database, table: string): Promise<RawB
 }
 
 /**
- * Inserts rows of text, numbers and nulls that all have the same keys in the same order.
- * `conflictAction` applies to a row whose primary key exists.
+ * Inserts rows of text, numbers and nulls that all have the same keys. No nullable column may have a
+ * default. `conflictAction` applies to a row whose primary key exists.
  */
 export async function insertRows<Table extends keyof Tables>(
   db: Database,
@@ -60,10 +60,13 @@ export async function insertRows<Table extends keyof Tables>(
   rows: readonly NewRow<Table>[],
   conflictAction: "ABORT" | "IGNORE" | "REPLACE" = "ABORT",
 ): Promise<void> {
-  const columns = Object.keys(rows[0] ?? {});
-  const selections = columns.map((_, index) => `value ->> ${index}`);
-  for (const chunk of splitIntoChunks(rows, INSERT_ROW_COUNT)) {
-    const json = JSON.stringify(chunk.map((row) => Object.values(row)));
+  for (const chunk of splitIntoChunks<Record<string, unknown>>(rows, INSERT_ROW_COUNT)) {
+    // A third of a record's columns are usually null in every row, and need no encoding.
+    const columns = Object.keys(chunk[0] ?? {}).filter((column) =>
+      chunk.some((row) => row[column] !== null),
+    );
+    const selections = columns.map((_, index) => `value ->> ${index}`);
+    const json = JSON.stringify(chunk.map((row) => columns.map((column) => row[column])));
     // Unless it is materialized, `value` is rendered again for every column.
     await sql`
       WITH new_rows AS MATERIALIZED (SELECT value FROM json_each(${json}))

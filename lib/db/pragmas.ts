@@ -3,7 +3,7 @@ import { sql } from "kysely";
 import type { Database } from "./schema";
 
 const PAGE_CACHE_KIBIBYTES = 64 * 1024;
-const SMALL_PAGE_CACHE_KIBIBYTES = 2 * 1024;
+const SMALL_PAGE_CACHE_KIBIBYTES = 4 * 1024;
 /** With the default of 1,000, nearly every pulled page would be encrypted and written twice. */
 const CHECKPOINT_PAGE_COUNT = 4_000;
 
@@ -22,11 +22,19 @@ export async function configureConnection(db: Database): Promise<void> {
   ]);
 }
 
-/** Leaves the page cache's memory to `work`, which reads each page once and sorts a whole table. */
-export async function runWithSmallPageCache(
-  db: Database,
-  work: () => Promise<void>,
-): Promise<void> {
+async function fitsInPageCache(db: Database): Promise<boolean> {
+  const { rows } = await sql<{ kibibytes: number }>`
+    SELECT page_count * page_size / 1024 AS kibibytes FROM pragma_page_count(), pragma_page_size()
+  `.execute(db);
+  return (rows[0]?.kibibytes ?? 0) <= PAGE_CACHE_KIBIBYTES;
+}
+
+/**
+ * For `work` that passes through tables in order. A cache smaller than the database evicts each page
+ * before its next use, so its memory is better left to the sorts.
+ */
+export async function runSequentialPass(db: Database, work: () => Promise<void>): Promise<void> {
+  if (await fitsInPageCache(db)) return work();
   await setPageCacheSize(db, SMALL_PAGE_CACHE_KIBIBYTES);
   try {
     await work();

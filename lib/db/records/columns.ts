@@ -16,6 +16,7 @@ export function encodeFlag(value: boolean): Flag {
 
 /** The server varies the number of fractional digits, which would break ordering as text. */
 export function encodeInstant(instant: string): string {
+  if (instant[19] === "Z") return `${instant.slice(0, 19)}.000Z`;
   const hasMilliseconds = instant[19] === "." && instant[23] === "Z";
   return hasMilliseconds ? instant : new Date(instant).toISOString();
 }

@@ -1,4 +1,4 @@
-import { runWithSmallPageCache } from "../pragmas";
+import { runSequentialPass } from "../pragmas";
 import type { Database } from "../schema";
 import { createIndexes } from "../schema/indexes";
 import { rebuildBalances } from "./balances";
@@ -7,8 +7,10 @@ import { rebuildMovementTotals } from "./movement-totals";
 /** Builds the missing indexes and every cache, after a download or a migration. */
 export async function rebuildIndexesAndCaches(db: Database): Promise<void> {
   await createIndexes(db, "beforeRecords");
-  await rebuildMovementTotals(db);
-  await runWithSmallPageCache(db, () => createIndexes(db, "afterRecords"));
+  await runSequentialPass(db, async () => {
+    await rebuildMovementTotals(db);
+    await createIndexes(db, "afterRecords");
+  });
   await rebuildBalances(db);
-  await createIndexes(db, "afterBalances");
+  await runSequentialPass(db, () => createIndexes(db, "afterBalances"));
 }

@@ -5,6 +5,7 @@ import type { PullResponse } from "@/lib/api/generated";
 import { splitIntoChunks, toSqlList } from "../bulk";
 import { type DeviceState, type Ledger, updateDeviceState } from "../ledger";
 import { replayEntries, storeConfirmedStates } from "../outbox/pending-records";
+import { runSequentialPass } from "../pragmas";
 import { encodeFlag } from "../records/columns";
 import { rebuildIndexesAndCaches } from "../records/rebuild";
 import {
@@ -36,6 +37,8 @@ async function rebaseStates(ledger: Ledger, serverStates: RecordState[]): Promis
   const touchedRows = await ledger.db
     .selectFrom("confirmed_records")
     .select(["record_type as type", "record_id as id"])
+    // Spares SQLite reading the list while the outbox is empty.
+    .where(sql<boolean>`EXISTS (SELECT 1 FROM confirmed_records)`)
     .where("record_id", "in", toSqlList(serverStates.map(({ id }) => id)))
     .execute();
   if (touchedRows.length === 0) return serverStates;
@@ -60,6 +63,10 @@ async function storeStates(
   }
 }
 
+function storeDownloadedStates(ledger: Ledger, serverStates: RecordState[]): Promise<void> {
+  return runSequentialPass(ledger.db, () => storeStates(ledger, serverStates, replaceRows));
+}
+
 /** Empties the local copy, except for what the outbox creates. */
 async function clearRecords(ledger: Ledger): Promise<void> {
   const { db } = ledger;
@@ -80,7 +87,7 @@ async function clearRecords(ledger: Ledger): Promise<void> {
 /** The initial sync fills the tables directly, since no screen reads them before it completes. */
 async function applyInitialPage(ledger: Ledger, page: Page, isFirstPage: boolean): Promise<void> {
   if (isFirstPage) await clearRecords(ledger);
-  await storeStates(ledger, listPageStates(page), replaceRows);
+  await storeDownloadedStates(ledger, listPageStates(page));
   if (!page.hasMore) await rebuildIndexesAndCaches(ledger.db);
 }
 
@@ -108,7 +115,7 @@ async function applyResetPage(ledger: Ledger, page: Page, isFirstPage: boolean):
 
   await clearRecords(ledger);
   for (let staged = await takeStagedPage(db); staged; staged = await takeStagedPage(db)) {
-    await storeStates(ledger, staged, replaceRows);
+    await storeDownloadedStates(ledger, staged);
   }
   await rebuildIndexesAndCaches(db);
 }
