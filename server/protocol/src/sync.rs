@@ -2,11 +2,10 @@
 
 use chrono::{DateTime, Utc};
 use serde::{Deserialize, Serialize};
+use serde_json::value::RawValue;
 use serde_with::skip_serializing_none;
 use utoipa::ToSchema;
 use uuid::Uuid;
-
-use serde_json::value::RawValue;
 
 use crate::errors::Rejection;
 use crate::mutations::Mutation;

@@ -7,6 +7,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::values::ShortText;
+
 mod books;
 mod communication;
 mod people;

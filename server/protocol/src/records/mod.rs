@@ -7,6 +7,7 @@ use serde_with::skip_serializing_none;
 use utoipa::ToSchema;
 
 use crate::values::ShortText;
+
 mod books;
 mod communication;
 mod people;

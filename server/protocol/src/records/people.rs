@@ -7,6 +7,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::values::{Amount, Currency, Logo, LongText, Percent, Phone, ShortText};
+
 /// The record id is the shop id.
 #[skip_serializing_none]
 #[derive(Clone, Debug, PartialEq, Serialize, Deserialize, ToSchema)]
