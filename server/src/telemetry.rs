@@ -10,12 +10,16 @@ use tracing_subscriber::EnvFilter;
 
 use crate::error::ApiError;
 
-const DEFAULT_FILTER: &str = "warn,wafi_server=info,wafi_dev=info";
+const DEFAULT_FILTER: &str = "warn,wafi_server=info";
 
-/// Writes text to a terminal and JSON lines to anything else. `RUST_LOG` overrides the filter.
+/// The filter in `RUST_LOG`, or else `default_filter`.
+pub fn read_log_filter(default_filter: &str) -> EnvFilter {
+    EnvFilter::try_from_default_env().unwrap_or_else(|_| default_filter.into())
+}
+
+/// Writes text to a terminal and JSON lines to anything else.
 pub fn init_tracing() {
-    let filter = EnvFilter::try_from_default_env().unwrap_or_else(|_| DEFAULT_FILTER.into());
-    let subscriber = tracing_subscriber::fmt().with_env_filter(filter);
+    let subscriber = tracing_subscriber::fmt().with_env_filter(read_log_filter(DEFAULT_FILTER));
     if std::io::stdout().is_terminal() {
         subscriber.init();
     } else {

@@ -1,3 +1,4 @@
+use std::io::IsTerminal;
 use std::net::{IpAddr, TcpListener};
 use std::path::PathBuf;
 use std::time::Duration;
@@ -14,8 +15,10 @@ use wafi_dev::{DEFAULT_DATABASE_URL, create_settings, routes};
 use wafi_server::http::{create_app, run_server};
 use wafi_server::state::AppState;
 use wafi_server::sync::mark_restored;
-use wafi_server::telemetry::init_tracing;
+use wafi_server::telemetry::read_log_filter;
 
+/// Sign-in codes, warnings and failed requests. `RUST_LOG=info` adds a line per request.
+const DEFAULT_LOG_FILTER: &str = "warn,wafi_dev=info";
 /// A Node client whose event loop is busy with SQLite does not see an idle connection close, and
 /// fails its next request. The default of 5 seconds is shorter than the demo seed on a busy machine.
 const KEEP_ALIVE_TIMEOUT: Duration = Duration::from_secs(600);
@@ -54,7 +57,12 @@ enum Command {
 #[actix_web::main]
 async fn main() -> anyhow::Result<()> {
     let arguments = Arguments::parse();
-    init_tracing();
+    tracing_subscriber::fmt()
+        .with_env_filter(read_log_filter(DEFAULT_LOG_FILTER))
+        .with_ansi(std::io::stdout().is_terminal())
+        .with_target(false)
+        .without_time()
+        .init();
     let message_log = Data::new(MessageLog::default());
     let services = create_services(message_log.clone().into_inner(), arguments.file_directory);
     let mut settings = create_settings(arguments.database_url);
