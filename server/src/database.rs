@@ -6,7 +6,7 @@ use anyhow::Context;
 use apalis_postgres::PostgresStorage;
 use sqlx::migrate::{MigrateDatabase, Migrator};
 use sqlx::postgres::{PgConnectOptions, PgPoolOptions};
-use sqlx::{ConnectOptions, Connection, PgPool, Postgres};
+use sqlx::{ConnectOptions, Connection, PgPool, Postgres, Transaction};
 
 pub static MIGRATOR: Migrator = sqlx::migrate!();
 
@@ -56,6 +56,12 @@ pub async fn open_database(url: &str, max_connection_count: u32) -> anyhow::Resu
         .await
         .context("database migration failed")?;
     Ok(pool)
+}
+
+/// A read-only transaction whose statements all see one state of the database.
+pub async fn begin_snapshot(pool: &PgPool) -> sqlx::Result<Transaction<'static, Postgres>> {
+    pool.begin_with("BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY")
+        .await
 }
 
 async fn create_missing_database(url: &str, options: &PgConnectOptions) -> sqlx::Result<()> {

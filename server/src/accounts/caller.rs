@@ -5,13 +5,16 @@ use actix_web::http::header::AUTHORIZATION;
 use actix_web::web::Data;
 use actix_web::{FromRequest, HttpRequest};
 use anyhow::Context;
+use chrono::{DateTime, Utc};
 use futures_util::future::LocalBoxFuture;
+use sqlx::{AssertSqlSafe, FromRow, PgConnection};
 use uuid::Uuid;
 use wafi_protocol::accounts::Role;
 
 use super::tokens::SessionClaims;
 use crate::crypto::ShopCipher;
 use crate::error::ApiError;
+use crate::ledger::transaction::{SHOP_ROW_COLUMNS, ShopRow};
 use crate::state::AppState;
 
 /// The account behind an active session.
@@ -23,7 +26,8 @@ pub struct Caller {
     pub role: Role,
     /// The representative or customer record; `None` for a merchant.
     pub record_id: Option<Uuid>,
-    pub scope_version: i64,
+    /// The code under which the session last pushed.
+    pub device_code: Option<String>,
     pub cipher: ShopCipher,
     claims: SessionClaims,
 }
@@ -50,46 +54,94 @@ impl Caller {
     }
 }
 
-/// The account behind a revoked staff session, which may only submit its outbox.
-pub struct RevokedCaller(pub Caller);
+/// A token with a valid signature. Its session has not been read yet.
+pub struct SessionToken(SessionClaims);
 
 /// Any session that still exists, whether it is active, expired or revoked.
-pub(super) struct KnownSession {
-    pub caller: Caller,
+pub struct KnownSession {
+    pub(super) caller: Caller,
     is_revoked: bool,
 }
 
+impl KnownSession {
+    pub fn require_active(self, state: &AppState) -> Result<Caller, ApiError> {
+        if self.is_revoked {
+            return Err(ApiError::SessionRevoked);
+        }
+        if self.caller.claims.is_expired(state.now()) {
+            return Err(ApiError::TokenExpired);
+        }
+        Ok(self.caller)
+    }
+
+    /// A revoked staff session may only submit its outbox.
+    pub fn require_revoked(self) -> Result<Caller, ApiError> {
+        self.is_revoked
+            .then_some(self.caller)
+            .ok_or(ApiError::Forbidden)
+    }
+}
+
+#[derive(FromRow)]
+struct SessionRow {
+    role: Role,
+    record_id: Option<Uuid>,
+    device_code: Option<String>,
+    revoked_at: Option<DateTime<Utc>>,
+    wrapped_key: Vec<u8>,
+    #[sqlx(flatten)]
+    shop: ShopRow,
+}
+
 pub async fn authenticate(state: &AppState, token: &str) -> Result<Caller, ApiError> {
-    let KnownSession { caller, is_revoked } = load_session(state, token).await?;
-    if is_revoked {
-        return Err(ApiError::SessionRevoked);
-    }
-    if caller.claims.is_expired(state.now()) {
-        return Err(ApiError::TokenExpired);
-    }
-    Ok(caller)
+    load_session(state, token).await?.require_active(state)
 }
 
 async fn load_session(state: &AppState, token: &str) -> Result<KnownSession, ApiError> {
     let claims = state.tokens.decode_session_token(token)?;
-    let row = sqlx::query!(
-        r#"SELECT a.shop_id, a.role AS "role: Role", a.record_id, a.scope_version, s.revoked_at,
-                  shops.wrapped_key
-           FROM sessions s
-           JOIN accounts a ON a.id = s.account_id
-           JOIN shops ON shops.id = a.shop_id
-           WHERE s.id = $1 AND s.account_id = $2"#,
-        claims.session_id,
-        claims.account_id,
+    let mut connection = state.pool.acquire().await?;
+    Ok(query_session(state, &mut connection, claims, "").await?.0)
+}
+
+/// Reads the session and locks its shop's row in one round trip.
+pub async fn load_session_and_lock_shop(
+    state: &AppState,
+    connection: &mut PgConnection,
+    token: &SessionToken,
+) -> Result<(KnownSession, ShopRow), ApiError> {
+    query_session(
+        state,
+        connection,
+        token.0.clone(),
+        "FOR NO KEY UPDATE OF shops",
     )
-    .fetch_optional(&state.pool)
-    .await?;
+    .await
+}
+
+async fn query_session(
+    state: &AppState,
+    connection: &mut PgConnection,
+    claims: SessionClaims,
+    locking_clause: &'static str,
+) -> Result<(KnownSession, ShopRow), ApiError> {
+    let sql = format!(
+        "SELECT a.role, a.record_id, s.device_code, s.revoked_at, shops.wrapped_key, {SHOP_ROW_COLUMNS}
+         FROM sessions s
+         JOIN accounts a ON a.id = s.account_id
+         JOIN shops ON shops.id = a.shop_id
+         WHERE s.id = $1 AND s.account_id = $2 {locking_clause}"
+    );
+    let row: Option<SessionRow> = sqlx::query_as(AssertSqlSafe(sql))
+        .bind(claims.session_id)
+        .bind(claims.account_id)
+        .fetch_optional(&mut *connection)
+        .await?;
     let Some(row) = row else {
         let deleted_account = sqlx::query!(
             "SELECT id FROM deleted_accounts WHERE id = $1",
             claims.account_id
         )
-        .fetch_optional(&state.pool)
+        .fetch_optional(connection)
         .await?;
         return Err(deleted_account.map_or(ApiError::TokenExpired, |_| ApiError::AccountDeleted));
     };
@@ -101,14 +153,14 @@ async fn load_session(state: &AppState, token: &str) -> Result<KnownSession, Api
     let caller = Caller {
         session_id: claims.session_id,
         account_id: claims.account_id,
-        shop_id: row.shop_id,
+        shop_id: row.shop.id,
         role: row.role,
         record_id: row.record_id,
-        scope_version: row.scope_version,
-        cipher: state.keyring.unwrap_key(row.shop_id, &row.wrapped_key)?,
+        device_code: row.device_code,
+        cipher: state.keyring.unwrap_key(row.shop.id, &row.wrapped_key)?,
         claims,
     };
-    Ok(KnownSession { caller, is_revoked })
+    Ok((KnownSession { caller, is_revoked }, row.shop))
 }
 
 type Extraction<T> = LocalBoxFuture<'static, Result<T, ApiError>>;
@@ -142,17 +194,13 @@ impl FromRequest for Caller {
     }
 }
 
-impl FromRequest for RevokedCaller {
+impl FromRequest for SessionToken {
     type Error = ApiError;
     type Future = Extraction<Self>;
 
     fn from_request(request: &HttpRequest, _: &mut Payload) -> Self::Future {
         extract_with_token(request, async |state, token| {
-            let session = load_session(state, token).await?;
-            session
-                .is_revoked
-                .then_some(Self(session.caller))
-                .ok_or(ApiError::Forbidden)
+            state.tokens.decode_session_token(token).map(Self)
         })
     }
 }

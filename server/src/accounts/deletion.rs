@@ -67,7 +67,7 @@ async fn erase_sign_ins(
     set_signed_in_at(connection, caller.shop_id, caller.role, record_id, None).await
 }
 
-/// Every table cascades from `shops`. The key goes with the row, so the files are unreadable even
+/// Deleting the row deletes the shop from every table. The key goes with the row, so the files are unreadable even
 /// before their job has run.
 async fn delete_shop(connection: &mut PgConnection, shop_id: Uuid) -> Result<(), ApiError> {
     sqlx::query!(

@@ -7,21 +7,15 @@ use wafi_protocol::accounts::Role;
 use wafi_protocol::records::RecordType;
 
 use crate::error::ApiError;
-use crate::ledger::transaction::{Audience, Change, store_versions};
+use crate::ledger::versions::{Audience, Change, store_version};
 use crate::live::{ChangeSignal, send_signals};
 
 pub async fn record_shop_opened(
     connection: &mut PgConnection,
     shop_id: Uuid,
 ) -> Result<(), ApiError> {
-    let change = Change {
-        record_type: RecordType::Shop,
-        record_id: shop_id,
-        audience: Audience::default(),
-        is_deleted: false,
-    };
-    store_versions(connection, shop_id, &[change]).await?;
-    Ok(())
+    let change = Change::new(RecordType::Shop, shop_id, Audience::default());
+    Ok(store_version(connection, shop_id, change).await?)
 }
 
 /// Shows the merchant that a representative or customer has signed in for the first time or, with
@@ -55,13 +49,8 @@ pub async fn set_signed_in_at(
         .execute(&mut *connection)
         .await?;
     if result.rows_affected() == 1 {
-        let changes = [Change {
-            record_type,
-            record_id,
-            audience,
-            is_deleted: false,
-        }];
-        store_versions(connection, shop_id, &changes).await?;
+        let change = Change::new(record_type, record_id, audience);
+        store_version(connection, shop_id, change).await?;
         send_signals(connection, &[ChangeSignal::for_staff(shop_id)]).await?;
     }
     Ok(())

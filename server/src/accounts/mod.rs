@@ -14,7 +14,7 @@ mod tokens;
 
 use utoipa_actix_web::service_config::ServiceConfig;
 
-pub use caller::{Caller, RevokedCaller, authenticate};
+pub use caller::{Caller, SessionToken, authenticate, load_session_and_lock_shop};
 pub use codes::delete_stale_codes;
 pub use destination::Destination;
 pub use identities::load_identities;

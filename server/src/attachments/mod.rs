@@ -59,7 +59,7 @@ async fn upload_attachment(
     Ok(HttpResponse::NoContent().finish())
 }
 
-#[utoipa::path(responses((status = 200, description = "The file, with its own content type.", content_type = "application/octet-stream")))]
+#[utoipa::path(responses((status = 200, description = "The file, with its own content type.", content(("application/pdf"), ("image/*")))))]
 #[get("/attachments/{id}")]
 async fn download_attachment(
     state: Data<AppState>,
@@ -84,11 +84,7 @@ async fn require_attachment(
     id: Uuid,
 ) -> Result<Attachment, ApiError> {
     let mut connection = state.pool.acquire().await?;
-    let mut reader = ShopReader {
-        connection: &mut connection,
-        shop_id: caller.shop_id,
-        cipher: &caller.cipher,
-    };
+    let mut reader = ShopReader::for_caller(&mut connection, caller);
     find_readable_attachment(&mut reader, Scope::from_caller(caller)?, id)
         .await?
         .ok_or(ApiError::NotFound)

@@ -1,68 +1,51 @@
 //! The figures that no table stores, because they follow from receipts and ledger entries.
 
-use std::collections::{HashMap, HashSet};
-
+use anyhow::{Context, Result};
 use chrono::{DateTime, NaiveDate, Utc};
 use rust_decimal::Decimal;
 use serde_json::{Value, json};
 use uuid::Uuid;
-use wafi_protocol::records::{Debt, Invoice, LedgerEntry, LedgerEntryKind, PaymentKind, Receipt};
+use wafi_protocol::records::{Debt, Invoice, LedgerEntry, LedgerEntryKind, PaymentTargetType};
 use wafi_protocol::values::Currency;
 
-/// What has been paid on each invoice and debt.
-#[derive(Default)]
+use crate::ledger::invoices::rules::allocate_payments;
+use crate::ledger::payment_targets::{PaymentTarget, PaymentTargets};
+
+/// What has been paid on the invoices or debts of one page.
 pub struct Balances {
-    paid_totals: HashMap<Uuid, Decimal>,
-    written_off_ids: HashSet<Uuid>,
-    /// A write-off as its customer sees it.
-    closed_ids: HashSet<Uuid>,
+    pub targets: PaymentTargets,
+    /// A customer is not told of a write-off.
+    pub write_off_status: &'static str,
 }
 
 impl Balances {
-    pub fn add_receipt(&mut self, receipt: &Receipt) {
-        if receipt.void.is_some() {
-            return;
-        }
-        for payment in &receipt.payments {
-            *self.paid_totals.entry(payment.target_id).or_default() += payment.amount.0;
-        }
-        let target_ids = receipt.payments.iter().map(|payment| payment.target_id);
-        match receipt.kind {
-            PaymentKind::WriteOff => self.written_off_ids.extend(target_ids),
-            PaymentKind::Closure => self.closed_ids.extend(target_ids),
-            PaymentKind::Payment | PaymentKind::OpeningBalance | PaymentKind::Discount => {}
-        }
-    }
-
-    pub fn describe_invoice(&self, invoice: &Invoice) -> Value {
-        let paid = self.get_paid_total(invoice.id);
-        let unpaid = invoice.total_amount.0 - paid;
+    pub fn describe_invoice(&self, invoice: &Invoice) -> Result<Value> {
+        let target = self.get_target(PaymentTargetType::Invoice, invoice.id)?;
+        let (paid, unpaid) = (target.paid_total(), target.remaining_amount());
         let (remaining, status) = match invoice.cancellation {
             Some(_) => (Decimal::ZERO, "cancelled"),
             None if unpaid > Decimal::ZERO => (unpaid, "active"),
-            None if self.written_off_ids.contains(&invoice.id) => (unpaid, "written_off"),
-            None if self.closed_ids.contains(&invoice.id) => (unpaid, "closed"),
+            None if target.is_written_off() => (unpaid, self.write_off_status),
             None => (unpaid, "settled"),
         };
-        json!({
+        Ok(json!({
             "months": invoice.installments.len(),
             "monthly": invoice.installments.first().map(|installment| installment.amount),
             "paid": paid.normalize(),
             "remaining": remaining.normalize(),
             "status": status,
-        })
+        }))
     }
 
-    /// Payments fill the oldest installment first.
-    pub fn list_installments(&self, invoice: &Invoice, today: NaiveDate) -> Vec<Value> {
-        let mut unallocated = self.get_paid_total(invoice.id);
-        let rows = invoice
-            .installments
-            .iter()
+    pub fn list_installments(&self, invoice: &Invoice, today: NaiveDate) -> Result<Vec<Value>> {
+        let target = self.get_target(PaymentTargetType::Invoice, invoice.id)?;
+        let rows = (invoice.installments.iter())
+            .zip(allocate_payments(
+                &invoice.installments,
+                target.paid_total(),
+            ))
             .zip(1..)
-            .map(|(installment, sequence_number)| {
-                let paid = unallocated.min(installment.amount.0);
-                unallocated -= paid;
+            .map(|((installment, paid), sequence_number)| {
                 let status = match invoice.cancellation {
                     _ if paid == installment.amount.0 => "paid",
                     Some(_) => "cancelled",
@@ -81,26 +64,27 @@ impl Balances {
                     "status": status,
                 })
             });
-        rows.collect()
+        Ok(rows.collect())
     }
 
-    pub fn describe_debt(&self, debt: &Debt) -> Value {
-        let paid = self.get_paid_total(debt.id);
-        let unpaid = debt.amount.0 - paid;
+    pub fn describe_debt(&self, debt: &Debt) -> Result<Value> {
+        let target = self.get_target(PaymentTargetType::Debt, debt.id)?;
+        let (paid, unpaid) = (target.paid_total(), target.remaining_amount());
         let (remaining, status) = match debt.void {
             Some(_) => (Decimal::ZERO, "void"),
             None if unpaid > Decimal::ZERO => (unpaid, "open"),
-            None if self.written_off_ids.contains(&debt.id) => (unpaid, "written_off"),
+            None if target.is_written_off() => (unpaid, self.write_off_status),
             None => (unpaid, "closed"),
         };
-        json!({ "paid": paid.normalize(), "remaining": remaining.normalize(), "status": status })
+        Ok(
+            json!({ "paid": paid.normalize(), "remaining": remaining.normalize(), "status": status }),
+        )
     }
 
-    fn get_paid_total(&self, target_id: Uuid) -> Decimal {
-        self.paid_totals
-            .get(&target_id)
-            .copied()
-            .unwrap_or_default()
+    fn get_target(&self, target_type: PaymentTargetType, id: Uuid) -> Result<&PaymentTarget> {
+        self.targets
+            .get(&(target_type, id))
+            .context("id is not among the page's targets")
     }
 }
 

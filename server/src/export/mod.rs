@@ -26,8 +26,9 @@ use wafi_protocol::records::{Attachment, RecordType};
 
 use crate::accounts::Caller;
 use crate::attachments::{detect_file_type, load_file};
+use crate::database::begin_snapshot;
 use crate::error::ApiError;
-use crate::ledger::shop::parse_time_zone;
+use crate::ledger::shop::get_local_date;
 use crate::rate_limit::enforce_rate_limit;
 use crate::state::AppState;
 use output::{Archive, write_json};
@@ -86,10 +87,7 @@ pub async fn export_data(
         sqlx::query_scalar!("SELECT time_zone FROM shops WHERE id = $1", caller.shop_id)
             .fetch_one(&state.pool)
             .await?;
-    let today = state
-        .now()
-        .with_timezone(&parse_time_zone(&time_zone)?)
-        .date_naive();
+    let today = get_local_date(state.now(), &time_zone)?;
 
     let (output, input) = tokio::io::duplex(BUFFER_BYTE_COUNT);
     let (snapshot_guard, snapshot_end) = oneshot::channel();
@@ -169,11 +167,7 @@ impl Export {
         read: impl AsyncFnOnce(&mut RowReader<'_>) -> Result<()>,
     ) -> Result<()> {
         let _permit = self.state.export_permits.acquire().await?;
-        let mut snapshot = self
-            .state
-            .pool
-            .begin_with("BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY")
-            .await?;
+        let mut snapshot = begin_snapshot(&self.state.pool).await?;
         let mut reader = RowReader::new(&mut snapshot, &self.caller, self.today).await?;
         tokio::time::timeout(SNAPSHOT_TIMEOUT, read(&mut reader))
             .await

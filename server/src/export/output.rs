@@ -21,14 +21,15 @@ pub async fn write_json(
             .write_all(format!("{entity_separator}\n\"{}\":[", entity.name).as_bytes())
             .await?;
         entity_separator = ",";
-        let mut row_separator = "";
+        let mut row_separator: &[u8] = b"\n";
         let write_page = async |rows: Vec<Value>| {
-            let mut text = String::new();
+            let mut bytes = Vec::new();
             for row in rows {
-                text.push_str(&format!("{row_separator}\n{row}"));
-                row_separator = ",";
+                bytes.extend_from_slice(row_separator);
+                serde_json::to_writer(&mut bytes, &row)?;
+                row_separator = b",\n";
             }
-            Ok(output.write_all(text.as_bytes()).await?)
+            Ok(output.write_all(&bytes).await?)
         };
         reader.read_rows(entity.source, write_page).await?;
         output.write_all(b"]").await?;

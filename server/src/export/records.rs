@@ -10,6 +10,7 @@ use wafi_protocol::records::RecordType;
 
 use crate::error::ApiError;
 use crate::ledger::context::Scope;
+use crate::ledger::payment_targets::{PaymentTargets, load_payment_targets};
 use crate::ledger::rows::ShopReader;
 use crate::sync::{list_versions, load_records, restrict_record};
 
@@ -51,16 +52,23 @@ impl<'a> RecordReader<'a> {
             .map_or(0, |ids| ids.len().div_ceil(RECORD_PAGE_SIZE))
     }
 
+    /// The payments on the page's invoices or debts. Whoever may read one may read its payments.
+    pub async fn load_targets(
+        &mut self,
+        record_type: RecordType,
+        page_index: usize,
+    ) -> Result<PaymentTargets> {
+        let ids = self.get_page_ids(record_type, page_index);
+        load_payment_targets(&mut self.shop, &ids).await
+    }
+
     pub async fn load_page(
         &mut self,
         record_type: RecordType,
         page_index: usize,
     ) -> Result<Vec<Value>> {
-        let ids = self
-            .ids_by_type
-            .get(&record_type)
-            .and_then(|ids| ids.chunks(RECORD_PAGE_SIZE).nth(page_index));
-        let records = load_records(&mut self.shop, record_type, ids.unwrap_or_default()).await?;
+        let ids = self.get_page_ids(record_type, page_index);
+        let records = load_records(&mut self.shop, record_type, &ids).await?;
         let mut page = Vec::new();
         for record in records
             .into_iter()
@@ -84,5 +92,11 @@ impl<'a> RecordReader<'a> {
             }
         }
         Ok(())
+    }
+
+    fn get_page_ids(&self, record_type: RecordType, page_index: usize) -> Vec<Uuid> {
+        let ids = self.ids_by_type.get(&record_type);
+        let page = ids.and_then(|ids| ids.chunks(RECORD_PAGE_SIZE).nth(page_index));
+        page.unwrap_or_default().to_vec()
     }
 }

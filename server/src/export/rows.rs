@@ -16,12 +16,12 @@ use super::records::RecordReader;
 use crate::accounts::{Caller, load_identities, load_sessions};
 use crate::error::ApiError;
 use crate::ledger::context::Scope;
+use crate::ledger::payment_targets::PaymentTargets;
 use crate::ledger::rows::ShopReader;
 
 pub struct RowReader<'a> {
     pub records: RecordReader<'a>,
     caller: &'a Caller,
-    balances: Balances,
     today: NaiveDate,
 }
 
@@ -32,22 +32,11 @@ impl<'a> RowReader<'a> {
         caller: &'a Caller,
         today: NaiveDate,
     ) -> Result<Self> {
-        let shop = ShopReader {
-            connection,
-            shop_id: caller.shop_id,
-            cipher: &caller.cipher,
-        };
-        let mut records = RecordReader::new(shop, Scope::from_caller(caller)?).await?;
-        let mut balances = Balances::default();
-        records
-            .visit_records(RecordType::Receipt, |receipt| {
-                balances.add_receipt(&receipt)
-            })
-            .await?;
+        let shop = ShopReader::for_caller(connection, caller);
+        let records = RecordReader::new(shop, Scope::from_caller(caller)?).await?;
         Ok(Self {
             records,
             caller,
-            balances,
             today,
         })
     }
@@ -68,16 +57,41 @@ impl<'a> RowReader<'a> {
             Source::Payments => RecordType::Receipt,
         };
         for page_index in 0..self.records.count_pages(record_type) {
+            let balances = self.load_balances(record_type, page_index).await?;
             let mut rows = Vec::new();
             for record in self.records.load_page(record_type, page_index).await? {
-                rows.extend(self.convert_record(source, record)?);
+                rows.extend(self.convert_record(source, record, &balances)?);
             }
             write_page(rows).await?;
         }
         Ok(())
     }
 
-    fn convert_record(&self, source: Source, mut record: Value) -> Result<Vec<Value>, ApiError> {
+    async fn load_balances(
+        &mut self,
+        record_type: RecordType,
+        page_index: usize,
+    ) -> Result<Balances> {
+        Ok(Balances {
+            targets: match record_type {
+                RecordType::Invoice | RecordType::Debt => {
+                    self.records.load_targets(record_type, page_index).await?
+                }
+                _ => PaymentTargets::new(),
+            },
+            write_off_status: match self.caller.role {
+                Role::Merchant | Role::Rep => "written_off",
+                Role::Customer => "closed",
+            },
+        })
+    }
+
+    fn convert_record(
+        &self,
+        source: Source,
+        mut record: Value,
+        balances: &Balances,
+    ) -> Result<Vec<Value>, ApiError> {
         Ok(match source {
             Source::RecordsOfKinds(_, kinds)
                 if !kinds.iter().any(|kind| record["kind"] == *kind) =>
@@ -85,17 +99,15 @@ impl<'a> RowReader<'a> {
                 Vec::new()
             }
             Source::Invoices => {
-                let figures = self
-                    .balances
-                    .describe_invoice(&Invoice::deserialize(&record)?);
+                let figures = balances.describe_invoice(&Invoice::deserialize(&record)?)?;
                 remove_field(&mut record, "installments");
                 vec![merge_objects(record, figures)]
             }
-            Source::Installments => self
-                .balances
-                .list_installments(&Invoice::deserialize(&record)?, self.today),
+            Source::Installments => {
+                balances.list_installments(&Invoice::deserialize(&record)?, self.today)?
+            }
             Source::Debts => {
-                let figures = self.balances.describe_debt(&Debt::deserialize(&record)?);
+                let figures = balances.describe_debt(&Debt::deserialize(&record)?)?;
                 vec![merge_objects(record, figures)]
             }
             Source::TrustReceipts => {

@@ -11,7 +11,8 @@ use super::checks::{require, require_inserted, require_valid};
 use super::context::{MutationContext, MutationError, MutationOutcome, Scope};
 use super::customers::{load_customers, require_customer};
 use super::rows::{ShopReader, collect_column, encrypt};
-use super::transaction::{Audience, ShopTransaction};
+use super::transaction::ShopTransaction;
+use super::versions::Audience;
 use crate::attachments::enqueue_file_deletion;
 
 pub const MAX_ATTACHMENT_BYTE_COUNT: i32 = 10 * 1024 * 1024;

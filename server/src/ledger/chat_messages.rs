@@ -8,7 +8,8 @@ use wafi_protocol::records::{ChatMessage, RecordType};
 use super::checks::require_inserted;
 use super::context::{MutationContext, MutationOutcome};
 use super::rows::{ShopReader, encrypt};
-use super::transaction::{Audience, ShopTransaction};
+use super::transaction::ShopTransaction;
+use super::versions::Audience;
 
 pub async fn load_chat_messages(
     reader: &mut ShopReader<'_>,

@@ -5,15 +5,15 @@ use uuid::Uuid;
 use wafi_protocol::errors::{Rejection, RejectionCode};
 use wafi_protocol::mutations::NewClearance;
 use wafi_protocol::records::{
-    Clearance, ClearanceNotice, Invoice, NotificationContent, PaymentKind, PaymentTargetType,
-    RecordType,
+    Clearance, ClearanceNotice, Invoice, NotificationContent, PaymentTargetType, RecordType,
 };
 
 use super::checks::{check_past_date, require};
 use super::context::{MutationContext, MutationOutcome};
 use super::payment_targets::require_payment_target;
 use super::rows::ShopReader;
-use super::transaction::{Audience, ShopTransaction};
+use super::transaction::ShopTransaction;
+use super::versions::Audience;
 use crate::notifications::inbox::Notice;
 
 pub async fn load_clearances(reader: &mut ShopReader<'_>, ids: &[Uuid]) -> Result<Vec<Clearance>> {
@@ -49,17 +49,13 @@ pub async fn create_clearance(
         "invoiceId",
     )
     .await?;
-    let is_written_off = invoice
-        .payments
-        .iter()
-        .any(|payment| payment.facts.kind == PaymentKind::WriteOff);
     require(
         !invoice.is_closed,
         RejectionCode::InvoiceCancelled,
         "invoiceId",
     )?;
     require(
-        !is_written_off,
+        !invoice.is_written_off(),
         RejectionCode::InvoiceWrittenOff,
         "invoiceId",
     )?;

@@ -9,7 +9,8 @@ use super::checks::{check_date, require_inserted};
 use super::context::{MutationContext, MutationOutcome};
 use super::customers::require_customer;
 use super::rows::{ShopReader, encrypt};
-use super::transaction::{Audience, ShopTransaction};
+use super::transaction::ShopTransaction;
+use super::versions::Audience;
 
 pub async fn load_contact_notes(
     reader: &mut ShopReader<'_>,

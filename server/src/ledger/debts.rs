@@ -14,7 +14,8 @@ use super::customers::require_customer;
 use super::field_writes::keep_winning_fields;
 use super::payment_targets::require_payment_target;
 use super::rows::{ShopReader, encrypt_optional};
-use super::transaction::{Audience, ShopTransaction};
+use super::transaction::ShopTransaction;
+use super::versions::Audience;
 use super::voids::{build_void, read_void, store_void};
 
 pub async fn load_debts(reader: &mut ShopReader<'_>, ids: &[Uuid]) -> Result<Vec<Debt>> {

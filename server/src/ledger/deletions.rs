@@ -5,7 +5,8 @@ use uuid::Uuid;
 use wafi_protocol::records::{Deletion, RecordType};
 
 use super::rows::{ShopReader, encrypt};
-use super::transaction::{Audience, ShopTransaction};
+use super::transaction::ShopTransaction;
+use super::versions::Audience;
 
 pub async fn load_deletions(reader: &mut ShopReader<'_>, ids: &[Uuid]) -> Result<Vec<Deletion>> {
     reader

@@ -15,7 +15,8 @@ use super::invoices::is_purchase_used;
 use super::parties::require_party;
 use super::representatives::find_rep_ids;
 use super::rows::{ShopReader, encrypt_optional};
-use super::transaction::{Audience, ShopTransaction};
+use super::transaction::ShopTransaction;
+use super::versions::Audience;
 use super::voids::{build_void, read_void, store_void};
 
 const MAX_ENTRY_COUNT: usize = 100;

@@ -23,4 +23,6 @@ pub mod rows;
 pub mod shop;
 pub mod transaction;
 pub mod trust_receipts;
+pub mod versions;
 mod voids;
+pub mod write_batch;

@@ -8,7 +8,8 @@ use wafi_protocol::records::{News, NewsAudience, NewsNotice, NotificationContent
 use super::checks::{require_inserted, require_valid};
 use super::context::{MutationContext, MutationOutcome};
 use super::rows::{ShopReader, encrypt};
-use super::transaction::{Audience, ShopTransaction};
+use super::transaction::ShopTransaction;
+use super::versions::Audience;
 use crate::notifications::inbox::Notice;
 
 pub async fn load_news(reader: &mut ShopReader<'_>, ids: &[Uuid]) -> Result<Vec<News>> {

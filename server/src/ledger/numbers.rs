@@ -9,6 +9,7 @@ use wafi_protocol::values::DocumentNumber;
 use super::checks::require;
 use super::context::Verdict;
 use super::transaction::ShopTransaction;
+use super::write_batch::WriteBatch;
 
 #[derive(Clone, Copy, sqlx::Type)]
 #[sqlx(type_name = "text", rename_all = "snake_case")]
@@ -26,6 +27,14 @@ pub struct NumberRegistry {
 }
 
 impl NumberRegistry {
+    pub fn new(sequence: Sequence, used_numbers: Vec<DocumentNumber>) -> Self {
+        Self {
+            sequence,
+            used_numbers: HashSet::from_iter(used_numbers),
+            claimed_numbers: Vec::new(),
+        }
+    }
+
     pub async fn load(
         transaction: &mut ShopTransaction<'_>,
         sequence: Sequence,
@@ -41,11 +50,7 @@ impl NumberRegistry {
         .bind(numbers)
         .fetch_all(&mut *transaction.database)
         .await?;
-        Ok(Self {
-            sequence,
-            used_numbers: HashSet::from_iter(used_numbers),
-            claimed_numbers: Vec::new(),
-        })
+        Ok(Self::new(sequence, used_numbers))
     }
 
     pub fn check_unused(&self, number: &DocumentNumber, field: &str) -> Verdict {
@@ -62,13 +67,10 @@ impl NumberRegistry {
         }
     }
 
-    pub async fn store_claims(self, transaction: &mut ShopTransaction<'_>) -> Result<()> {
-        sqlx::query("INSERT INTO document_numbers (shop_id, sequence, number) SELECT $1, $2, UNNEST($3::text[])")
-            .bind(transaction.shop_id)
+    pub fn queue_claims(self, writes: &mut WriteBatch) {
+        writes
+            .add("INSERT INTO document_numbers (shop_id, sequence, number) SELECT $1, ?, UNNEST(?)")
             .bind(self.sequence)
-            .bind(self.claimed_numbers)
-            .execute(&mut *transaction.database)
-            .await?;
-        Ok(())
+            .bind(self.claimed_numbers);
     }
 }

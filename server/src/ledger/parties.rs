@@ -11,7 +11,8 @@ use super::checks::{require, require_valid};
 use super::context::{MutationContext, MutationError, MutationOutcome};
 use super::field_writes::keep_winning_fields;
 use super::rows::{ShopReader, encrypt, encrypt_optional};
-use super::transaction::{Audience, ShopTransaction};
+use super::transaction::ShopTransaction;
+use super::versions::Audience;
 
 pub async fn load_parties(reader: &mut ShopReader<'_>, ids: &[Uuid]) -> Result<Vec<Party>> {
     reader

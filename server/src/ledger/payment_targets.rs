@@ -57,6 +57,12 @@ impl PaymentTarget {
         self.sum_payments(|_| true)
     }
 
+    pub fn is_written_off(&self) -> bool {
+        self.payments
+            .iter()
+            .any(|payment| payment.facts.kind == PaymentKind::WriteOff)
+    }
+
     pub fn remaining_amount(&self) -> Decimal {
         self.total_amount - self.paid_total()
     }
@@ -69,9 +75,16 @@ pub async fn load_payment_targets(
     let mut ids = ids.to_vec();
     ids.sort_unstable();
     ids.dedup();
-    let target_sql = "
+    let sql = "
         SELECT target.*,
-               (SELECT rep_id FROM customers WHERE shop_id = $1 AND id = target.customer_id) AS rep_id
+               (SELECT rep_id FROM customers WHERE shop_id = $1 AND id = target.customer_id) AS rep_id,
+               ARRAY(
+                   SELECT (kind, amount, balance_after, date, rep_id, device_code)
+                   FROM payments,
+                   LATERAL (SELECT kind, date, rep_id, device_code FROM receipts
+                            WHERE shop_id = $1 AND id = receipt_id AND voided_at IS NULL LIMIT 1) AS receipt
+                   WHERE shop_id = $1 AND target_id = target.id AND target_type = target.target_type
+               ) AS payments
         FROM UNNEST($2) AS requested (id), LATERAL (
             (SELECT 'invoice' AS target_type, id, customer_id, currency, total_amount, sale_date AS date,
                     cancelled_at IS NOT NULL AS is_closed
@@ -81,7 +94,8 @@ pub async fn load_payment_targets(
              FROM debts WHERE shop_id = $1 AND id = requested.id LIMIT 1)
         ) AS target";
     let entries = reader
-        .fetch_by_ids(target_sql, &ids, |row| {
+        .fetch_by_ids(sql, &ids, |row| {
+            let payments: Vec<PaymentColumns> = row.get("payments")?;
             let target = PaymentTarget {
                 customer_id: row.get("customer_id")?,
                 rep_id: row.get("rep_id")?,
@@ -89,39 +103,35 @@ pub async fn load_payment_targets(
                 total_amount: row.get("total_amount")?,
                 date: row.get("date")?,
                 is_closed: row.get("is_closed")?,
-                payments: Vec::new(),
+                payments: payments.into_iter().map(build_counted_payment).collect(),
             };
             Ok(((row.get("target_type")?, row.get("id")?), target))
         })
         .await?;
-    let mut targets = PaymentTargets::from_iter(entries);
+    Ok(PaymentTargets::from_iter(entries))
+}
 
-    let payment_sql = "
-        SELECT payment.target_type, payment.target_id, payment.amount, payment.balance_after, receipt.*
-        FROM UNNEST($2) AS requested (id),
-        LATERAL (SELECT * FROM payments WHERE shop_id = $1 AND target_id = requested.id OFFSET 0) AS payment,
-        LATERAL (SELECT kind, date, rep_id, device_code FROM receipts
-                 WHERE shop_id = $1 AND id = payment.receipt_id AND voided_at IS NULL LIMIT 1) AS receipt";
-    reader
-        .fetch_by_ids(payment_sql, &ids, |row| {
-            if let Some(target) = targets.get_mut(&(row.get("target_type")?, row.get("target_id")?))
-            {
-                let facts = PaymentFacts {
-                    kind: row.get("kind")?,
-                    amount: row.get("amount")?,
-                    balance_after: row.get("balance_after")?,
-                    date: row.get("date")?,
-                    rep_id: row.get("rep_id")?,
-                };
-                target.payments.push(CountedPayment {
-                    facts,
-                    device_code: row.get("device_code")?,
-                });
-            }
-            Ok(())
-        })
-        .await?;
-    Ok(targets)
+type PaymentColumns = (
+    PaymentKind,
+    Decimal,
+    Decimal,
+    NaiveDate,
+    Option<Uuid>,
+    String,
+);
+
+fn build_counted_payment(columns: PaymentColumns) -> CountedPayment {
+    let (kind, amount, balance_after, date, rep_id, device_code) = columns;
+    CountedPayment {
+        facts: PaymentFacts {
+            kind,
+            amount,
+            balance_after,
+            date,
+            rep_id,
+        },
+        device_code,
+    }
 }
 
 pub async fn require_payment_target(

@@ -13,7 +13,8 @@ use super::checks::require;
 use super::context::{MutationContext, MutationOutcome};
 use super::field_writes::keep_winning_fields;
 use super::rows::{ShopReader, encrypt};
-use super::transaction::{Audience, ShopTransaction};
+use super::transaction::ShopTransaction;
+use super::versions::Audience;
 use crate::accounts::RecordAccount;
 
 pub async fn load_representatives(

@@ -12,6 +12,7 @@ use sqlx::query::Query;
 use sqlx::{Decode, PgConnection, Postgres, Row, Type};
 use uuid::Uuid;
 
+use crate::accounts::Caller;
 use crate::crypto::ShopCipher;
 
 /// A connection that reads one shop's records.
@@ -21,7 +22,15 @@ pub struct ShopReader<'a> {
     pub cipher: &'a ShopCipher,
 }
 
-impl ShopReader<'_> {
+impl<'a> ShopReader<'a> {
+    pub fn for_caller(connection: &'a mut PgConnection, caller: &'a Caller) -> Self {
+        Self {
+            connection,
+            shop_id: caller.shop_id,
+            cipher: &caller.cipher,
+        }
+    }
+
     /// Runs `sql` with the shop id as `$1` and `ids` as `$2`.
     pub async fn fetch_by_ids<T>(
         &mut self,

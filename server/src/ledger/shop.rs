@@ -3,6 +3,7 @@
 use std::ops::RangeInclusive;
 
 use anyhow::{Context, Result};
+use chrono::{DateTime, NaiveDate, Utc};
 use chrono_tz::Tz;
 use uuid::Uuid;
 use wafi_protocol::mutations::ShopUpdate;
@@ -13,7 +14,8 @@ use super::checks::{check_amount, require_valid};
 use super::context::{MutationContext, MutationOutcome, Verdict};
 use super::field_writes::keep_winning_fields;
 use super::rows::{ShopReader, encrypt_optional};
-use super::transaction::{Audience, ShopTransaction};
+use super::transaction::ShopTransaction;
+use super::versions::Audience;
 use crate::crypto::ShopCipher;
 use crate::state::AppState;
 
@@ -22,6 +24,10 @@ const REMINDER_DAYS_RANGE: RangeInclusive<i32> = 0..=30;
 pub fn parse_time_zone(name: &str) -> Result<Tz> {
     name.parse()
         .map_err(|_| anyhow::anyhow!("time_zone {name} is not an IANA name"))
+}
+
+pub fn get_local_date(now: DateTime<Utc>, time_zone: &str) -> Result<NaiveDate> {
+    Ok(now.with_timezone(&parse_time_zone(time_zone)?).date_naive())
 }
 
 /// For work that no request's caller supplies the key for.

@@ -12,7 +12,8 @@ use super::checks::{
 use super::context::{MutationContext, MutationError, MutationOutcome};
 use super::numbers::{NumberRegistry, Sequence};
 use super::rows::{ShopReader, encrypt, encrypt_optional};
-use super::transaction::{Audience, ShopTransaction};
+use super::transaction::ShopTransaction;
+use super::versions::Audience;
 use super::voids::{build_void, read_void, store_void};
 
 pub async fn load_trust_receipts(
@@ -80,7 +81,7 @@ pub async fn create_trust_receipt(
     .await?;
     numbers.check_unused(&input.number, "number")?;
     numbers.claim(&input.number);
-    numbers.store_claims(transaction).await?;
+    numbers.queue_claims(&mut transaction.writes);
     transaction.mark_changed(RecordType::TrustReceipt, input.id, Audience::default());
     Ok(())
 }

@@ -10,7 +10,7 @@ use uuid::Uuid;
 use wafi_protocol::records::RecordType;
 
 use crate::ledger::rows::collect_column;
-use crate::ledger::transaction::Change;
+use crate::ledger::versions::Change;
 
 pub const CHANNEL: &str = "ledger_changes";
 /// Keeps the payload below the 8,000 bytes that `NOTIFY` allows.

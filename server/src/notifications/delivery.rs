@@ -1,9 +1,10 @@
 //! Sends a notification's push, with one job per device so that a retry repeats no other's.
 
-use std::collections::HashMap;
+use std::collections::BTreeMap;
 
 use anyhow::Result;
 use serde::{Deserialize, Serialize};
+use sqlx::FromRow;
 use uuid::Uuid;
 use wafi_protocol::accounts::PushPlatform;
 use wafi_protocol::records::NotificationContent;
@@ -13,9 +14,9 @@ use super::inbox::{Notice, load_notifications};
 use super::push_text::render_body;
 use crate::jobs::{Job, enqueue_jobs};
 use crate::ledger::news::load_news;
-use crate::ledger::rows::ShopReader;
+use crate::ledger::rows::{ShopReader, collect_column};
 use crate::ledger::shop::{load_shop, load_shop_cipher};
-use crate::ledger::transaction::ShopTransaction;
+use crate::ledger::write_batch::WriteBatch;
 use crate::services::{PushMessage, PushOutcome};
 use crate::state::AppState;
 
@@ -25,7 +26,7 @@ pub struct PushDelivery {
     session_id: Uuid,
 }
 
-#[derive(sqlx::FromRow)]
+#[derive(FromRow)]
 struct PushDevice {
     account_id: Uuid,
     push_token: Vec<u8>,
@@ -33,50 +34,51 @@ struct PushDevice {
     language: Language,
 }
 
-pub async fn enqueue_pushes(
-    transaction: &mut ShopTransaction<'_>,
+/// Executes `writes`, which insert `notices`, and enqueues the pushes of the notices that are new.
+pub async fn execute_with_pushes(
+    reader: ShopReader<'_>,
+    mut writes: WriteBatch,
     notices: &[Notice],
 ) -> Result<()> {
-    if notices.is_empty() || !transaction.is_push_configured() {
-        return Ok(());
+    if notices.is_empty() {
+        return writes.execute(reader.connection).await;
     }
-    let customer_ids: Vec<Uuid> = notices
-        .iter()
-        .filter_map(|notice| notice.customer_id)
-        .collect();
-    let sessions: Vec<(Option<Uuid>, Uuid, Vec<u8>)> = sqlx::query_as(
-        "SELECT accounts.record_id, sessions.id, sessions.push_token
-         FROM accounts JOIN sessions ON sessions.account_id = accounts.id
-         WHERE accounts.shop_id = $1 AND sessions.push_token IS NOT NULL AND sessions.revoked_at IS NULL
-           AND (accounts.role = 'merchant' OR accounts.role = 'customer' AND accounts.record_id = ANY($2))
-         ORDER BY sessions.created_at, sessions.id",
-    )
-    .bind(transaction.shop_id)
-    .bind(customer_ids)
-    .fetch_all(&mut *transaction.database)
-    .await?;
+    let sql = "
+        SELECT notice.id, session.id, session.push_token
+        FROM (SELECT UNNEST(?) AS id, UNNEST(?) AS customer_id) AS notice,
+        LATERAL (
+            SELECT id FROM accounts WHERE shop_id = $1 AND role = 'customer' AND record_id = notice.customer_id
+            UNION ALL
+            SELECT id FROM accounts WHERE shop_id = $1 AND role = 'merchant' AND notice.customer_id IS NULL
+            OFFSET 0
+        ) AS account,
+        LATERAL (
+            SELECT id, push_token FROM sessions
+            WHERE account_id = account.id AND push_token IS NOT NULL AND revoked_at IS NULL
+              AND NOT EXISTS (SELECT FROM notifications WHERE shop_id = $1 AND id = notice.id)
+            OFFSET 0
+        ) AS session";
+    writes
+        .bind(collect_column(notices, |notice| notice.id))
+        .bind(collect_column(notices, |notice| notice.customer_id));
 
     // An installation that signed in again has its token on two sessions; the newer one is kept.
-    let mut sessions_by_recipient: HashMap<Option<Uuid>, HashMap<String, Uuid>> = HashMap::new();
-    for (customer_id, session_id, push_token) in sessions {
-        let device_token = transaction.cipher.decrypt_text(&push_token)?;
-        sessions_by_recipient
-            .entry(customer_id)
-            .or_default()
-            .insert(device_token, session_id);
+    let mut session_ids: BTreeMap<(Uuid, String), Uuid> = BTreeMap::new();
+    for row in writes.execute_with_query(reader.connection, sql).await? {
+        let (notification_id, session_id, push_token) = <(Uuid, Uuid, &[u8])>::from_row(&row)?;
+        let device_token = reader.cipher.decrypt_text(push_token)?;
+        let newest_id = session_ids
+            .entry((notification_id, device_token))
+            .or_default();
+        *newest_id = session_id.max(*newest_id);
     }
-    let mut deliveries = Vec::new();
-    for notice in notices {
-        let session_ids = sessions_by_recipient
-            .get(&notice.customer_id)
-            .into_iter()
-            .flat_map(HashMap::values);
-        deliveries.extend(session_ids.map(|&session_id| PushDelivery {
-            notification_id: notice.id,
+    let deliveries = session_ids
+        .into_iter()
+        .map(|((notification_id, _), session_id)| PushDelivery {
+            notification_id,
             session_id,
-        }));
-    }
-    Ok(enqueue_jobs(&mut transaction.database, transaction.shop_id, deliveries).await?)
+        });
+    Ok(enqueue_jobs(reader.connection, reader.shop_id, deliveries).await?)
 }
 
 impl Job for PushDelivery {

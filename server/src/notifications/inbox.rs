@@ -1,17 +1,17 @@
 //! The `notifications` table.
 
-use std::collections::HashSet;
-
 use anyhow::Result;
 use chrono::SubsecRound;
 use sqlx::types::Json;
 use uuid::Uuid;
 use wafi_protocol::records::{Notification, NotificationContent, RecordType};
 
-use super::delivery::enqueue_pushes;
 use crate::ledger::context::{MutationContext, MutationOutcome};
 use crate::ledger::rows::{ShopReader, collect_column};
-use crate::ledger::transaction::{Audience, ShopTransaction};
+use crate::ledger::transaction::ShopTransaction;
+use crate::ledger::versions::Audience;
+
+const UUID_TIMESTAMP_LENGTH: usize = 6;
 
 /// A notification that a transaction is about to store.
 pub struct Notice {
@@ -19,7 +19,7 @@ pub struct Notice {
     /// `None` addresses the merchant.
     pub customer_id: Option<Uuid>,
     content: NotificationContent,
-    is_pushed: bool,
+    pub is_pushed: bool,
 }
 
 impl Notice {
@@ -32,8 +32,12 @@ impl Notice {
         content: NotificationContent,
     ) -> Self {
         let name = [customer_id.unwrap_or_default().as_bytes(), event.as_bytes()].concat();
+        let mut id_bytes = Uuid::new_v5(&subject_id, &name).into_bytes();
+        // The subject's timestamp keeps new ids adjacent in their indexes.
+        id_bytes[..UUID_TIMESTAMP_LENGTH]
+            .copy_from_slice(&subject_id.as_bytes()[..UUID_TIMESTAMP_LENGTH]);
         Self {
-            id: Uuid::new_v5(&subject_id, &name),
+            id: uuid::Builder::from_custom_bytes(id_bytes).into_uuid(),
             customer_id,
             content,
             is_pushed: true,
@@ -63,36 +67,28 @@ pub async fn load_notifications(
         .await
 }
 
-/// Stores the notices that are new, and enqueues their pushes.
-pub async fn store_notices(
-    transaction: &mut ShopTransaction<'_>,
-    mut notices: Vec<Notice>,
-) -> Result<()> {
+/// A notification that exists already keeps its row.
+pub fn queue_notices(transaction: &mut ShopTransaction<'_>, notices: &[Notice]) {
     if notices.is_empty() {
-        return Ok(());
+        return;
     }
-    let inserted_ids: Vec<Uuid> = sqlx::query_scalar(
-        "INSERT INTO notifications (shop_id, created_at, id, customer_id, content)
-         SELECT $1, $2, * FROM UNNEST($3, $4, $5) ON CONFLICT DO NOTHING RETURNING id",
-    )
-    .bind(transaction.shop_id)
-    .bind(transaction.now.trunc_subsecs(3))
-    .bind(collect_column(&notices, |notice| notice.id))
-    .bind(collect_column(&notices, |notice| notice.customer_id))
-    .bind(collect_column(&notices, |notice| Json(&notice.content)))
-    .fetch_all(&mut *transaction.database)
-    .await?;
-    let mut inserted_ids: HashSet<Uuid> = HashSet::from_iter(inserted_ids);
-    notices.retain(|notice| inserted_ids.remove(&notice.id));
-    for notice in &notices {
+    transaction
+        .writes
+        .add(
+            "INSERT INTO notifications (shop_id, created_at, id, customer_id, content)
+             SELECT $1, ?, UNNEST(?), UNNEST(?), UNNEST(?) ON CONFLICT DO NOTHING",
+        )
+        .bind(transaction.now.trunc_subsecs(3))
+        .bind(collect_column(notices, |notice| notice.id))
+        .bind(collect_column(notices, |notice| notice.customer_id))
+        .bind(collect_column(notices, |notice| Json(&notice.content)));
+    for notice in notices {
         transaction.mark_changed(
             RecordType::Notification,
             notice.id,
             Audience::for_customer(notice.customer_id),
         );
     }
-    notices.retain(|notice| notice.is_pushed);
-    enqueue_pushes(transaction, &notices).await
 }
 
 /// Ignores the ids of other recipients' notifications.

@@ -6,5 +6,5 @@ mod push_text;
 mod reminder_rules;
 mod reminders;
 
-pub use delivery::PushDelivery;
+pub use delivery::{PushDelivery, execute_with_pushes};
 pub use reminders::{ReminderRun, enqueue_reminder_runs, run_reminder_scheduler, send_reminders};

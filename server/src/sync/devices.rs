@@ -8,11 +8,15 @@ use wafi_protocol::accounts::Role;
 use crate::accounts::Caller;
 use crate::error::ApiError;
 use crate::ledger::transaction::ShopTransaction;
+use crate::ledger::write_batch::WriteBatch;
 use crate::state::AppState;
 
 /// Customers number no documents, so they share one code and leave the short ones to the staff.
 const CUSTOMER_DEVICE_CODE: &str = "CLIENT";
 const MAX_CODE_LENGTH: usize = 6;
+
+/// The `account_id` and `last_mutation_at` of a row of `devices`.
+pub type StoredDevice = (Uuid, Option<DateTime<Utc>>);
 
 pub struct Device {
     pub code: String,
@@ -21,31 +25,17 @@ pub struct Device {
 
 impl Device {
     /// An unknown code is taken as the caller's: a restore from backup forgets the newer devices.
-    pub async fn load(
-        transaction: &mut ShopTransaction<'_>,
+    pub fn new(
         caller: &Caller,
-        code: String,
+        code: &str,
+        stored: Option<StoredDevice>,
     ) -> Result<Self, ApiError> {
-        if !(1..=MAX_CODE_LENGTH).contains(&code.len())
-            || !code.bytes().all(|byte| byte.is_ascii_uppercase())
-        {
-            return Err(ApiError::InvalidRequest(
-                "deviceCode must be one that POST /devices returned".into(),
-            ));
-        }
-        let row: Option<(Uuid, Option<DateTime<Utc>>)> = sqlx::query_as(
-            "SELECT account_id, last_mutation_at FROM devices WHERE shop_id = $1 AND code = $2",
-        )
-        .bind(caller.shop_id)
-        .bind(&code)
-        .fetch_optional(&mut *transaction.database)
-        .await?;
-        let (account_id, last_mutation_at) = row.unwrap_or((caller.account_id, None));
+        let (account_id, last_mutation_at) = stored.unwrap_or((caller.account_id, None));
         if account_id != caller.account_id && caller.role != Role::Customer {
             return Err(ApiError::Forbidden);
         }
         Ok(Self {
-            code,
+            code: code.into(),
             last_mutation_at: last_mutation_at.unwrap_or(DateTime::UNIX_EPOCH),
         })
     }
@@ -56,30 +46,36 @@ impl Device {
         self.last_mutation_at
     }
 
-    pub async fn save(
-        &self,
-        transaction: &mut ShopTransaction<'_>,
-        caller: &Caller,
-    ) -> sqlx::Result<()> {
+    pub fn queue_save(&self, writes: &mut WriteBatch, caller: &Caller) {
         if caller.role == Role::Customer {
-            return Ok(());
+            return;
         }
-        sqlx::query(
-            "WITH session AS (
-                 UPDATE sessions SET device_code = $2 WHERE id = $5 AND device_code IS DISTINCT FROM $2
-             )
-             INSERT INTO devices (shop_id, code, account_id, last_mutation_at) VALUES ($1, $2, $3, $4)
-             ON CONFLICT (shop_id, code) DO UPDATE SET last_mutation_at = $4",
-        )
-        .bind(caller.shop_id)
-        .bind(&self.code)
-        .bind(caller.account_id)
-        .bind(self.last_mutation_at)
-        .bind(caller.session_id)
-        .execute(&mut *transaction.database)
-        .await?;
-        Ok(())
+        writes
+            .add(
+                "INSERT INTO devices (shop_id, code, account_id, last_mutation_at) VALUES ($1, ?, ?, ?)
+                 ON CONFLICT (shop_id, code) DO UPDATE SET last_mutation_at = excluded.last_mutation_at",
+            )
+            .bind(&self.code)
+            .bind(caller.account_id)
+            .bind(self.last_mutation_at);
+        if caller.device_code.as_ref() != Some(&self.code) {
+            writes
+                .add("UPDATE sessions SET device_code = ? WHERE id = ?")
+                .bind(&self.code)
+                .bind(caller.session_id);
+        }
     }
+}
+
+pub fn check_device_code(code: &str) -> Result<(), ApiError> {
+    if !(1..=MAX_CODE_LENGTH).contains(&code.len())
+        || !code.bytes().all(|byte| byte.is_ascii_uppercase())
+    {
+        return Err(ApiError::InvalidRequest(
+            "deviceCode must be one that POST /devices returned".into(),
+        ));
+    }
+    Ok(())
 }
 
 /// Limits a device's timestamp to the time of arrival, and to the milliseconds that the app keeps.
@@ -100,7 +96,7 @@ pub async fn issue_device_code(state: &AppState, caller: &Caller) -> Result<Stri
         code,
         last_mutation_at: DateTime::UNIX_EPOCH,
     };
-    device.save(&mut transaction, caller).await?;
+    device.queue_save(&mut transaction.writes, caller);
     transaction.commit().await?;
     Ok(device.code)
 }

@@ -1,8 +1,8 @@
-//! Routes each mutation to its handler, inside a savepoint so that it is rejected alone.
+//! Routes each mutation to its handler, so that a rejected one leaves no write behind.
 
 use std::mem::discriminant;
 
-use anyhow::{Context, Result};
+use anyhow::Result;
 use wafi_protocol::errors::{Rejection, RejectionCode};
 use wafi_protocol::mutations::Mutation;
 
@@ -53,21 +53,46 @@ impl PendingMutation<'_> {
         rejection: &Rejection,
     ) -> Result<()> {
         match extract_rejected_payment(self.mutation, &self.context, rejection) {
-            Some(payment) => keep_rejected_payment(transaction, &self.context, payment).await,
+            Some(payment) => {
+                transaction.send_writes().await?;
+                keep_rejected_payment(transaction, &self.context, payment).await
+            }
             None => Ok(()),
         }
     }
 }
 
+#[derive(Clone, Copy, PartialEq)]
+pub enum Grouping {
+    /// Consecutive mutations of a type with a bulk handler share their statements. Such a handler
+    /// writes only what it has accepted, so it needs no savepoint. A value that the database
+    /// refuses fails the transaction.
+    Runs,
+    /// Every mutation has a savepoint, which finds the ones that the database refuses.
+    None,
+}
+
 pub async fn apply_mutations(
     transaction: &mut ShopTransaction<'_>,
     pending_mutations: &[PendingMutation<'_>],
+    grouping: Grouping,
 ) -> Result<Vec<Verdict>> {
+    let is_bulk = |pending: &PendingMutation<'_>| {
+        grouping == Grouping::Runs
+            && has_bulk_handler(pending.mutation)
+            && pending.check_admission().is_ok()
+    };
+    let runs = pending_mutations.chunk_by(|first, second| {
+        discriminant(first.mutation) == discriminant(second.mutation)
+            && is_bulk(first)
+            && is_bulk(second)
+    });
     let mut verdicts = Vec::with_capacity(pending_mutations.len());
-    for run in pending_mutations.chunk_by(is_same_run) {
-        let run_verdicts = match apply_run(transaction, run).await? {
-            Some(run_verdicts) => run_verdicts,
-            None => apply_separately(transaction, run).await?,
+    for run in runs {
+        transaction.send_writes().await?;
+        let run_verdicts = match run {
+            [single] if !is_bulk(single) => vec![apply_in_savepoint(transaction, single).await?],
+            _ => apply_in_bulk(transaction, run).await?,
         };
         for (pending, verdict) in run.iter().zip(&run_verdicts) {
             if let Err(rejection) = verdict {
@@ -79,66 +104,40 @@ pub async fn apply_mutations(
     Ok(verdicts)
 }
 
-/// The types that arrive by the hundred share their statements.
-fn is_same_run(first: &PendingMutation<'_>, second: &PendingMutation<'_>) -> bool {
+/// The types that arrive by the hundred.
+fn has_bulk_handler(mutation: &Mutation) -> bool {
     matches!(
-        first.mutation,
+        mutation,
         Mutation::ReceiptCreate(_) | Mutation::InvoiceCreate(_) | Mutation::CustomerCreate(_)
-    ) && discriminant(first.mutation) == discriminant(second.mutation)
-        && first.check_admission().is_ok()
-        && second.check_admission().is_ok()
+    )
 }
 
-/// Finds the mutations of a run that the database refuses.
-async fn apply_separately(
+async fn apply_in_savepoint(
     transaction: &mut ShopTransaction<'_>,
-    run: &[PendingMutation<'_>],
-) -> Result<Vec<Verdict>> {
-    let mut verdicts = Vec::new();
-    for single in run.chunks(1) {
-        let refusal = Rejection::new(RejectionCode::InvalidPayload)
-            .with_detail("violates a database constraint");
-        verdicts.extend(
-            apply_run(transaction, single)
-                .await?
-                .unwrap_or(vec![Err(refusal)]),
-        );
-    }
-    Ok(verdicts)
-}
-
-/// Returns `None`, with nothing applied, when the database refuses a value.
-async fn apply_run(
-    transaction: &mut ShopTransaction<'_>,
-    run: &[PendingMutation<'_>],
-) -> Result<Option<Vec<Verdict>>> {
-    let first = run.first().context("run must not be empty")?;
-    if let Err(rejection) = first.check_admission() {
-        return Ok(Some(vec![Err(rejection)]));
+    pending: &PendingMutation<'_>,
+) -> Result<Verdict> {
+    if let Err(rejection) = pending.check_admission() {
+        return Ok(Err(rejection));
     }
     let savepoint = transaction.create_savepoint().await?;
-    let outcome = match run {
-        [single] => apply_mutation(transaction, &single.context, single.mutation)
-            .await
-            .map(|()| vec![Ok(())]),
-        _ => apply_in_bulk(transaction, run)
-            .await
-            .map_err(MutationError::Failed),
+    let outcome = async {
+        apply_mutation(transaction, &pending.context, pending.mutation).await?;
+        Ok(transaction.send_writes().await?)
     };
-    let verdicts = match outcome {
-        Ok(verdicts) => {
-            transaction.release_savepoint().await?;
-            return Ok(Some(verdicts));
+    let rejection = match outcome.await {
+        Ok(()) => return transaction.release_savepoint().await.map(Ok),
+        Err(MutationError::Rejected(rejection)) => rejection,
+        Err(MutationError::Failed(error)) if is_input_error(&error) => {
+            Rejection::new(RejectionCode::InvalidPayload)
+                .with_detail("violates a database constraint")
         }
-        Err(MutationError::Rejected(rejection)) => Some(vec![Err(rejection)]),
-        Err(MutationError::Failed(error)) if is_input_error(&error) => None,
         Err(MutationError::Failed(error)) => return Err(error),
     };
     transaction.roll_back_to(savepoint).await?;
-    Ok(verdicts)
+    Ok(Err(rejection))
 }
 
-fn is_input_error(error: &anyhow::Error) -> bool {
+pub fn is_input_error(error: &anyhow::Error) -> bool {
     let code = error
         .downcast_ref::<sqlx::Error>()
         .and_then(|error| error.as_database_error()?.code());

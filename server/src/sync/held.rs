@@ -10,7 +10,8 @@ use super::dispatch::{PendingMutation, apply_mutation};
 use crate::ledger::checks::require;
 use crate::ledger::context::{MutationContext, MutationOutcome, Verdict};
 use crate::ledger::rows::{ShopReader, encrypt};
-use crate::ledger::transaction::{Audience, ShopTransaction};
+use crate::ledger::transaction::ShopTransaction;
+use crate::ledger::versions::Audience;
 
 pub async fn load_held_mutations(
     reader: &mut ShopReader<'_>,

@@ -12,6 +12,7 @@ use super::cursor::Cursor;
 use super::records::load_records;
 use super::views::restrict_record;
 use crate::accounts::Caller;
+use crate::database::begin_snapshot;
 use crate::error::ApiError;
 use crate::ledger::context::Scope;
 use crate::ledger::rows::ShopReader;
@@ -48,11 +49,11 @@ const CUSTOMER_VERSIONS_SQL: &str = "
       AND record_type IN ('shop', 'customer', 'invoice', 'debt', 'receipt', 'clearance', 'news', 'notification')
     ORDER BY version LIMIT $3";
 
-pub struct Page {
-    pub records: Vec<ScopedRecord>,
-    pub tombstones: Vec<Tombstone>,
+struct Page {
+    records: Vec<ScopedRecord>,
+    tombstones: Vec<Tombstone>,
     /// The version that the next page starts after; `None` on the last page.
-    pub next_version: Option<i64>,
+    next_version: Option<i64>,
 }
 
 #[derive(sqlx::FromRow)]
@@ -69,11 +70,7 @@ pub async fn pull_page(
     cursor: Option<Cursor>,
     page_size: usize,
 ) -> Result<PullResponse, ApiError> {
-    let mut snapshot = state
-        .pool
-        .begin_with("BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY")
-        .await?;
-    // `caller.scope_version` was read before the snapshot, and a reassignment may lie between.
+    let mut snapshot = begin_snapshot(&state.pool).await?;
     let (epoch, latest_version, time_zone, scope_version): (Uuid, i64, String, i64) =
         sqlx::query_as(
             "SELECT shops.epoch, shops.version, shops.time_zone, accounts.scope_version
@@ -90,11 +87,7 @@ pub async fn pull_page(
     let start_version = cursor
         .filter(|_| !is_reset)
         .map_or(0, |cursor| cursor.version);
-    let mut reader = ShopReader {
-        connection: &mut snapshot,
-        shop_id: caller.shop_id,
-        cipher: &caller.cipher,
-    };
+    let mut reader = ShopReader::for_caller(&mut snapshot, caller);
     let page = load_page(
         &mut reader,
         Scope::from_caller(caller)?,
@@ -132,7 +125,7 @@ pub async fn pull_page(
 }
 
 /// The records of `scope` with a version above `start_version`. `reader` must be in a snapshot.
-pub async fn load_page(
+async fn load_page(
     reader: &mut ShopReader<'_>,
     scope: Scope,
     start_version: i64,

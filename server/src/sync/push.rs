@@ -8,15 +8,15 @@ use wafi_protocol::errors::{Rejection, RejectionCode};
 use wafi_protocol::sync::{MutationEnvelope, MutationResult, PushResponse};
 
 use super::cursor::Cursor;
-use super::devices::{Device, cap_timestamp};
-use super::dispatch::{PendingMutation, apply_mutations};
+use super::devices::{Device, cap_timestamp, check_device_code};
+use super::dispatch::{Grouping, PendingMutation, apply_mutations, is_input_error};
 use super::held::hold_mutations;
 use super::proofs::ProofSubject;
-use super::results::{KnownResult, hash_payload, load_results, store_results};
-use crate::accounts::Caller;
+use super::results::{KnownResult, hash_payload, load_results_and_device, queue_results};
+use crate::accounts::{Caller, SessionToken, load_session_and_lock_shop};
 use crate::error::ApiError;
 use crate::ledger::context::{MutationContext, Scope, Verdict};
-use crate::ledger::transaction::ShopTransaction;
+use crate::ledger::transaction::{ShopTransaction, begin_write};
 use crate::state::AppState;
 
 pub struct Batch {
@@ -28,8 +28,9 @@ pub struct Batch {
 
 #[derive(Clone, Copy)]
 pub enum Treatment {
+    /// For an active session.
     Apply,
-    /// Keeps the mutations for the merchant's review.
+    /// For a revoked session. Keeps the mutations for the merchant's review.
     Hold,
 }
 
@@ -66,30 +67,52 @@ impl HashedEnvelope {
 
 pub async fn process_batch(
     state: &AppState,
-    caller: &Caller,
-    batch: Batch,
+    token: &SessionToken,
+    batch: &Batch,
     treatment: Treatment,
 ) -> Result<PushResponse, ApiError> {
+    match run_transaction(state, token, batch, treatment, Grouping::Runs).await {
+        Err(ApiError::Internal(error)) if is_input_error(&error) => {
+            run_transaction(state, token, batch, treatment, Grouping::None).await
+        }
+        outcome => outcome,
+    }
+}
+
+async fn run_transaction(
+    state: &AppState,
+    token: &SessionToken,
+    batch: &Batch,
+    treatment: Treatment,
+    grouping: Grouping,
+) -> Result<PushResponse, ApiError> {
+    let mut database = begin_write(state).await?;
+    let (session, shop) = load_session_and_lock_shop(state, &mut database, token).await?;
+    let caller = &match treatment {
+        Treatment::Apply => session.require_active(state)?,
+        Treatment::Hold => session.require_revoked()?,
+    };
     let scope = Scope::from_caller(caller)?;
+    let mut transaction = ShopTransaction::new(state, database, shop, &caller.cipher)?;
+    if let Some(cursor) = batch.cursor {
+        cursor.check_epoch(transaction.epoch, transaction.version)?;
+    }
+    check_device_code(&batch.device_code)?;
     let mut items = Vec::new();
-    for envelope in batch.envelopes {
+    for envelope in batch.envelopes.iter().cloned() {
         items.push(match envelope {
             Ok(envelope) => Ok(HashedEnvelope::new(envelope, caller)?),
             Err(rejection) => Err(rejection),
         });
     }
-
-    let mut transaction = ShopTransaction::begin(state, caller.shop_id, &caller.cipher).await?;
-    if let Some(cursor) = batch.cursor {
-        cursor.check_epoch(transaction.epoch, transaction.version)?;
-    }
-    let mut device = Device::load(&mut transaction, caller, batch.device_code).await?;
     let ids: Vec<Uuid> = items
         .iter()
         .flatten()
         .map(|item| item.envelope.id)
         .collect();
-    let mut known_results = load_results(&mut transaction.reader(), &ids).await?;
+    let (mut known_results, stored_device) =
+        load_results_and_device(&mut transaction.reader(), &ids, &batch.device_code).await?;
+    let mut device = Device::new(caller, &batch.device_code, stored_device)?;
 
     let mut seen_ids: HashSet<Uuid> = known_results.keys().copied().collect();
     let new_items: Vec<&HashedEnvelope> = items
@@ -102,25 +125,22 @@ pub async fn process_batch(
         .map(|item| prepare_mutation(&item.envelope, scope, &mut device, &transaction))
         .collect();
     let verdicts = match treatment {
-        Treatment::Apply => apply_mutations(&mut transaction, &pending_mutations).await?,
+        Treatment::Apply => apply_mutations(&mut transaction, &pending_mutations, grouping).await?,
         Treatment::Hold => hold_mutations(&mut transaction, &pending_mutations).await?,
     };
-    transaction.flush().await?;
+    transaction.assign_versions();
 
     let new_results: Vec<(Uuid, KnownResult)> = (new_items.iter().zip(verdicts))
         .map(|(item, verdict)| {
-            let result = convert_verdict(&item.envelope, verdict, transaction.version);
-            (
-                item.envelope.id,
-                KnownResult {
-                    payload_hash: item.payload_hash.clone(),
-                    result,
-                },
-            )
+            let known = KnownResult {
+                payload_hash: item.payload_hash.clone(),
+                result: convert_verdict(&item.envelope, verdict, transaction.version),
+            };
+            (item.envelope.id, known)
         })
         .collect();
-    store_results(&mut transaction, &new_results).await?;
-    device.save(&mut transaction, caller).await?;
+    queue_results(&mut transaction, &new_results);
+    device.queue_save(&mut transaction.writes, caller);
     let server_time = transaction.now;
     transaction.commit().await?;
 

@@ -9,6 +9,7 @@ use wafi_protocol::errors::Rejection;
 use wafi_protocol::mutations::Mutation;
 use wafi_protocol::sync::MutationResult;
 
+use super::devices::StoredDevice;
 use crate::accounts::Caller;
 use crate::ledger::rows::{ShopReader, collect_column};
 use crate::ledger::transaction::ShopTransaction;
@@ -25,35 +26,47 @@ pub fn hash_payload(caller: &Caller, mutation: &Mutation) -> Result<Vec<u8>> {
         .hash_value(&serde_json::to_string(&(caller.account_id, mutation))?))
 }
 
-pub async fn load_results(
+type ResultColumns = (Uuid, Vec<u8>, i64, Option<Json<Rejection>>);
+
+/// The results of the mutations `ids`, and in the same round trip the device's row.
+pub async fn load_results_and_device(
     reader: &mut ShopReader<'_>,
     ids: &[Uuid],
-) -> Result<HashMap<Uuid, KnownResult>> {
-    let sql = "SELECT result.* FROM UNNEST($2) AS requested (id),
-               LATERAL (SELECT * FROM mutation_results WHERE shop_id = $1 AND id = requested.id LIMIT 1) AS result";
-    let entries = reader
-        .fetch_by_ids(sql, ids, |row| {
-            let result = match row.get::<Option<Json<Rejection>>>("rejection")? {
+    device_code: &str,
+) -> Result<(HashMap<Uuid, KnownResult>, Option<StoredDevice>)> {
+    let (rows, device): (Vec<ResultColumns>, _) = sqlx::query_as(
+        "SELECT ARRAY(
+                    SELECT result FROM UNNEST($2) AS requested (id),
+                    LATERAL (SELECT id, payload_hash, version, rejection FROM mutation_results
+                             WHERE shop_id = $1 AND id = requested.id LIMIT 1) AS result
+                ),
+                (SELECT (account_id, last_mutation_at) FROM devices WHERE shop_id = $1 AND code = $3)",
+    )
+    .bind(reader.shop_id)
+    .bind(ids)
+    .bind(device_code)
+    .fetch_one(&mut *reader.connection)
+    .await?;
+    let entries = rows
+        .into_iter()
+        .map(|(id, payload_hash, version, rejection)| {
+            let result = match rejection {
                 Some(Json(rejection)) => MutationResult::rejected(rejection),
-                None => MutationResult::accepted(row.get("version")?),
+                None => MutationResult::accepted(version),
             };
-            Ok((
-                row.get("id")?,
+            (
+                id,
                 KnownResult {
-                    payload_hash: row.get("payload_hash")?,
+                    payload_hash,
                     result,
                 },
-            ))
-        })
-        .await?;
-    Ok(HashMap::from_iter(entries))
+            )
+        });
+    Ok((entries.collect(), device))
 }
 
 /// Leaves deferred results out, so that their mutations are judged again.
-pub async fn store_results(
-    transaction: &mut ShopTransaction<'_>,
-    results: &[(Uuid, KnownResult)],
-) -> Result<()> {
+pub fn queue_results(transaction: &mut ShopTransaction<'_>, results: &[(Uuid, KnownResult)]) {
     let rows: Vec<_> = (results.iter())
         .filter_map(|(id, known)| match &known.result {
             MutationResult::Accepted { .. } => Some((*id, &known.payload_hash, None)),
@@ -63,18 +76,16 @@ pub async fn store_results(
             MutationResult::Deferred { .. } => None,
         })
         .collect();
-    sqlx::query(
-        "INSERT INTO mutation_results (shop_id, version, id, payload_hash, rejection)
-         SELECT $1, $2, * FROM UNNEST($3, $4, $5)",
-    )
-    .bind(transaction.shop_id)
-    .bind(transaction.version)
-    .bind(collect_column(&rows, |(id, _, _)| *id))
-    .bind(collect_column(&rows, |(_, payload_hash, _)| {
-        payload_hash.as_slice()
-    }))
-    .bind(collect_column(&rows, |(_, _, rejection)| *rejection))
-    .execute(&mut *transaction.database)
-    .await?;
-    Ok(())
+    transaction
+        .writes
+        .add(
+            "INSERT INTO mutation_results (shop_id, version, id, payload_hash, rejection)
+             SELECT $1, ?, UNNEST(?), UNNEST(?), UNNEST(?)",
+        )
+        .bind(transaction.version)
+        .bind(collect_column(&rows, |(id, _, _)| *id))
+        .bind(collect_column(&rows, |(_, payload_hash, _)| {
+            payload_hash.as_slice()
+        }))
+        .bind(collect_column(&rows, |(_, _, rejection)| *rejection));
 }

@@ -17,7 +17,7 @@ use super::devices::issue_device_code;
 use super::envelope::parse_envelope;
 use super::pull::{MAX_PAGE_SIZE, pull_page};
 use super::push::{Batch, Treatment, process_batch};
-use crate::accounts::{Caller, RevokedCaller};
+use crate::accounts::{Caller, SessionToken};
 use crate::error::ApiError;
 use crate::state::AppState;
 
@@ -70,12 +70,12 @@ async fn pull_changes(
 #[post("/sync")]
 async fn push_mutations(
     state: Data<AppState>,
-    caller: Caller,
+    token: SessionToken,
     body: Json<PushRequest>,
 ) -> Result<Json<PushResponse>, ApiError> {
     let batch = parse_batch(body.into_inner())?;
     Ok(Json(
-        process_batch(&state, &caller, batch, Treatment::Apply).await?,
+        process_batch(&state, &token, &batch, Treatment::Apply).await?,
     ))
 }
 
@@ -84,7 +84,7 @@ async fn push_mutations(
 #[post("/sync/held")]
 async fn submit_held_mutations(
     state: Data<AppState>,
-    caller: RevokedCaller,
+    token: SessionToken,
     body: Json<PushRequest>,
 ) -> Result<Json<PushResponse>, ApiError> {
     // Nothing is judged here, so a restore does not matter.
@@ -93,7 +93,7 @@ async fn submit_held_mutations(
         ..body.into_inner()
     })?;
     Ok(Json(
-        process_batch(&state, &caller.0, batch, Treatment::Hold).await?,
+        process_batch(&state, &token, &batch, Treatment::Hold).await?,
     ))
 }
 
@@ -102,7 +102,7 @@ async fn submit_held_mutations(
 #[post("/payments")]
 async fn push_payment(
     state: Data<AppState>,
-    caller: Caller,
+    token: SessionToken,
     body: Json<PaymentRequest>,
 ) -> Result<Json<PushResponse>, ApiError> {
     let envelope = parse_envelope(&body.mutation).and_then(|envelope| match envelope.mutation {
@@ -118,7 +118,7 @@ async fn push_payment(
         envelopes: vec![envelope],
     };
     Ok(Json(
-        process_batch(&state, &caller, batch, Treatment::Apply).await?,
+        process_batch(&state, &token, &batch, Treatment::Apply).await?,
     ))
 }
 

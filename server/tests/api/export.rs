@@ -10,6 +10,7 @@ use crate::harness::sample_shop::{
     ID_PHOTO_ATTACHMENT_ID, PDF_BYTES, RECEIPT_ATTACHMENT_ID, SampleShop,
 };
 use crate::harness::{TestApp, TestUser};
+use crate::ledger::support::{CUSTOMER_PHONE, REP_PHONE, TestShop};
 
 /// Each table with an entity that exports it.
 const EXPORTED_TABLES: &[(&str, &str)] = &[
@@ -129,6 +130,36 @@ async fn derives_paid_amounts_and_statuses_without_void_payments() {
         select_fields(&export["FreeDebt"], &["remaining", "status"]),
         json!([["33.334", "open"]])
     );
+}
+
+#[actix_web::test]
+async fn shows_write_off_to_staff_and_closure_to_customer() {
+    let shop = TestShop::open().await;
+    let rep = shop.add_rep(REP_PHONE).await;
+    let customer = shop.sign_in(CUSTOMER_PHONE).await;
+    let debt = shop.customer.build_debt();
+    let write_offs = [(&shop.sale, "1100"), (&debt, "50")].map(|(target, amount)| {
+        shop.merchant
+            .build_receipt(target, amount)
+            .with(json!({ "kind": "write_off" }))
+    });
+    shop.merchant.accept(&debt).await;
+    shop.merchant.accept_all(&write_offs).await;
+
+    for (device, status) in [
+        (&shop.merchant, "written_off"),
+        (&rep, "written_off"),
+        (&customer, "closed"),
+    ] {
+        let export = export_json(&device.user).await;
+
+        for entity in ["Invoice", "FreeDebt"] {
+            assert_eq!(
+                select_fields(&export[entity], &["remaining", "status"]),
+                json!([["0", status]])
+            );
+        }
+    }
 }
 
 #[actix_web::test]

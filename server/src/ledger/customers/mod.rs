@@ -19,7 +19,8 @@ use super::context::{MutationContext, MutationError, MutationOutcome, Submission
 use super::field_writes::keep_winning_fields;
 use super::representatives::{load_representatives, reset_scopes, resolve_assignment};
 use super::rows::collect_column;
-use super::transaction::{Audience, ShopTransaction};
+use super::transaction::ShopTransaction;
+use super::versions::Audience;
 use super::{attachments, contact_notes, deletions};
 
 /// Rejects with `field` unless the customer exists in the author's scope.

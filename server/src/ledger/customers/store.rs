@@ -11,7 +11,8 @@ use wafi_protocol::values::Phone;
 use crate::accounts::RecordAccount;
 use crate::crypto::ShopCipher;
 use crate::ledger::rows::{RecordRow, ShopReader, collect_column, encrypt_column};
-use crate::ledger::transaction::{Audience, ShopTransaction};
+use crate::ledger::transaction::ShopTransaction;
+use crate::ledger::versions::Audience;
 
 pub async fn load_customers(reader: &mut ShopReader<'_>, ids: &[Uuid]) -> Result<Vec<Customer>> {
     let sql = "SELECT customer.* FROM UNNEST($2) AS requested (id),

@@ -61,25 +61,20 @@ impl InvoiceRun {
         let ids = collect_ids(|input| Some(input.id));
         let receipt_ids = collect_ids(|input| Some(input.opening_balance.as_ref()?.receipt_id));
         let invoice_numbers = collect_column(inputs, |input| input.number.clone());
-        let receipt_numbers = inputs
+        let receipt_numbers: Vec<&DocumentNumber> = inputs
             .iter()
             .flat_map(|input| list_receipt_numbers(input))
-            .cloned()
             .collect();
         let invoice_numbers =
             NumberRegistry::load(transaction, Sequence::Invoice, invoice_numbers).await?;
-        let receipt_numbers =
-            NumberRegistry::load(transaction, Sequence::Receipt, receipt_numbers).await?;
         let today = transaction.today;
         let reader = &mut transaction.reader();
+        let receipt_keys =
+            receipts::find_known_keys(reader, &receipt_ids, &receipt_numbers).await?;
         Ok(Self {
             today,
             used_ids: find_invoice_ids(reader, &ids).await?,
-            used_receipt_ids: HashSet::from_iter(
-                receipts::find_known_ids(reader, &receipt_ids)
-                    .await?
-                    .receipt_ids,
-            ),
+            used_receipt_ids: HashSet::from_iter(receipt_keys.receipt_ids),
             used_import_keys: find_import_keys(reader, &collect_ids(|input| input.import_key))
                 .await?,
             blocked_flags: load_blocked_flags(
@@ -88,7 +83,7 @@ impl InvoiceRun {
             )
             .await?,
             invoice_numbers,
-            receipt_numbers,
+            receipt_numbers: NumberRegistry::new(Sequence::Receipt, receipt_keys.numbers),
             purchases: Purchases::load(reader, &collect_ids(|input| input.purchase_id)).await?,
             retries: Retries::load(reader, &ids).await?,
             invoices: Vec::new(),
@@ -157,9 +152,9 @@ impl InvoiceRun {
 
     async fn store(self, transaction: &mut ShopTransaction<'_>) -> Result<()> {
         insert_invoices(transaction, &self.invoices).await?;
-        receipts::insert_receipts(transaction, &self.opening_receipts).await?;
-        self.invoice_numbers.store_claims(transaction).await?;
-        self.receipt_numbers.store_claims(transaction).await?;
+        receipts::queue_receipts(transaction, &self.opening_receipts).await?;
+        self.invoice_numbers.queue_claims(&mut transaction.writes);
+        self.receipt_numbers.queue_claims(&mut transaction.writes);
         self.retries.store(transaction).await
     }
 }

@@ -9,7 +9,8 @@ use wafi_protocol::records::{Cancellation, Installment, Invoice, RecordType};
 use crate::ledger::rows::{
     RecordRow, ShopReader, collect_column, encrypt, encrypt_column, encrypt_optional,
 };
-use crate::ledger::transaction::{Audience, ShopTransaction};
+use crate::ledger::transaction::ShopTransaction;
+use crate::ledger::versions::Audience;
 
 pub async fn load_invoices(reader: &mut ShopReader<'_>, ids: &[Uuid]) -> Result<Vec<Invoice>> {
     let mut installments = load_installments(reader, ids).await?;

@@ -13,7 +13,7 @@ use super::notices::build_receipt_notice;
 use super::rules::{
     check_balance, check_duplicate, check_payment_date, check_shape, extract_facts, match_targets,
 };
-use super::store::{AuthoredReceipt, find_known_ids, insert_receipts, load_pending_voids};
+use super::store::{AuthoredReceipt, find_known_keys, load_pending_voids, queue_receipts};
 use crate::ledger::checks::{check_past_date, require};
 use crate::ledger::context::{MutationContext, MutationOutcome, Scope, Submission, Verdict};
 use crate::ledger::numbers::{NumberRegistry, Sequence};
@@ -77,19 +77,18 @@ impl ReceiptRun {
             .flat_map(|input| &input.payments)
             .map(|line| line.target_id)
             .collect();
-        let numbers = collect_column(inputs, |input| input.number.clone());
-        let numbers = NumberRegistry::load(transaction, Sequence::Receipt, numbers).await?;
+        let numbers = collect_column(inputs, |input| &input.number);
         let today = transaction.today;
         let reader = &mut transaction.reader();
-        let known_ids = find_known_ids(reader, &ids).await?;
+        let known_keys = find_known_keys(reader, &ids, &numbers).await?;
         Ok(Self {
             today,
-            used_ids: HashSet::from_iter(known_ids.receipt_ids),
+            used_ids: HashSet::from_iter(known_keys.receipt_ids),
             rep_ids: find_rep_ids(reader, &rep_ids).await?,
-            pending_voids: load_pending_voids(reader, &known_ids.pending_void_ids).await?,
-            numbers,
+            pending_voids: load_pending_voids(reader, &known_keys.pending_void_ids).await?,
+            numbers: NumberRegistry::new(Sequence::Receipt, known_keys.numbers),
             targets: load_payment_targets(reader, &target_ids).await?,
-            retries: Retries::load(reader, &known_ids.rejected_payment_ids).await?,
+            retries: Retries::load(reader, &known_keys.rejected_payment_ids).await?,
             receipts: Vec::new(),
             notices: Vec::new(),
         })
@@ -173,8 +172,8 @@ impl ReceiptRun {
     }
 
     async fn store(self, transaction: &mut ShopTransaction<'_>) -> Result<()> {
-        insert_receipts(transaction, &self.receipts).await?;
-        self.numbers.store_claims(transaction).await?;
+        queue_receipts(transaction, &self.receipts).await?;
+        self.numbers.queue_claims(&mut transaction.writes);
         self.notices
             .into_iter()
             .for_each(|notice| transaction.add_notice(notice));

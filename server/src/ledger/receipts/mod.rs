@@ -9,7 +9,7 @@ mod void;
 pub use create::{create_receipts, create_resolution_receipts};
 pub use rules::{check_shape, sum_lines};
 pub use store::{
-    AuthoredReceipt, delete_receipts, find_known_ids, insert_receipts, load_invoice_receipts,
-    load_receipts,
+    AuthoredReceipt, delete_receipts, find_known_keys, load_invoice_receipts, load_receipts,
+    queue_receipts,
 };
 pub use void::void_receipt;

@@ -5,10 +5,12 @@ use std::collections::HashMap;
 use anyhow::{Context, Result};
 use uuid::Uuid;
 use wafi_protocol::records::{Payment, Receipt, RecordType, Void};
+use wafi_protocol::values::DocumentNumber;
 
 use crate::ledger::attachments::delete_owned_attachments;
 use crate::ledger::rows::{ShopReader, collect_column, encrypt_column};
-use crate::ledger::transaction::{Audience, ShopTransaction};
+use crate::ledger::transaction::ShopTransaction;
+use crate::ledger::versions::Audience;
 use crate::ledger::voids::{read_void, store_void};
 
 pub struct AuthoredReceipt {
@@ -55,15 +57,20 @@ pub async fn load_invoice_receipts(
     load_receipts(reader, &receipt_ids).await
 }
 
-/// Those of a run's receipt ids that the shop has met before, which is usually none.
+/// Those of a run's receipt ids and numbers that the shop has stored before, which is usually none.
 #[derive(sqlx::FromRow)]
-pub struct KnownIds {
+pub struct KnownKeys {
     pub receipt_ids: Vec<Uuid>,
     pub pending_void_ids: Vec<Uuid>,
     pub rejected_payment_ids: Vec<Uuid>,
+    pub numbers: Vec<DocumentNumber>,
 }
 
-pub async fn find_known_ids(reader: &mut ShopReader<'_>, ids: &[Uuid]) -> Result<KnownIds> {
+pub async fn find_known_keys(
+    reader: &mut ShopReader<'_>,
+    ids: &[Uuid],
+    numbers: &[&DocumentNumber],
+) -> Result<KnownKeys> {
     Ok(sqlx::query_as(
         "SELECT ARRAY(
                     SELECT receipt.id FROM UNNEST($2) AS requested (id),
@@ -72,15 +79,21 @@ pub async fn find_known_ids(reader: &mut ShopReader<'_>, ids: &[Uuid]) -> Result
                 ARRAY(SELECT receipt_id FROM pending_voids WHERE shop_id = $1 AND receipt_id = ANY($2))
                     AS pending_void_ids,
                 ARRAY(SELECT id FROM rejected_payments WHERE shop_id = $1 AND id = ANY($2))
-                    AS rejected_payment_ids",
+                    AS rejected_payment_ids,
+                ARRAY(
+                    SELECT used.number FROM UNNEST($3) AS requested (number),
+                    LATERAL (SELECT number FROM document_numbers
+                             WHERE shop_id = $1 AND sequence = 'receipt' AND number = requested.number LIMIT 1) AS used
+                ) AS numbers",
     )
     .bind(reader.shop_id)
     .bind(ids)
+    .bind(numbers)
     .fetch_one(&mut *reader.connection)
     .await?)
 }
 
-pub async fn insert_receipts(
+pub async fn queue_receipts(
     transaction: &mut ShopTransaction<'_>,
     authored: &[AuthoredReceipt],
 ) -> Result<()> {
@@ -96,17 +109,15 @@ pub async fn insert_receipts(
                 .map(|(index, payment)| (receipt.id, index, payment)),
         );
     }
-    sqlx::query(
-        "WITH inserted_receipts AS (
-             INSERT INTO receipts (shop_id, id, number, customer_id, kind, currency, method, date, rep_id,
+    let notes = encrypt_column(transaction.cipher, receipts, |receipt| {
+        receipt.note.as_ref()
+    })?;
+    transaction.writes.add(
+            "INSERT INTO receipts (shop_id, id, number, customer_id, kind, currency, method, date, rep_id,
                  author_rep_id, device_code, note, created_at)
-             SELECT $1, * FROM UNNEST($2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)
-         )
-         INSERT INTO payments (shop_id, receipt_id, index, target_type, target_id, amount, balance_after,
-             schedule_version, installment_index)
-         SELECT $1, * FROM UNNEST($14, $15, $16, $17, $18, $19, $20, $21)",
+             SELECT $1, UNNEST(?), UNNEST(?), UNNEST(?), UNNEST(?), UNNEST(?), UNNEST(?),
+                 UNNEST(?), UNNEST(?), UNNEST(?), UNNEST(?), UNNEST(?), UNNEST(?)",
     )
-    .bind(transaction.shop_id)
     .bind(collect_column(receipts, |receipt| receipt.id))
     .bind(collect_column(receipts, |receipt| &receipt.number))
     .bind(collect_column(receipts, |receipt| receipt.customer_id))
@@ -117,8 +128,13 @@ pub async fn insert_receipts(
     .bind(collect_column(receipts, |receipt| receipt.rep_id))
     .bind(collect_column(receipts, |receipt| receipt.author_rep_id))
     .bind(collect_column(authored, |authored| &authored.device_code))
-    .bind(encrypt_column(transaction.cipher, receipts, |receipt| receipt.note.as_ref())?)
-    .bind(collect_column(receipts, |receipt| receipt.created_at))
+    .bind(notes)
+    .bind(collect_column(receipts, |receipt| receipt.created_at));
+    transaction.writes.add(
+            "INSERT INTO payments (shop_id, receipt_id, index, target_type, target_id, amount, balance_after,
+                 schedule_version, installment_index)
+             SELECT $1, UNNEST(?), UNNEST(?), UNNEST(?), UNNEST(?), UNNEST(?), UNNEST(?), UNNEST(?), UNNEST(?)",
+    )
     .bind(collect_column(&lines, |(receipt_id, _, _)| *receipt_id))
     .bind(collect_column(&lines, |(_, index, _)| *index))
     .bind(collect_column(&lines, |(_, _, payment)| payment.target_type))
@@ -126,12 +142,13 @@ pub async fn insert_receipts(
     .bind(collect_column(&lines, |(_, _, payment)| payment.amount))
     .bind(collect_column(&lines, |(_, _, payment)| payment.balance_after))
     .bind(collect_column(&lines, |(_, _, payment)| payment.schedule_version))
-    .bind(collect_column(&lines, |(_, _, payment)| payment.installment_index))
-    .execute(&mut *transaction.database)
-    .await?;
+    .bind(collect_column(&lines, |(_, _, payment)| payment.installment_index));
     for receipt in receipts {
         match receipt.void {
-            Some(_) => save_receipt_void(transaction, receipt).await?,
+            Some(_) => {
+                transaction.send_writes().await?;
+                save_receipt_void(transaction, receipt).await?;
+            }
             None => {
                 transaction.mark_changed(RecordType::Receipt, receipt.id, get_audience(receipt))
             }

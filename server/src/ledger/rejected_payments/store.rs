@@ -6,7 +6,8 @@ use uuid::Uuid;
 use wafi_protocol::records::{RecordType, RejectedPayment};
 
 use crate::ledger::rows::ShopReader;
-use crate::ledger::transaction::{Audience, ShopTransaction};
+use crate::ledger::transaction::ShopTransaction;
+use crate::ledger::versions::Audience;
 
 pub async fn load_rejected_payments(
     reader: &mut ShopReader<'_>,

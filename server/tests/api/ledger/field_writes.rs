@@ -5,7 +5,11 @@ use serde_json::json;
 
 use super::support::*;
 
-fn build_customer_update(shop: &TestShop, fields: serde_json::Value, timestamp: &str) -> TestMutation {
+fn build_customer_update(
+    shop: &TestShop,
+    fields: serde_json::Value,
+    timestamp: &str,
+) -> TestMutation {
     target_record("customer.update", &shop.customer)
         .with(fields)
         .with_timestamp(timestamp)

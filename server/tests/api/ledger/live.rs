@@ -7,7 +7,7 @@ use tokio_tungstenite::tungstenite::Message;
 use tokio_tungstenite::{MaybeTlsStream, WebSocketStream, connect_async};
 use uuid::Uuid;
 use wafi_protocol::records::RecordType;
-use wafi_server::ledger::transaction::{Audience, Change};
+use wafi_server::ledger::versions::{Audience, Change};
 use wafi_server::live::ChangeSignal;
 
 use super::support::*;

@@ -87,6 +87,36 @@ async fn rejects_each_bad_mutation_alone() {
 }
 
 #[actix_web::test]
+async fn rejects_receipt_that_the_database_refuses_alone() {
+    let shop = TestShop::open().await;
+    sqlx::query("ALTER TABLE payments ADD CHECK (amount <> 13)")
+        .execute(&shop.app.state.pool)
+        .await
+        .unwrap();
+    let receipts =
+        ["100", "13", "1000"].map(|amount| shop.merchant.build_receipt(&shop.sale, amount));
+
+    let results = shop.merchant.push(&receipts).await;
+
+    assert_eq!(results, ["accepted", "invalid_payload", "accepted"]);
+    assert_eq!(
+        pluck(&shop.merchant.list("receipt").await, "/payments/0/amount"),
+        json!(["100", "1000"])
+    );
+}
+
+#[actix_web::test]
+async fn keeps_no_rejected_payment_for_a_receipt_accepted_in_the_same_batch() {
+    let shop = TestShop::open().await;
+    let receipt = shop.merchant.build_receipt(&shop.sale, "110");
+
+    let results = shop.merchant.push([&receipt, &receipt.to_retry()]).await;
+
+    assert_eq!(results, ["accepted", "already_exists"]);
+    assert_eq!(shop.merchant.list("rejected_payment").await.len(), 0);
+}
+
+#[actix_web::test]
 async fn names_bad_field_without_quoting_its_value() {
     let shop = TestShop::open().await;
     let body = r#"{"deviceCode":"A","mutations":[{"id":"01900000-0000-7000-8000-000000000001",
