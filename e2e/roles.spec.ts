@@ -24,7 +24,7 @@ test("acceptance check 8: Representative scope", async ({
   await search.clear();
 
   await getButton(rep, "New collection").click();
-  await getButton(rep, /Sami K\./).click();
+  await getButton(rep.getByRole("dialog"), /Sami K\./).click();
   await expect(getButton(rep, /Installment 1/)).toBeVisible();
   await getButton(rep, "Save 110.00 USD").click();
   await closeAcceptedReceipt(rep);
