@@ -8,8 +8,10 @@ import { useMemo, type ReactElement, type ReactNode } from "react";
 
 import { PrintJobHost } from "@/components/documents/print-job-host";
 import { PrintJobProvider } from "@/components/documents/print-job-provider";
+import { HomePrefetch } from "@/components/home/home-prefetch";
 import { InitialSyncGate } from "@/components/sync/initial-sync-gate";
 import { useAccount } from "@/hooks/use-account";
+import { useSyncValue } from "@/hooks/use-sync-status";
 
 import { RoleNavigator } from "./role-navigator";
 import { createLinking, selectRoleRoutes } from "./role-routes";
@@ -33,6 +35,7 @@ export function AccountNavigation({
   children,
 }: AccountNavigationProps): ReactElement {
   const { role } = useAccount().account;
+  const isInitialSyncComplete = useSyncValue((status) => status.isInitialSyncComplete);
   const routes = useMemo(() => selectRoleRoutes(allRoutes, role), [allRoutes, role]);
   const linking = useMemo(() => createLinking(routes), [routes]);
 
@@ -50,6 +53,7 @@ export function AccountNavigation({
 
   return (
     <PrintJobProvider>
+      {role === "merchant" && isInitialSyncComplete && <HomePrefetch />}
       <ThemedContainer
         ref={navigationRef}
         linking={linking}

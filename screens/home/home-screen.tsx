@@ -3,11 +3,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { ToCollectSection } from "@/components/collections/to-collect-section";
-import { CurrencyFilter, parseCurrencyFilter } from "@/components/home/currency-filter";
+import { CurrencyFilter } from "@/components/home/currency-filter";
 import { AccountButton, HideAmountsButton } from "@/components/home/header-buttons";
 import { HomeStats } from "@/components/home/home-stats";
 import { QuickActions } from "@/components/home/quick-actions";
 import { useGreeting } from "@/components/home/use-greeting";
+import { useHomeCurrency } from "@/components/home/use-home-currency";
 import { InboxButton } from "@/components/notifications/inbox-button";
 import { SyncNotices } from "@/components/sync/sync-notices";
 import { SyncPill } from "@/components/sync/sync-pill";
@@ -22,17 +23,13 @@ import {
 } from "@/components/ui";
 import { useAccountNames } from "@/hooks/use-account-names";
 import { useFormat } from "@/hooks/use-format";
-import { useRememberedChoice } from "@/hooks/use-remembered-choice";
 import { useSyncNow } from "@/hooks/use-sync-status";
 import { useIsNarrowLayout } from "@/hooks/use-theme";
-import { CURRENCIES } from "@/lib/ledger";
 import { useToday } from "@/lib/queries";
 import { useHomeSummary } from "@/lib/queries/home";
 import { Preloader } from "@/navigation/preloader";
 import type { ScreenProps } from "@/navigation/route";
 import { useSectionActions } from "@/navigation/use-section-actions";
-
-const CURRENCY_CHOICES = ["all", ...CURRENCIES] as const;
 
 export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
   const { t } = useTranslation("home");
@@ -43,12 +40,7 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
   const today = useToday();
   const syncNow = useSyncNow();
   const sections = useSectionActions();
-  const [currencyChoice, setCurrencyChoice] = useRememberedChoice(
-    "homeCurrency",
-    CURRENCY_CHOICES,
-    "all",
-  );
-  const currency = parseCurrencyFilter(currencyChoice);
+  const [currency, setCurrency] = useHomeCurrency();
   const query = useHomeSummary({ currency });
 
   return (
@@ -66,10 +58,7 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
       }
     >
       <View className="-my-1 flex-row flex-wrap items-center justify-between gap-x-2">
-        <CurrencyFilter
-          value={currency}
-          onChange={(choice) => setCurrencyChoice(choice ?? "all")}
-        />
+        <CurrencyFilter value={currency} onChange={setCurrency} />
         <SyncPill />
       </View>
       <SyncNotices />
