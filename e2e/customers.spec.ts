@@ -1,4 +1,5 @@
 import { addCollectionScenario } from "@/testing/collection-scenario";
+import { addCustomer } from "@/testing/ledger-scenario";
 
 import { listSeriousViolations } from "./support/accessibility";
 import { expect, test } from "./support/fixtures";
@@ -73,4 +74,17 @@ test("shows the list beside the customer at a computer, also after a reload", as
   await expect(page.getByTestId("customer-balance")).toContainText("1,100.00 USD");
   await expect(page.getByRole("button", { name: /Hala Saleh/ })).toBeVisible();
   expect(await listSeriousViolations(page)).toEqual([]);
+});
+
+test("a covered list renders no further rows", async ({ page, shop, openApp }) => {
+  for (let number = 10; number < 50; number++)
+    await addCustomer(shop.ledger, { name: `Customer ${number}` });
+  await shop.sync();
+  await openApp(shop.phone, "/customers");
+
+  await page.getByRole("button", { name: /Customer 10/ }).click();
+  await expect(page.getByRole("switch", { name: "Block new sales" })).toBeVisible();
+
+  await expect(page.getByText("Customer 11")).toBeAttached();
+  await expect(page.getByText("Customer 49")).not.toBeAttached();
 });

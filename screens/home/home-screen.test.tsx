@@ -69,3 +69,11 @@ it("words the delay in Arabic", async () => {
   await renderHome({ language: "ar" });
   expect(await screen.findByText(/· تأخير 5 أيام$/)).toBeOnTheScreen();
 });
+
+it("mounts the next tab ahead and stays on Home", async () => {
+  const { navigation } = await renderHome();
+
+  await screen.findByPlaceholderText("Name or phone", { includeHiddenElements: true });
+
+  expect(navigation.getCurrentRoute()?.name).toBe("Home");
+});
