@@ -7,6 +7,10 @@ export function selectCustomerName(table: string): Text {
   return sql`(SELECT name FROM customers WHERE id = ${sql.table(table)}.customer_id)`;
 }
 
+export function selectRepName(table: string): Text {
+  return sql`(SELECT name FROM representatives WHERE id = ${sql.table(table)}.rep_id)`;
+}
+
 /** An invoice's item or a debt's note. The index is a tenth of the size of the invoices' rows. */
 export function selectTargetLabel(targetId: RawBuilder<unknown>): Text {
   return sql`coalesce((SELECT item FROM invoices INDEXED BY invoice_items WHERE id = ${targetId}),

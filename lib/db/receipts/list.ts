@@ -12,7 +12,7 @@ import {
 
 import { selectRows } from "../bulk";
 import { selectTargetIds } from "../customers/target-ids";
-import { PAYER_NAME, selectTargetLabel } from "../labels";
+import { PAYER_NAME, selectRepName, selectTargetLabel } from "../labels";
 import type { Ledger } from "../ledger";
 import { buildPendingCondition } from "../outbox/outbox-filters";
 import { buildSearchCondition, NO_LIMIT } from "../select";
@@ -113,9 +113,7 @@ export async function listReceipts(
       ),
       PAYER_NAME.as("payer_name"),
       selectTargetLabel(sql`target_id`).as("target_label"),
-      sql<string | null>`(SELECT name FROM representatives WHERE id = payments.rep_id)`.as(
-        "rep_name",
-      ),
+      selectRepName("payments").as("rep_name"),
       buildPendingCondition("receipt.create", "receipt_id").as("is_pending"),
     ])
     .orderBy(sql`date DESC, created_at DESC, receipt_id DESC`)

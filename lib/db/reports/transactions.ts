@@ -11,6 +11,8 @@ import {
   type MovementType,
 } from "@/lib/ledger";
 
+import { selectRows } from "../bulk";
+import { selectRepName } from "../labels";
 import { MOVEMENT_SOURCES, NULL, selectMovements } from "../movement-sources";
 import type { Database } from "../schema";
 import { buildRangeCondition } from "../select";
@@ -45,7 +47,6 @@ interface TransactionRow extends Omit<MovementSum, "count"> {
   name: string | null;
   label: string | null;
   created_at: string;
-  rep_name: string | null;
 }
 
 /** Oldest first. A sale's cost is part of its profit and no transaction. */
@@ -58,11 +59,14 @@ export async function listTransactions(db: Database, range: DateRange): Promise<
         ${sql.lit(index)} AS source_index`,
     ]),
   );
-  const { rows } = await sql<TransactionRow>`
-    SELECT *, (SELECT name FROM representatives WHERE id = rep_id) AS rep_name
-    FROM (${sql.join(selects, sql` UNION ALL `)})
-    WHERE type != 'sale_cost' ORDER BY date, created_at, id, source_index
-  `.execute(db);
+  const query = db
+    .selectFrom(sql<TransactionRow>`(${sql.join(selects, sql` UNION ALL `)})`.as("movements"))
+    .select(["type", "date", "currency", "method", "rep_id", "amount", "created_at"])
+    .select(["record_type", "id", "number", "name", "label"])
+    .select(selectRepName("movements").as("rep_name"))
+    .where("type", "!=", "sale_cost")
+    .orderBy(sql`date, created_at, id, source_index`);
+  const rows = await selectRows(db, query);
   return rows.map((row, index) => ({
     key: `${row.id}:${index}`,
     type: row.type,
