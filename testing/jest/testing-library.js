@@ -1,4 +1,5 @@
 require("@testing-library/react-native/dont-cleanup-after-each");
+const { afterEach } = require("@jest/globals");
 const { cleanupAsync, configure } = require("@testing-library/react-native");
 
 // The default of one second is too short for a loaded CI machine.
