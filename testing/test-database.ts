@@ -4,7 +4,7 @@ import { Client, escapeIdentifier } from "pg";
 
 const DEFAULT_DATABASE_URL = "postgres://postgres:postgres@127.0.0.1:5432/wafi_dev";
 
-function replaceDatabaseName(databaseUrl: string, name: string): string {
+export function replaceDatabaseName(databaseUrl: string, name: string): string {
   const url = new URL(databaseUrl);
   url.pathname = name;
   return url.href;
