@@ -10,7 +10,7 @@
  *   /path          opens a route              name<file.csv  taps a control and picks the file
  *   name           taps a control             wait=text      waits for a text
  *   label=text     types into a field         fault=name     makes a service or the server fail
- *   scroll         scrolls down
+ *   scroll         scrolls down               disconnect     cuts the network for the page's lifetime
  *
  * `--login` takes a key of LOGINS, a phone, or `none`.
  */
@@ -98,6 +98,10 @@ function listBatches(): Batch[] {
   });
 }
 
+function getPhone(login: string): string {
+  return new Map(Object.entries(LOGINS)).get(login)?.phone ?? login;
+}
+
 function parseVariant(variant: string): Variant {
   const [locale, theme, width = PHONE_VIEWPORT.width, fontPercent = 100] = variant.split("-");
   return {
@@ -163,7 +167,7 @@ async function captureSignedOut(page: Page, app: WebApp, batch: Batch): Promise<
 }
 
 async function captureSignedIn(page: Page, app: WebApp, batch: Batch): Promise<void> {
-  const phone = new Map(Object.entries(LOGINS)).get(batch.login)?.phone ?? batch.login;
+  const phone = getPhone(batch.login);
   const session = await signIn(app.serverUrl, phone);
   const device = await openSyncedDevice(app.serverUrl, await signIn(app.serverUrl, phone));
   await device.api.signOut();
@@ -174,16 +178,31 @@ async function captureSignedIn(page: Page, app: WebApp, batch: Batch): Promise<v
   await createAccountApi(app.serverUrl, session.token).signOut();
 }
 
+async function captureBatches(browser: Browser, app: WebApp, batches: Batch[]): Promise<void> {
+  for (const batch of batches) {
+    const page = await openPage(browser, batch.variant);
+    await (batch.login === "none" ? captureSignedOut : captureSignedIn)(page, app, batch);
+    await page.close();
+  }
+}
+
 async function captureScreenshots(): Promise<void> {
   const app = await startWebApp();
   const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     await seedScreenshotShops(app.serverUrl);
-    for (const batch of listBatches()) {
-      const page = await openPage(browser, batch.variant);
-      await (batch.login === "none" ? captureSignedOut : captureSignedIn)(page, app, batch);
-      await page.close();
-    }
+    // The batches of one phone share a sign-in code and a chat, so they run in sequence.
+    const batches = listBatches();
+    const phones = new Set(batches.map(({ login }) => getPhone(login)));
+    await Promise.all(
+      [...phones].map((phone) =>
+        captureBatches(
+          browser,
+          app,
+          batches.filter(({ login }) => getPhone(login) === phone),
+        ),
+      ),
+    );
   } finally {
     await browser.close();
     await app.stop();

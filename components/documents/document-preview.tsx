@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { Banner, Card, Divider, KeyValue, QueryState, Text } from "@/components/ui";
 import { FONT_FAMILIES } from "@/constants/theme";
 import { useFormat } from "@/hooks/use-format";
+import { useAppearance } from "@/hooks/use-theme";
 import { listCompactBlocks, type CompactBlock } from "@/lib/documents/compact-blocks";
 import { getHeading, type DocumentContent } from "@/lib/documents/content";
 import { loadDocument, type RecordSource } from "@/lib/documents/load-document";
@@ -13,6 +14,7 @@ import { useLedgerQuery } from "@/lib/queries";
 const MAX_LARGE_FIGURE_LENGTH = 12;
 
 function PreviewBlock({ block }: { block: CompactBlock }): ReactElement {
+  const { fittingFontScale } = useAppearance();
   switch (block.type) {
     case "amount":
       return (
@@ -20,7 +22,7 @@ function PreviewBlock({ block }: { block: CompactBlock }): ReactElement {
           <Text
             variant={block.figure.length > MAX_LARGE_FIGURE_LENGTH ? "title" : "display"}
             align="center"
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={fittingFontScale}
             style={{ fontFamily: FONT_FAMILIES.latin.heading, fontVariant: ["tabular-nums"] }}
           >
             {block.figure}

@@ -147,13 +147,13 @@ export const CATALOGUE: Record<LoginName, Targets> = {
     "shop-details": "/settings/shop",
     devices: "/settings/devices",
     identities: "/settings/sign-in",
-    // The device stays offline from here on, so its writes never reach the other variants.
     "devices-offline": "/settings/sync>Work online>/settings/devices",
     "assistant-offline": "/assistant",
-    "import-complete": `${IMPORT}<clean.csv>Import>wait=Import complete`,
+    // A target that writes disconnects first, so that the other variants never see its records.
+    "import-complete": `${IMPORT}<clean.csv>disconnect>Import>wait=Import complete`,
     "sale-over-limit": LARGE_SALE,
-    "sale-saved": `${LARGE_SALE}>Save anyway`,
-    "receipt-offline": `${INVOICE}>Record payment>Save`,
+    "sale-saved": `${LARGE_SALE}>disconnect>Save anyway`,
+    "receipt-offline": `${INVOICE}>Record payment>disconnect>Save`,
     "sync-offline": "/settings/sync>scroll",
     "home-offline": "/",
     "home-hidden-amounts": "/>Hide amounts",

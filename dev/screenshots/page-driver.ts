@@ -13,9 +13,9 @@ const IDLE_DURATION_MS = 150;
 /** A spinner never lets the page become idle. */
 const IDLE_TIMEOUT_MS = 4_000;
 /** A route of every role. */
-const NEUTRAL_PATH = "/settings/about";
-const MAX_NAVIGATION_ATTEMPT_COUNT = 4;
-const TOAST_SELECTOR = "[role=status]:not([aria-hidden=true])";
+const NEUTRAL_ROUTE = { path: "/settings/about", text: en.privacy.about.purpose.title };
+const MAX_LEAVE_ATTEMPT_COUNT = 4;
+const TOAST_SELECTOR = "[data-testid=toastAnimatedContainer] [role=status]:not([aria-hidden=true])";
 const SCROLL_DISTANCE = 640;
 const FAULTY_ROUTE_PATTERN = /\/(sync|sessions)(\?|$)/;
 
@@ -60,6 +60,7 @@ async function waitUntilIdle(page: Page): Promise<void> {
 export function createPageDriver(page: Page, options: PageDriverOptions): PageDriver {
   let activeFault: string | undefined;
   let isLoaded = false;
+  let hasScreenState = false;
 
   async function waitUntilSettled(): Promise<void> {
     await waitUntilIdle(page);
@@ -110,25 +111,22 @@ export function createPageDriver(page: Page, options: PageDriverOptions): PageDr
     else if (await page.getByRole("dialog").last().isVisible()) await page.keyboard.press("Escape");
   }
 
-  function isPathOpen(path: string): boolean {
-    return new URL(path, page.url()).pathname === new URL(page.url()).pathname;
-  }
-
   /** A screen with steps answers an attempt to leave it by going back one step. */
-  async function pushPathUntilOpen(path: string): Promise<void> {
-    for (let attemptCount = 0; attemptCount < MAX_NAVIGATION_ATTEMPT_COUNT; attemptCount++) {
-      await pushPath(path);
-      if (isPathOpen(path)) return;
+  async function leaveScreen(): Promise<void> {
+    for (let attemptCount = 0; attemptCount < MAX_LEAVE_ATTEMPT_COUNT; attemptCount++) {
+      await pushPath(NEUTRAL_ROUTE.path);
+      if (await locateByText(page, NEUTRAL_ROUTE.text).isVisible()) return;
     }
-    throw new Error(`Navigation to ${path} ended at ${page.url()}`);
+    throw new Error(`The screen was not left in ${MAX_LEAVE_ATTEMPT_COUNT} attempts`);
   }
 
   /** Resets the running app's navigation to `path`, which is much faster than a page load. */
   async function navigateToPath(path: string): Promise<void> {
     await page.locator(TOAST_SELECTOR).first().waitFor({ state: "hidden" });
     // A screen that stays mounted keeps its open sheet, typed text and scroll offset.
-    if (isPathOpen(path)) await pushPathUntilOpen(NEUTRAL_PATH);
-    await pushPathUntilOpen(path);
+    if (hasScreenState) await leaveScreen();
+    hasScreenState = false;
+    await pushPath(path);
   }
 
   async function scrollDown(): Promise<void> {
@@ -149,8 +147,11 @@ export function createPageDriver(page: Page, options: PageDriverOptions): PageDr
   async function runStep(step: string): Promise<void> {
     const [name = "", value] = step.split(/[=<]/);
     if (name === "fault") return setFault(value);
-    if (step.startsWith("/")) await (isLoaded ? navigateToPath(step) : loadPage(step));
+    const isPath = step.startsWith("/");
+    hasScreenState ||= !isPath;
+    if (isPath) await (isLoaded ? navigateToPath(step) : loadPage(step));
     else if (name === "scroll") await scrollDown();
+    else if (name === "disconnect") await page.context().setOffline(true);
     else if (name === "wait") await locateByText(page, value ?? "").waitFor();
     else if (value === undefined) await tapControl(page, name);
     else if (step.includes("<")) await chooseFile(name, value);
