@@ -79,6 +79,24 @@ describe("the overdue share", () => {
     expect((await readFindings()).overdueShare).toMatchObject({ percent: 0, earlierPercent: 10 });
   });
 
+  test("uses the new schedule of an invoice that was rescheduled earlier", async () => {
+    const { ledger, id, readFindings } = await setUpSale();
+    ledger.setNow("2026-01-20T09:00:00Z");
+    const plan = { mode: "replace", monthCount: 2, firstDueDate: "2026-02-01" };
+    await rescheduleInvoice(ledger, { id, plan, reason: "Pays sooner" });
+    ledger.setNow("2026-03-15T09:00:00Z");
+
+    expect((await readFindings()).overdueShare).toMatchObject({ percent: 100, earlierPercent: 50 });
+  });
+
+  test("counts an invoice that was settled since then", async () => {
+    const { ledger, customerId, id, readFindings } = await setUpSale();
+    await addDebt(ledger, { customerId, currency: "USD", amount: "1100" });
+    await addPayment(ledger, id, 1100, { date: "2026-03-12" });
+
+    expect((await readFindings()).overdueShare).toMatchObject({ percent: 0, earlierPercent: 5 });
+  });
+
   test("counts free debts, each currency apart", async () => {
     const { ledger, customerId, readFindings } = await setUpSale();
     await addDebt(ledger, { customerId, currency: "JOD", amount: "30", dueDate: "2026-03-01" });

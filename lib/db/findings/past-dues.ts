@@ -11,6 +11,7 @@ import {
 } from "@/lib/ledger";
 
 import type { Ledger } from "../ledger";
+import { decodeInstallments } from "../records/columns";
 
 export interface PastDues {
   owedAmount: Decimal;
@@ -22,6 +23,7 @@ interface DueRow {
   owed_amount: number;
   overdue_amount: number;
   paid_amount: number;
+  installments: string;
   schedule_history: string;
 }
 
@@ -29,11 +31,11 @@ interface DueRow {
 function getOverdueAmount(ledger: Ledger, row: DueRow, date: string): number {
   const offsetMinutes = ledger.getDeviceState().utc_offset_minutes;
   const history: ReplacedSchedule[] = JSON.parse(row.schedule_history);
+  if (history.length === 0) return row.overdue_amount;
   const schedule = history.find(
     ({ replacedAt }) => getDateAtOffset(Date.parse(replacedAt), offsetMinutes) > date,
   );
-  if (!schedule) return row.overdue_amount;
-  const dueAmount = schedule.installments
+  const dueAmount = (schedule?.installments ?? decodeInstallments(row.installments, row.currency))
     .filter(({ dueDate }) => dueDate < date)
     .reduce((sum, { amount }) => sum + convertToMinorUnits(amount, row.currency), 0);
   return Math.max(dueAmount - row.paid_amount, 0);
@@ -44,16 +46,18 @@ export async function getPastDues(
   currency: Currency,
   date: string,
 ): Promise<PastDues> {
-  // Rescheduled invoices get a row each; everything else is summed into one.
+  // Rescheduled invoices get a row each; everything else is summed into one. An original schedule is
+  // in date order, so the running total before its first later row is what was due.
   const { rows } = await sql<DueRow>`
     WITH later_payments AS MATERIALIZED (
       SELECT target_id AS id, sum(amount) AS later_amount FROM payments
       WHERE date > ${date} AND currency = ${currency} AND voided_at IS NULL GROUP BY +target_id
     ),
     targets AS (
-      SELECT id, currency, schedule_history, total_amount,
+      SELECT id, currency, installments, schedule_history, total_amount,
         paid_total - coalesce(later_amount, 0) AS paid_amount,
-        (SELECT sum(value ->> 1) FROM json_each(installments) WHERE value ->> 0 < ${date}) AS due_amount
+        coalesce((SELECT (value ->> 2) - (value ->> 1) FROM json_each(installments)
+          WHERE value ->> 0 >= ${date} LIMIT 1), total_amount) AS due_amount
       FROM invoices LEFT JOIN later_payments USING (id)
       WHERE invoices.rowid IN (
         SELECT rowid FROM invoices WHERE status = 'active' AND currency = ${currency}
@@ -61,12 +65,13 @@ export async function getPastDues(
         UNION ALL SELECT rowid FROM invoices WHERE cancellation_date > ${date}
       ) AND sale_date <= ${date} AND (cancellation_date IS NULL OR cancellation_date > ${date})
       UNION ALL
-      SELECT id, currency, '[]', amount, paid_total - coalesce(later_amount, 0),
+      SELECT id, currency, '[]', '[]', amount, paid_total - coalesce(later_amount, 0),
         iif(due_date < ${date}, amount, 0)
       FROM debts LEFT JOIN later_payments USING (id) WHERE date <= ${date} AND voided_at IS NULL
     )
-    SELECT currency, schedule_history, paid_amount, sum(total_amount - paid_amount) AS owed_amount,
-      sum(max(coalesce(due_amount, 0) - paid_amount, 0)) AS overdue_amount
+    SELECT currency, installments, schedule_history, paid_amount,
+      sum(total_amount - paid_amount) AS owed_amount,
+      sum(max(due_amount - paid_amount, 0)) AS overdue_amount
     FROM targets WHERE currency = ${currency} AND paid_amount < total_amount
     GROUP BY iif(schedule_history = '[]', NULL, id)
   `.execute(ledger.db);
