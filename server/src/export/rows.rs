@@ -1,7 +1,9 @@
 //! Reads an entity's rows. Every row starts from a record as sync gives it to the caller, so an
 //! export cannot hold more than a pull.
 
-use anyhow::Result;
+use std::iter::repeat_n;
+
+use anyhow::{Result, anyhow};
 use chrono::NaiveDate;
 use serde::Deserialize;
 use serde_json::{Value, json};
@@ -119,12 +121,13 @@ impl<'a> RowReader<'a> {
                 vec![merge_objects(record, json!({ "status": status }))]
             }
             Source::Payments => {
-                let payments: Vec<Value> =
-                    serde_json::from_value(remove_field(&mut record, "payments"))?;
+                let Value::Array(payments) = remove_field(&mut record, "payments") else {
+                    return Err(anyhow!("receipt.payments is not an array").into());
+                };
                 record["receiptId"] = remove_field(&mut record, "id");
-                payments
-                    .into_iter()
-                    .map(|payment| merge_objects(record.clone(), payment))
+                repeat_n(record, payments.len())
+                    .zip(payments)
+                    .map(|(receipt, payment)| merge_objects(receipt, payment))
                     .collect()
             }
             _ => vec![record],
