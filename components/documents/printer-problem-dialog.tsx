@@ -1,7 +1,7 @@
 import { NavigationContainerRefContext, useNavigation } from "@react-navigation/native";
 import { useContext, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, ConfirmDialog } from "@/components/ui";
+import { Button, ConfirmDialog, mergeClasses } from "@/components/ui";
 import { useServices } from "@/hooks/use-services";
 import type { DocumentContent } from "@/lib/documents/content";
 import { PROBLEM_DETAILS, type PrinterProblem, type Remedy } from "./printer-problem";
@@ -52,7 +52,7 @@ export function PrinterProblemDialog({
           key={remedy}
           label={t(remedy === "retry" ? "common:actions.retry" : `actions.${remedy}`)}
           variant="soft"
-          className={index === remedies.length - 1 ? "-mb-2" : undefined}
+          className={mergeClasses(index === 0 && "mt-2", index === remedies.length - 1 && "-mb-2")}
           onPress={() => applyRemedy(remedy)}
         />
       ))}

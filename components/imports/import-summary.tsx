@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { Card, Divider, HeroCard, KeyValue, Money } from "@/components/ui";
 import type { ImportTotals } from "@/lib/import";
@@ -31,7 +32,11 @@ export function ImportSummary(props: ImportSummaryProps): ReactElement {
   return (
     <>
       {invoiceCount > 0 && (
-        <HeroCard label={t("preview.remaining")}>{renderAmounts(totals.remaining, true)}</HeroCard>
+        <HeroCard label={t("preview.remaining")}>
+          <View className="flex-row flex-wrap gap-x-5">
+            {renderAmounts(totals.remaining, true)}
+          </View>
+        </HeroCard>
       )}
       <Card>
         {invoiceCount > 0 && (

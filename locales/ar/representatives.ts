@@ -74,6 +74,7 @@ export const representatives: Translation<typeof source> = {
   },
   home: {
     search: "ابحث في عملائي",
+    myCustomers: "عملائي",
     collectedToday: "تحصيل اليوم",
     nothingCollected: "لا تحصيل اليوم بعد",
   },

@@ -67,6 +67,7 @@ export const representatives = {
   },
   home: {
     search: "Search my customers",
+    myCustomers: "My customers",
     collectedToday: "Collected today",
     nothingCollected: "Nothing collected yet today",
   },

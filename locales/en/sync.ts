@@ -43,8 +43,8 @@ export const sync = {
   downloading: "Updating your records",
   waitingTitle: "Waiting to sync",
   reviewTitle: "Needs your review",
-  reviewNotice_one: "{{count}} item was not accepted and needs a look.",
-  reviewNotice_other: "{{count}} items were not accepted and need a look.",
+  reviewNotice_one: "{{count}} item was not accepted.",
+  reviewNotice_other: "{{count}} items were not accepted.",
   reviewAction: "Review",
   allSynced: {
     title: "Everything is synced",

@@ -3,6 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { addCustomer, addPayment, addSale } from "@/testing/ledger-scenario";
 import { renderScreen } from "@/testing/render-screen";
 import { createTestLedger } from "@/testing/test-ledger";
+import { pressControl } from "@/testing/user-actions";
 
 it("totals today's payments and leaves earlier ones out", async () => {
   const ledger = await createTestLedger();
@@ -14,6 +15,14 @@ it("totals today's payments and leaves earlier ones out", async () => {
   expect(await screen.findByText("150.00 USD")).toBeOnTheScreen();
   expect(await screen.findByText("40.00 USD")).toBeOnTheScreen();
   expect(screen.queryByText("30.00 USD")).toBeNull();
+});
+
+it("starts a payment from the empty list", async () => {
+  const ledger = await createTestLedger();
+  await addSale(ledger, await addCustomer(ledger));
+  await renderScreen("CollectedToday", { ledger });
+  await pressControl("Record payment");
+  expect(await screen.findByRole("button", { name: /Sami K\./ })).toBeOnTheScreen();
 });
 
 it("says when nothing has been collected", async () => {

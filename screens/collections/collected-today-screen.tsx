@@ -1,7 +1,8 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { parseCurrencyFilter } from "@/components/home/currency-filter";
+import { CollectPayment } from "@/components/payments/collect-payment";
 import { ReceiptRow } from "@/components/payments/receipt-row";
 import { HeroCard, ListScreen, MoneyTotals } from "@/components/ui";
 import { useFormat } from "@/hooks/use-format";
@@ -11,7 +12,7 @@ import { useReceipts, useReceiptTotals } from "@/lib/queries/receipts";
 import type { ScreenProps } from "@/navigation/route";
 
 export function CollectedTodayScreen({ route }: ScreenProps<"CollectedToday">): ReactElement {
-  const { t } = useTranslation("toCollect");
+  const { t } = useTranslation(["toCollect", "payments"]);
   const { formatDate, joinParts } = useFormat();
   const today = useToday();
   const syncNow = useSyncNow();
@@ -19,6 +20,7 @@ export function CollectedTodayScreen({ route }: ScreenProps<"CollectedToday">): 
   const scope = { range: { startDate: today, endDate: today }, kind: "payment", currency } as const;
   const receipts = useReceipts(scope);
   const totals = useReceiptTotals(scope).data;
+  const [isCollecting, setIsCollecting] = useState(false);
 
   return (
     <ListScreen
@@ -40,8 +42,11 @@ export function CollectedTodayScreen({ route }: ScreenProps<"CollectedToday">): 
         tone: "success",
         title: t("collected.emptyTitle"),
         message: t("collected.emptyMessage"),
+        action: { label: t("payments:record"), onPress: () => setIsCollecting(true) },
       }}
       onRefresh={syncNow}
-    />
+    >
+      {isCollecting && <CollectPayment onClose={() => setIsCollecting(false)} />}
+    </ListScreen>
   );
 }

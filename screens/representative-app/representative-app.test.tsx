@@ -1,9 +1,10 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { listReceipts } from "@/lib/db/receipts";
-import { toPlain } from "@/testing/ledger-scenario";
+import { addCustomer, addRepresentative, toPlain } from "@/testing/ledger-scenario";
 import { renderScreen } from "@/testing/render-screen";
 import { createRepresentativeScenario } from "@/testing/role-scenario";
+import { createTestLedger, replaceAccount } from "@/testing/test-ledger";
 import { expectText, pressControl, typeText } from "@/testing/user-actions";
 
 async function renderAsRepresentative(name, prepare) {
@@ -30,6 +31,16 @@ describe("Home", () => {
     expect(toPlain(await listReceipts(ledger, { customerId: halaId }))).toMatchObject([
       { amount: "100", repId },
     ]);
+  });
+
+  it("lists the assigned customers when nothing is due", async () => {
+    const merchantLedger = await createTestLedger();
+    const repId = await addRepresentative(merchantLedger);
+    await addCustomer(merchantLedger, { name: "Hala Saleh", repId });
+    const ledger = replaceAccount(merchantLedger, { role: "rep", repId });
+    await renderScreen("RepresentativeHome", { ledger });
+    await screen.findByRole("heading", { name: "My customers" });
+    expect(await screen.findByRole("button", { name: /Hala Saleh/ })).toBeOnTheScreen();
   });
 
   it("opens a customer found by search", async () => {

@@ -5,9 +5,12 @@ import { View } from "react-native";
 import { ToCollectSection } from "@/components/collections/to-collect-section";
 import { AccountButton, HideAmountsButton } from "@/components/home/header-buttons";
 import { useGreeting } from "@/components/home/use-greeting";
+import {
+  AssignedCustomersSection,
+  CustomerSearchResults,
+} from "@/components/representatives/assigned-customers";
 import { CollectedTodaySection } from "@/components/representatives/collected-today-section";
 import { CollectionTiles } from "@/components/representatives/collection-tiles";
-import { CustomerSearchResults } from "@/components/representatives/customer-search-results";
 import { SyncNotices } from "@/components/sync/sync-notices";
 import { SyncPill } from "@/components/sync/sync-pill";
 import { ChipGroup, QueryState, Screen, SearchField } from "@/components/ui";
@@ -76,6 +79,7 @@ export function RepresentativeHomeScreen({
             {(data) => <ToCollectSection toCollect={data} />}
           </QueryState>
           <CollectedTodaySection repId={repId} />
+          {toCollect.data?.count === 0 && <AssignedCustomersSection />}
         </>
       ) : (
         <CustomerSearchResults search={search} />
