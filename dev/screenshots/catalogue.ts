@@ -169,8 +169,8 @@ export const CATALOGUE: Record<LoginName, Targets> = {
     "list-error": "fault=failed-database>/trust-receipts",
     "detail-error": "fault=failed-database>/debts/:debtId",
     "report-error": "fault=failed-database>/reports?kind=forecast",
-    "devices-loading": "fault=stalled-server>/settings/devices",
-    "devices-error": "fault=failed-server>/settings/devices",
+    "devices-error": "fault=failed-server>/settings/devices>wait=This could not be loaded",
+    "identities-loading": "fault=stalled-server>/settings/sign-in",
     "sync-error": "fault=failed-server>/settings/sync>Work online>Work online>wait=Not syncing",
     "printer-denied": `fault=denied-permission>${PRINTER_SCAN}`,
     "attachment-denied": "fault=denied-permission>/debts/:debtId>Attach>Choose a photo>scroll",
@@ -202,6 +202,7 @@ export const CATALOGUE: Record<LoginName, Targets> = {
   emptyShop: {
     home: "/",
     "to-collect": "/to-collect",
+    "collected-today": "/collected-today",
     customers: "/customers",
     invoices: "/invoices",
     "report-daily": "/reports?kind=daily",
@@ -217,6 +218,7 @@ export const CATALOGUE: Record<LoginName, Targets> = {
     activity: "/activity",
     notifications: "/notifications",
   },
+  idleRep: { home: "/", "home-lower": "/>scroll", collections: "/collections" },
   none: {
     "sign-in": "/",
     "sign-in-error": "/>Phone number=079>Send code",

@@ -6,6 +6,7 @@ import { createRepresentative } from "@/lib/db/representatives";
 import { getValueOrThrow } from "@/lib/ledger";
 
 const LONG_ENGLISH_NAME = "Abdulrahman Mohammad Abdulkareem Al-Khawaldeh Al-Bani Hassan";
+const LONG_SHOP_NAME = "Al-Khawaldeh Brothers Home Appliances and Furniture Showroom";
 const LONG_ARABIC_NAME = "عبد الرحمن محمد عبد الكريم عبد اللطيف الخوالدة بني حسن الزعبي";
 
 /** Both a representative and a customer, so that signing in offers a choice of accounts. */
@@ -21,7 +22,7 @@ export const LOGINS = {
   longText: {
     role: "merchant",
     name: LONG_ENGLISH_NAME,
-    shopName: "Al-Khawaldeh Brothers Home Appliances and Furniture Showroom",
+    shopName: LONG_SHOP_NAME,
     phone: "+962790000411",
   },
   emptyShop: {
@@ -30,16 +31,18 @@ export const LOGINS = {
     shopName: "Odeh Mobile",
     phone: "+962790000501",
   },
+  /** A representative of `longText`, with nothing to collect. */
+  idleRep: { role: "rep", name: "Basem Nimer", shopName: LONG_SHOP_NAME, phone: "+962790000413" },
 } as const satisfies Record<string, TestLogin>;
 
 /** `none` is signed out. */
 export type LoginName = keyof typeof LOGINS | "none";
 
 async function populateLongTextShop(timeline: Timeline): Promise<void> {
-  const representative = { name: LONG_ARABIC_NAME, phone: SHARED_PHONE };
-  const { id: repId } = getValueOrThrow(
-    await createRepresentative(timeline.ledger, representative),
-  );
+  const repIds: string[] = [];
+  for (const { name, phone } of [{ name: LONG_ARABIC_NAME, phone: SHARED_PHONE }, LOGINS.idleRep]) {
+    repIds.push(getValueOrThrow(await createRepresentative(timeline.ledger, { name, phone })).id);
+  }
   const terms = { price: 987_654_321.125, months: 3, paid: 1, lastPaidDaysAgo: 0, hasNoCost: true };
   const item = "Samsung side-by-side refrigerator with ice maker, 845 litres";
   const customers = [
@@ -50,8 +53,13 @@ async function populateLongTextShop(timeline: Timeline): Promise<void> {
       debt: { amount: 123_456_789.125, note: item, dueIn: -3 },
       sales: [{ ...terms, item, price: 876_543_210.25, currency: "USD" as const, dueIn: 0 }],
     },
+    {
+      name: "Huda Salem",
+      rep: 1,
+      sales: [{ item: "Oven", price: 300, months: 6, paid: 1, dueIn: 12 }],
+    },
   ];
-  for (const customer of customers) scheduleCustomer(timeline, customer, [repId]);
+  for (const customer of customers) scheduleCustomer(timeline, customer, repIds);
   await timeline.run();
 }
 

@@ -124,7 +124,8 @@ export function createPageDriver(page: Page, options: PageDriverOptions): PageDr
   async function navigateToPath(path: string): Promise<void> {
     await page.locator(TOAST_SELECTOR).first().waitFor({ state: "hidden" });
     // A screen that stays mounted keeps its open sheet, typed text and scroll offset.
-    if (hasScreenState) await leaveScreen();
+    const isSameRoute = new URL(path, page.url()).pathname === new URL(page.url()).pathname;
+    if (hasScreenState || isSameRoute) await leaveScreen();
     hasScreenState = false;
     await pushPath(path);
   }

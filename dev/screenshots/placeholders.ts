@@ -44,7 +44,8 @@ export function createRecordPlaceholders(ledger: Ledger): Placeholders {
     supplierId: () => getFirstId(listParties(ledger, { kind: "supplier" })),
     shareholderId: () => getFirstId(listParties(ledger, { kind: "shareholder" })),
     trustReceiptId: () => getFirstId(listTrustReceipts(ledger, {})),
-    repId: () => getFirstId(listRepresentatives(ledger)),
+    repId: async () =>
+      (await listRepresentatives(ledger)).find(({ name }) => name !== LOGINS.idleRep.name)?.id,
     newsId: () => getFirstId(listNews(ledger, {})),
   };
 }
