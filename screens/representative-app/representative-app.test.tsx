@@ -1,10 +1,10 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
+import { listInvoices } from "@/lib/db/invoices";
 import { listReceipts } from "@/lib/db/receipts";
-import { addCustomer, addRepresentative, toPlain } from "@/testing/ledger-scenario";
+import { addPayment, toPlain } from "@/testing/ledger-scenario";
 import { renderScreen } from "@/testing/render-screen";
 import { createRepresentativeScenario } from "@/testing/role-scenario";
-import { createTestLedger, replaceAccount } from "@/testing/test-ledger";
 import { expectText, pressControl, typeText } from "@/testing/user-actions";
 
 async function renderAsRepresentative(name, prepare) {
@@ -34,11 +34,11 @@ describe("Home", () => {
   });
 
   it("lists the assigned customers when nothing is due", async () => {
-    const merchantLedger = await createTestLedger();
-    const repId = await addRepresentative(merchantLedger);
-    await addCustomer(merchantLedger, { name: "Hala Saleh", repId });
-    const ledger = replaceAccount(merchantLedger, { role: "rep", repId });
-    await renderScreen("RepresentativeHome", { ledger });
+    await renderAsRepresentative("RepresentativeHome", async ({ merchantLedger }) => {
+      for (const { id, remainingAmount } of await listInvoices(merchantLedger, {})) {
+        if (remainingAmount.gt(0)) await addPayment(merchantLedger, id, remainingAmount.toFixed());
+      }
+    });
     await screen.findByRole("heading", { name: "My customers" });
     expect(await screen.findByRole("button", { name: /Hala Saleh/ })).toBeOnTheScreen();
   });
