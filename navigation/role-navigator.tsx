@@ -75,8 +75,8 @@ function TabNavigator({ tabs }: Pick<RoleRoutes, "tabs">): ReactElement {
                 align="center"
                 numberOfLines={1}
                 maxFontSizeMultiplier={Math.min(1.1, fittingFontScale)}
-                className="-mx-1"
-                style={{ fontSize: 11 }}
+                // The longest label needs the tab's padding too, on the narrowest screen.
+                style={{ fontSize: 11, marginHorizontal: -5, maxWidth: 120 }}
               >
                 {t(`tabs.${tab}`)}
               </Text>

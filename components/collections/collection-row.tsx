@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { Avatar, Badge, Button, ListRow, Money, Text } from "@/components/ui";
 import { useFormat } from "@/hooks/use-format";
+import { useAppearance } from "@/hooks/use-theme";
 import type { CollectionItem } from "@/lib/db/to-collect";
 import { useToday } from "@/lib/queries";
 
@@ -31,6 +32,8 @@ export function CollectionRow({ item, onCollect }: CollectionRowProps): ReactEle
   const { t } = useTranslation(["toCollect", "common"]);
   const { formatDate } = useFormat();
   const navigation = useNavigation();
+  const { fontScale, fittingFontScale } = useAppearance();
+  const hasRoomForAvatar = fontScale <= fittingFontScale;
   const isDueToday = item.dueDate === useToday();
   const { customerId, name, dueDate, daysOverdue } = item;
   const tone = daysOverdue > 0 ? "danger" : isDueToday ? "warning" : "muted";
@@ -44,7 +47,7 @@ export function CollectionRow({ item, onCollect }: CollectionRowProps): ReactEle
   return (
     <ListRow
       title={name}
-      leading={<Avatar name={name} />}
+      leading={hasRoomForAvatar ? <Avatar name={name} /> : undefined}
       subtitle={
         <>
           <Text variant="caption" tone={tone} className="max-w-full">

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { useIsNarrowLayout } from "@/hooks/use-theme";
 import { useLedger } from "@/lib/queries";
 
 const NOON_HOUR = 12;
@@ -12,5 +13,6 @@ export function useGreeting(fullName: string): string {
   const { t } = useTranslation("home");
   const hour = useLedger().getNow().getHours();
   const dayPart = hour < NOON_HOUR ? "morning" : hour < EVENING_HOUR ? "afternoon" : "evening";
-  return t(`greeting.${dayPart}`, { name: FIRST_NAME_PATTERN.exec(fullName.trim())?.[0] ?? "" });
+  const kind = useIsNarrowLayout() ? "short" : dayPart;
+  return t(`greeting.${kind}`, { name: FIRST_NAME_PATTERN.exec(fullName.trim())?.[0] ?? "" });
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import type { Tone } from "@/constants/theme";
-import { useIsNarrowLayout } from "@/hooks/use-theme";
+import { useAppearance, useIsNarrowLayout } from "@/hooks/use-theme";
 
 import { Card } from "./card";
 import { IconTile, type IconName } from "./icon";
@@ -28,6 +28,7 @@ interface ActionGridProps {
 
 export function ActionGrid({ actions, maxColumnCount = 4 }: ActionGridProps): ReactElement | null {
   const isNarrowLayout = useIsNarrowLayout();
+  const { fittingFontScale } = useAppearance();
   const shownActions = actions.filter((action) => action !== false);
   if (shownActions.length === 0) return null;
   const columnCount = Math.min(shownActions.length, maxColumnCount);
@@ -47,7 +48,7 @@ export function ActionGrid({ actions, maxColumnCount = 4 }: ActionGridProps): Re
               weight="semibold"
               tone={disabled ? "muted" : "foreground"}
               align="center"
-              maxFontSizeMultiplier={1.15}
+              maxFontSizeMultiplier={Math.min(1.15, fittingFontScale)}
               style={isNarrowLayout ? { fontSize: 11 } : undefined}
               className="max-w-full"
             >

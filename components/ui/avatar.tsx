@@ -12,10 +12,9 @@ function getInitials(name: string): string {
     .trim()
     .split(/\s+/)
     .map((word) => Array.from(word)[0] ?? "");
-  return initials
-    .slice(0, containsArabic(name) ? 1 : 2)
-    .join("")
-    .toUpperCase();
+  if (!containsArabic(name)) return initials.slice(0, 2).join("").toUpperCase();
+  // A lone heh looks like the digit five, so it is written in its initial form.
+  return initials[0] === "ه" ? "هـ" : (initials[0] ?? "");
 }
 
 function getAvatarColor(name: string): string | undefined {

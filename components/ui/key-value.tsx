@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
+import { useAppearance } from "@/hooks/use-theme";
+
 import { Text } from "./text";
 
 interface KeyValueProps {
@@ -12,9 +14,16 @@ interface KeyValueProps {
 
 /** A labelled figure. Stack several in a `Card`, with `<Divider dashed />` before a total. */
 export function KeyValue({ label, value, testID }: KeyValueProps): ReactElement {
+  const { fontScale } = useAppearance();
+  // Enlarged text moves the value to a line of its own before it breaks a word of the label.
+  const labelBasis = fontScale > 1 ? 90 * fontScale : 0;
   return (
-    <View testID={testID} className="flex-row items-center justify-between gap-4">
-      <Text tone="muted" className="shrink" style={{ fontSize: 14 }}>
+    <View testID={testID} className="flex-row flex-wrap items-center justify-end gap-x-3">
+      <Text
+        tone="muted"
+        className="min-w-0 shrink grow"
+        style={{ fontSize: 14, flexBasis: labelBasis }}
+      >
         {label}
       </Text>
       <View className="max-w-[65%] items-end">

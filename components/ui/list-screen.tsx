@@ -2,6 +2,7 @@ import { FlashList, type ListRenderItem } from "@shopify/flash-list";
 import { useCallback, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 
+import { mergeClasses } from "./class-names";
 import { SearchField, type SearchFieldProps } from "./input";
 import { FAB_CLEARANCE, Screen, useRefreshControl, type ScreenProps } from "./screen";
 import {
@@ -39,6 +40,8 @@ export function QueryList<Item>(props: QueryListProps<Item>): ReactElement {
     [renderItem],
   );
 
+  const isAloneOnScreen = !header && !search && (query.isError || query.data !== undefined);
+
   function renderPlaceholder(): ReactElement {
     if (query.isError) return <ErrorState onRetry={() => query.refetch()} />;
     if (query.data === undefined) return <SkeletonList />;
@@ -58,7 +61,11 @@ export function QueryList<Item>(props: QueryListProps<Item>): ReactElement {
         keyExtractor={props.getKey}
         renderItem={renderRow}
         ListHeaderComponent={header ? <View className="gap-3 px-4 pb-3 pt-1">{header}</View> : null}
-        ListEmptyComponent={<View className="px-4">{renderPlaceholder()}</View>}
+        ListEmptyComponent={
+          <View className={mergeClasses("px-4", isAloneOnScreen && "pt-20")}>
+            {renderPlaceholder()}
+          </View>
+        }
         contentContainerStyle={{ paddingBottom: bottomPadding }}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

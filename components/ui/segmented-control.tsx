@@ -30,7 +30,7 @@ export function SegmentedControl<Value extends string>({
           >
             <View
               className={mergeClasses(
-                "grow justify-center rounded-[10px] border px-1.5",
+                "grow justify-center rounded-[10px] border px-0.5",
                 isSelected ? "border-border bg-raised" : "border-transparent bg-neutral-soft",
               )}
             >

@@ -3,6 +3,7 @@ import type { Translation } from "../translation";
 
 export const home: Translation<typeof source> = {
   greeting: {
+    short: "أهلاً {{name}}",
     morning: "صباح الخير يا {{name}}",
     afternoon: "مساء الخير يا {{name}}",
     evening: "مساء الخير يا {{name}}",

@@ -39,6 +39,7 @@ export function InvoicesScreen({ route, navigation }: ScreenProps<"Invoices">): 
   const { data: totals, isPending: areTotalsPending } = useInvoiceTotals(scope);
   // The summary stands above the rows, which would move under a finger if they came first.
   const rows = areTotalsPending ? undefined : invoices.data;
+  const hasNoInvoices = totals?.counts.all === 0 && search === "" && filter === "all";
   const newSale = { label: t("sales:title"), onPress: () => navigation.navigate("NewSale") };
 
   const renderInvoice = useCallback(
@@ -75,15 +76,15 @@ export function InvoicesScreen({ route, navigation }: ScreenProps<"Invoices">): 
           onPress={() => navigation.navigate("Calculator")}
         />
       }
-      fab={newSale}
+      fab={!hasNoInvoices && newSale}
       query={{ data: rows, isError: invoices.isError, refetch: invoices.refetch }}
       getKey={({ id }) => id}
       renderItem={renderInvoice}
-      search={{
-        value: search,
-        placeholder: t("list.search"),
-        onChangeText: setSearch,
-      }}
+      search={
+        hasNoInvoices
+          ? undefined
+          : { value: search, placeholder: t("list.search"), onChangeText: setSearch }
+      }
       isFiltered={filter !== "all"}
       empty={{
         icon: "receipt-long",
@@ -92,22 +93,29 @@ export function InvoicesScreen({ route, navigation }: ScreenProps<"Invoices">): 
         action: newSale,
       }}
       header={
-        <>
-          <ChipGroup
-            label={t("list.filter")}
-            options={filterOptions}
-            value={filter}
-            onChange={(value) => navigation.setParams({ filter: value })}
-          />
-          {totals && listTotals(totals.remainingAmounts).length > 0 && (
-            <Card testID="invoice-totals" tone="primary" className="gap-1">
-              <Text variant="caption">
-                {t(filter === "overdue" ? "list.remainingOverdue" : "list.remaining")}
-              </Text>
-              <MoneyTotals totals={totals.remainingAmounts} size="xl" tone="primary" layout="row" />
-            </Card>
-          )}
-        </>
+        !hasNoInvoices && (
+          <>
+            <ChipGroup
+              label={t("list.filter")}
+              options={filterOptions}
+              value={filter}
+              onChange={(value) => navigation.setParams({ filter: value })}
+            />
+            {totals && listTotals(totals.remainingAmounts).length > 0 && (
+              <Card testID="invoice-totals" tone="primary" className="gap-1">
+                <Text variant="caption">
+                  {t(filter === "overdue" ? "list.remainingOverdue" : "list.remaining")}
+                </Text>
+                <MoneyTotals
+                  totals={totals.remainingAmounts}
+                  size="xl"
+                  tone="primary"
+                  layout="row"
+                />
+              </Card>
+            )}
+          </>
+        )
       }
       onRefresh={syncNow}
       onEndReached={() => loadMore(invoices.data?.length)}
