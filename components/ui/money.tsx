@@ -1,6 +1,6 @@
 import Decimal from "decimal.js";
 import { memo, type ReactElement } from "react";
-import { StyleSheet, Text as NativeText, View } from "react-native";
+import { Platform, StyleSheet, Text as NativeText, View } from "react-native";
 
 import { FONT_FAMILIES, type TextTone } from "@/constants/theme";
 import { HIDDEN_AMOUNT, useFormat } from "@/hooks/use-format";
@@ -21,9 +21,11 @@ const MONEY_SIZES = {
   hero: { fontSize: 34, fittingLength: 11 },
 };
 
+/** In a browser the small currency would inherit the figures' line height and make the line taller. */
+const CURRENCY_LINE_HEIGHT = Platform.OS === "web" ? 12 : undefined;
 const CURRENCY_STYLES = {
-  ltr: getFontStyle(FONT_FAMILIES.latin.regular, 11),
-  rtl: getFontStyle(FONT_FAMILIES.arabic.regular, 12),
+  ltr: getFontStyle(FONT_FAMILIES.latin.regular, 11, CURRENCY_LINE_HEIGHT),
+  rtl: getFontStyle(FONT_FAMILIES.arabic.regular, 12, CURRENCY_LINE_HEIGHT),
 };
 
 const styles = StyleSheet.create({ figures: { fontVariant: ["tabular-nums"] } });
