@@ -11,7 +11,7 @@ use wafi_protocol::records::{PaymentKind, PaymentTargetType};
 use wafi_protocol::values::Currency;
 
 use super::context::MutationError;
-use super::rows::ShopReader;
+use super::rows::{RecordRow, ShopReader};
 
 pub type PaymentTargets = HashMap<(PaymentTargetType, Uuid), PaymentTarget>;
 
@@ -68,47 +68,48 @@ impl PaymentTarget {
     }
 }
 
+/// Takes the shop id and the targets' ids.
+pub const PAYMENT_TARGETS_SQL: &str = "
+    SELECT target.*,
+           (SELECT rep_id FROM customers WHERE shop_id = $1 AND id = target.customer_id) AS rep_id,
+           ARRAY(
+               SELECT (kind, amount, balance_after, date, rep_id, device_code)
+               FROM payments,
+               LATERAL (SELECT kind, date, rep_id, device_code FROM receipts
+                        WHERE shop_id = $1 AND id = receipt_id AND voided_at IS NULL LIMIT 1) AS receipt
+               WHERE shop_id = $1 AND target_id = target.id AND target_type = target.target_type
+           ) AS payments
+    FROM UNNEST($2) AS requested (id), LATERAL (
+        (SELECT 'invoice' AS target_type, id, customer_id, currency, total_amount, sale_date AS date,
+                cancelled_at IS NOT NULL AS is_closed
+         FROM invoices WHERE shop_id = $1 AND id = requested.id LIMIT 1)
+        UNION ALL
+        (SELECT 'debt', id, customer_id, currency, amount, date, voided_at IS NOT NULL
+         FROM debts WHERE shop_id = $1 AND id = requested.id LIMIT 1)
+    ) AS target";
+
 pub async fn load_payment_targets(
     reader: &mut ShopReader<'_>,
     ids: &[Uuid],
 ) -> Result<PaymentTargets> {
-    let mut ids = ids.to_vec();
-    ids.sort_unstable();
-    ids.dedup();
-    let sql = "
-        SELECT target.*,
-               (SELECT rep_id FROM customers WHERE shop_id = $1 AND id = target.customer_id) AS rep_id,
-               ARRAY(
-                   SELECT (kind, amount, balance_after, date, rep_id, device_code)
-                   FROM payments,
-                   LATERAL (SELECT kind, date, rep_id, device_code FROM receipts
-                            WHERE shop_id = $1 AND id = receipt_id AND voided_at IS NULL LIMIT 1) AS receipt
-                   WHERE shop_id = $1 AND target_id = target.id AND target_type = target.target_type
-               ) AS payments
-        FROM UNNEST($2) AS requested (id), LATERAL (
-            (SELECT 'invoice' AS target_type, id, customer_id, currency, total_amount, sale_date AS date,
-                    cancelled_at IS NOT NULL AS is_closed
-             FROM invoices WHERE shop_id = $1 AND id = requested.id LIMIT 1)
-            UNION ALL
-            (SELECT 'debt', id, customer_id, currency, amount, date, voided_at IS NOT NULL
-             FROM debts WHERE shop_id = $1 AND id = requested.id LIMIT 1)
-        ) AS target";
     let entries = reader
-        .fetch_by_ids(sql, &ids, |row| {
-            let payments: Vec<PaymentColumns> = row.get("payments")?;
-            let target = PaymentTarget {
-                customer_id: row.get("customer_id")?,
-                rep_id: row.get("rep_id")?,
-                currency: row.get("currency")?,
-                total_amount: row.get("total_amount")?,
-                date: row.get("date")?,
-                is_closed: row.get("is_closed")?,
-                payments: payments.into_iter().map(build_counted_payment).collect(),
-            };
-            Ok(((row.get("target_type")?, row.get("id")?), target))
-        })
+        .fetch_by_ids(PAYMENT_TARGETS_SQL, ids, read_payment_target)
         .await?;
     Ok(PaymentTargets::from_iter(entries))
+}
+
+pub fn read_payment_target(row: &RecordRow) -> Result<((PaymentTargetType, Uuid), PaymentTarget)> {
+    let payments: Vec<PaymentColumns> = row.get("payments")?;
+    let target = PaymentTarget {
+        customer_id: row.get("customer_id")?,
+        rep_id: row.get("rep_id")?,
+        currency: row.get("currency")?,
+        total_amount: row.get("total_amount")?,
+        date: row.get("date")?,
+        is_closed: row.get("is_closed")?,
+        payments: payments.into_iter().map(build_counted_payment).collect(),
+    };
+    Ok(((row.get("target_type")?, row.get("id")?), target))
 }
 
 type PaymentColumns = (

@@ -69,8 +69,8 @@ impl InvoiceRun {
             NumberRegistry::load(transaction, Sequence::Invoice, invoice_numbers).await?;
         let today = transaction.today;
         let reader = &mut transaction.reader();
-        let receipt_keys =
-            receipts::find_known_keys(reader, &receipt_ids, &receipt_numbers).await?;
+        let (receipt_keys, _) =
+            receipts::load_stored_state(reader, &receipt_ids, &receipt_numbers, Vec::new()).await?;
         Ok(Self {
             today,
             used_ids: find_invoice_ids(reader, &ids).await?,

@@ -13,11 +13,12 @@ use super::notices::build_receipt_notice;
 use super::rules::{
     check_balance, check_duplicate, check_payment_date, check_shape, extract_facts, match_targets,
 };
-use super::store::{AuthoredReceipt, find_known_keys, load_pending_voids, queue_receipts};
+use super::store::{AuthoredReceipt, load_pending_voids, queue_receipts};
+use super::stored_state::load_stored_state;
 use crate::ledger::checks::{check_past_date, require};
 use crate::ledger::context::{MutationContext, MutationOutcome, Scope, Submission, Verdict};
 use crate::ledger::numbers::{NumberRegistry, Sequence};
-use crate::ledger::payment_targets::{CountedPayment, PaymentTargets, load_payment_targets};
+use crate::ledger::payment_targets::{CountedPayment, PaymentTargets};
 use crate::ledger::rejected_payments::Retries;
 use crate::ledger::representatives::find_rep_ids;
 use crate::ledger::rows::collect_column;
@@ -80,14 +81,14 @@ impl ReceiptRun {
         let numbers = collect_column(inputs, |input| &input.number);
         let today = transaction.today;
         let reader = &mut transaction.reader();
-        let known_keys = find_known_keys(reader, &ids, &numbers).await?;
+        let (known_keys, targets) = load_stored_state(reader, &ids, &numbers, target_ids).await?;
         Ok(Self {
             today,
             used_ids: HashSet::from_iter(known_keys.receipt_ids),
             rep_ids: find_rep_ids(reader, &rep_ids).await?,
             pending_voids: load_pending_voids(reader, &known_keys.pending_void_ids).await?,
             numbers: NumberRegistry::new(Sequence::Receipt, known_keys.numbers),
-            targets: load_payment_targets(reader, &target_ids).await?,
+            targets,
             retries: Retries::load(reader, &known_keys.rejected_payment_ids).await?,
             receipts: Vec::new(),
             notices: Vec::new(),

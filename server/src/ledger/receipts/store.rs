@@ -5,7 +5,6 @@ use std::collections::HashMap;
 use anyhow::{Context, Result};
 use uuid::Uuid;
 use wafi_protocol::records::{Payment, Receipt, RecordType, Void};
-use wafi_protocol::values::DocumentNumber;
 
 use crate::ledger::attachments::delete_owned_attachments;
 use crate::ledger::rows::{ShopReader, collect_column, encrypt_column};
@@ -55,42 +54,6 @@ pub async fn load_invoice_receipts(
         .fetch_by_ids(sql, &[invoice_id], |row| row.get("receipt_id"))
         .await?;
     load_receipts(reader, &receipt_ids).await
-}
-
-/// Those of a run's receipt ids and numbers that the shop has stored before, which is usually none.
-#[derive(sqlx::FromRow)]
-pub struct KnownKeys {
-    pub receipt_ids: Vec<Uuid>,
-    pub pending_void_ids: Vec<Uuid>,
-    pub rejected_payment_ids: Vec<Uuid>,
-    pub numbers: Vec<DocumentNumber>,
-}
-
-pub async fn find_known_keys(
-    reader: &mut ShopReader<'_>,
-    ids: &[Uuid],
-    numbers: &[&DocumentNumber],
-) -> Result<KnownKeys> {
-    Ok(sqlx::query_as(
-        "SELECT ARRAY(
-                    SELECT receipt.id FROM UNNEST($2) AS requested (id),
-                    LATERAL (SELECT id FROM receipts WHERE shop_id = $1 AND id = requested.id LIMIT 1) AS receipt
-                ) AS receipt_ids,
-                ARRAY(SELECT receipt_id FROM pending_voids WHERE shop_id = $1 AND receipt_id = ANY($2))
-                    AS pending_void_ids,
-                ARRAY(SELECT id FROM rejected_payments WHERE shop_id = $1 AND id = ANY($2))
-                    AS rejected_payment_ids,
-                ARRAY(
-                    SELECT used.number FROM UNNEST($3) AS requested (number),
-                    LATERAL (SELECT number FROM document_numbers
-                             WHERE shop_id = $1 AND sequence = 'receipt' AND number = requested.number LIMIT 1) AS used
-                ) AS numbers",
-    )
-    .bind(reader.shop_id)
-    .bind(ids)
-    .bind(numbers)
-    .fetch_one(&mut *reader.connection)
-    .await?)
 }
 
 pub async fn queue_receipts(
