@@ -13,7 +13,7 @@ const FILES_PER_DATABASE = 3;
 let engine: { sqlite: Sqlite3Static; pool: SAHPoolUtil } | undefined;
 const databases = new Map<string, Database>();
 
-async function loadSqlite(wasmUrl: string): Promise<Sqlite3Static> {
+async function loadSqlite(wasmUrl: string): ReturnType<typeof initializeSqlite> {
   const response = await fetch(wasmUrl);
   if (!response.ok) throw new Error(`GET ${wasmUrl} returned ${response.status}`);
   return initializeSqlite({ wasmBinary: await response.arrayBuffer() });
