@@ -104,6 +104,10 @@ async fn load_session(state: &AppState, token: &str) -> Result<KnownSession, Api
 }
 
 /// Reads the session and locks its shop's row in one round trip.
+///
+/// After waiting for a lock, PostgreSQL reads only the locked rows again. The session's row is
+/// locked too, so that a revocation during the wait is seen. The shop's lock must come first, as
+/// it does in every other transaction.
 pub async fn load_session_and_lock_shop(
     state: &AppState,
     connection: &mut PgConnection,
@@ -113,7 +117,7 @@ pub async fn load_session_and_lock_shop(
         state,
         connection,
         token.0.clone(),
-        "FOR NO KEY UPDATE OF shops",
+        "FOR NO KEY UPDATE OF shops, s",
     )
     .await
 }

@@ -3,7 +3,7 @@ use reqwest::Method;
 use serde_json::json;
 
 use super::support::*;
-use crate::harness::send_request;
+use crate::harness::{send_request, wait_until};
 
 #[actix_web::test]
 async fn answers_repeated_mutation_with_stored_result() {
@@ -247,4 +247,38 @@ async fn never_overpays_under_concurrent_pushes() {
         5
     );
     assert_eq!(shop.merchant.list("rejected_payment").await.len(), 7);
+}
+
+#[actix_web::test]
+async fn refuses_push_whose_session_is_revoked_while_it_waits_for_the_shop_lock() {
+    let shop = TestShop::open().await;
+    let rep = shop.add_rep(REP_PHONE).await;
+    let receipt = rep.build_receipt(&shop.sale, "110");
+    let pool = &shop.app.state.pool;
+    let mut transaction = pool.begin().await.unwrap();
+    sqlx::query("SELECT FROM shops FOR NO KEY UPDATE")
+        .execute(&mut *transaction)
+        .await
+        .unwrap();
+    let revocation = async {
+        wait_until("the push waits for the lock", async || {
+            let query = sqlx::query_scalar(
+                "SELECT EXISTS (SELECT FROM pg_stat_activity
+                                WHERE datname = current_database() AND wait_event = 'transactionid')",
+            );
+            query.fetch_one(pool).await.unwrap()
+        })
+        .await;
+        sqlx::query("UPDATE sessions SET revoked_at = now() WHERE account_id = $1")
+            .bind(rep.user.account.id)
+            .execute(&mut *transaction)
+            .await
+            .unwrap();
+        transaction.commit().await.unwrap();
+    };
+
+    let (response, ()) = tokio::join!(rep.post_mutations("/sync", [&receipt]), revocation);
+
+    response.assert_error(401, "session_revoked");
+    assert!(shop.merchant.list("receipt").await.is_empty());
 }
