@@ -67,8 +67,8 @@ async fn erase_sign_ins(
     set_signed_in_at(connection, caller.shop_id, caller.role, record_id, None).await
 }
 
-/// Deleting the row deletes the shop from every table. The key goes with the row, so the files are unreadable even
-/// before their job has run.
+/// Deleting the row deletes the shop from every table. The key goes with the row, so the files are
+/// unreadable even before their job has run.
 async fn delete_shop(connection: &mut PgConnection, shop_id: Uuid) -> Result<(), ApiError> {
     sqlx::query!(
         "INSERT INTO deleted_accounts (id) SELECT id FROM accounts WHERE shop_id = $1",

@@ -189,7 +189,7 @@ impl<'a> ShopTransaction<'a> {
     }
 
     /// Queues the notices, and gives each changed record its next version. Only writes that change
-    /// no record may follow it.
+    /// no record may follow it, and no `send_writes`: `commit` pushes no notice that is stored already.
     pub fn assign_versions(&mut self) {
         let notices = std::mem::take(&mut self.notices);
         queue_notices(self, &notices);

@@ -43,6 +43,7 @@ pub async fn execute_with_pushes(
     if notices.is_empty() {
         return writes.execute(reader.connection).await;
     }
+    // The query sees `notifications` as it was before `writes`, so NOT EXISTS selects the new ones.
     let sql = "
         SELECT notice.id, session.id, session.push_token
         FROM (SELECT UNNEST(?) AS id, UNNEST(?) AS customer_id) AS notice,
@@ -62,7 +63,8 @@ pub async fn execute_with_pushes(
         .bind(collect_column(notices, |notice| notice.id))
         .bind(collect_column(notices, |notice| notice.customer_id));
 
-    // An installation that signed in again has its token on two sessions; the newer one is kept.
+    // An installation that signed in again has its token on two sessions. Their ids are
+    // time-ordered, so the greater one is kept.
     let mut session_ids: BTreeMap<(Uuid, String), Uuid> = BTreeMap::new();
     for row in writes.execute_with_query(reader.connection, sql).await? {
         let (notification_id, session_id, push_token) = <(Uuid, Uuid, &[u8])>::from_row(&row)?;

@@ -44,6 +44,23 @@ async fn notifies_customer_once_of_a_repeated_payment() {
 }
 
 #[actix_web::test]
+async fn pushes_nothing_for_a_notification_that_is_stored_already() {
+    let shop = TestShop::open().await;
+    let customer = shop.sign_in(CUSTOMER_PHONE).await;
+    customer.register_push_token("token", "en").await;
+    let receipt = shop.pay("150").await;
+    sqlx::raw_sql("DELETE FROM receipts; DELETE FROM document_numbers")
+        .execute(&shop.app.state.pool)
+        .await
+        .unwrap();
+
+    shop.merchant.accept(&receipt.to_retry()).await;
+
+    assert_eq!(customer.list("notification").await.len(), 1);
+    assert_eq!(list_push_bodies(&shop).await.len(), 1);
+}
+
+#[actix_web::test]
 async fn pushes_once_per_installation_in_its_language() {
     let shop = TestShop::open().await;
     for (token, language) in [("phone", "ar"), ("phone", "ar"), ("tablet", "en")] {
