@@ -2,6 +2,7 @@ import { act, renderHook, screen, waitFor } from "@testing-library/react-native"
 import { Text } from "react-native";
 
 import { countCustomers } from "@/lib/db/customers";
+import { applyPage } from "@/lib/db/replication/apply-page";
 import { addCustomer } from "@/testing/ledger-scenario";
 import { renderComponent } from "@/testing/render-screen";
 import { createTestLedger } from "@/testing/test-ledger";
@@ -67,4 +68,14 @@ test("a covered screen reads again only when it regains the focus", async () => 
 
   await screen.findByText("Count 2");
   expect(read).toHaveBeenCalledTimes(2);
+});
+
+test("today follows a correction of the clock that an empty pull brings", async () => {
+  const ledger = await createTestLedger({ now: "2026-03-10T09:00:00Z" });
+  const { result } = renderWithLedger(ledger, useToday);
+  const page = { records: [], tombstones: [], cursor: "2", hasMore: false, isReset: false };
+
+  await act(() => applyPage(ledger, page, { server_offset_ms: 5 * 24 * 60 * 60 * 1000 }));
+
+  expect(result.current).toBe("2026-03-15");
 });

@@ -23,6 +23,8 @@ export type Page = Pick<PullResponse, "records" | "tombstones" | "cursor" | "has
 
 /** Bounds the work between two statements, so that a page does not block input. */
 const CHUNK_RECORD_COUNT = 500;
+/** Network latency alone changes `server_offset_ms` by less. */
+const CLOCK_TOLERANCE_MS = 60_000;
 
 /** Leaves out the record types of a newer server. */
 function listPageStates(page: Page): RecordState[] {
@@ -37,7 +39,7 @@ async function rebaseStates(ledger: Ledger, serverStates: RecordState[]): Promis
   const touchedRows = await ledger.db
     .selectFrom("confirmed_records")
     .select(["record_type as type", "record_id as id"])
-    // Spares SQLite reading the list while the outbox is empty.
+    // With an empty outbox, SQLite then skips parsing the id list.
     .where(sql<boolean>`EXISTS (SELECT 1 FROM confirmed_records)`)
     .where("record_id", "in", toSqlList(serverStates.map(({ id }) => id)))
     .execute();
@@ -120,6 +122,14 @@ async function applyResetPage(ledger: Ledger, page: Page, isFirstPage: boolean):
   await rebuildIndexesAndCaches(db);
 }
 
+/** Subscribers derive today's date and the next midnight from the clock. */
+function hasClockChanged(previous: DeviceState, next: DeviceState): boolean {
+  return (
+    next.utc_offset_minutes !== previous.utc_offset_minutes ||
+    Math.abs(next.server_offset_ms - previous.server_offset_ms) > CLOCK_TOLERANCE_MS
+  );
+}
+
 /**
  * Applies a page, its cursor and `deviceFields` in one transaction. The page must be the answer to
  * a pull with the ledger's current cursor.
@@ -141,7 +151,8 @@ export async function applyPage(
     is_resetting: encodeFlag(isReset && page.hasMore),
     record_format_version: isFirstPage ? RECORD_FORMAT_VERSION : state.record_format_version,
   };
-  if (!isDownload && page.records.length + page.tombstones.length === 0) {
+  const isEmpty = page.records.length + page.tombstones.length === 0;
+  if (!isDownload && isEmpty && !hasClockChanged(state, { ...state, ...deviceFields })) {
     return updateDeviceState(outerLedger, newDeviceFields);
   }
 
