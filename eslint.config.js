@@ -188,6 +188,11 @@ module.exports = defineConfig([
           message:
             "A phone's TextDecoder reads only UTF-8. Use @exodus/bytes for another encoding.",
         },
+        {
+          selector:
+            ":not(JSXAttribute, JSXElement[openingElement.name.name='Text']) > JSXExpressionContainer > Literal[value=' ']",
+          message: "React Native renders a string, even a space, only inside Text.",
+        },
       ],
     },
   },

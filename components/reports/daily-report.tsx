@@ -81,7 +81,6 @@ function DayFigures({ date, figures }: { date: string; figures: DailyFigures }):
         notes={listProfitNotes(t, figures, (amount) => formatPrivateMoney(amount, currency))}
       />
       <Deferred>
-        {" "}
         <CollectionsChart date={date} currency={currency} />
         <FigureSection group={buildDrawerGroup(t, figures)} currency={currency} />
         <FigureSection group={buildNetCashGroup(t, figures)} currency={currency} />
