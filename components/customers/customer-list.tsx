@@ -32,9 +32,10 @@ export function CustomerList({ currentCustomerId, onOpen }: CustomerListProps): 
   const [openSheet, setOpenSheet] = useState<"sort" | "form" | null>(null);
   const { limit, loadMore } = usePageLimit([filter, sort, search].join());
   const customers = useCustomers({ search, filter, sort, limit });
-  const counts = useCustomerCounts({ search }).data;
+  const { data: counts, isPlaceholderData } = useCustomerCounts({ search });
   const addAction = { label: t("add"), onPress: () => setOpenSheet("form") };
-  const hasCustomers = counts?.all !== 0 || search !== "";
+  // Placeholder counts are those of the previous search.
+  const hasCustomers = counts?.all !== 0 || search !== "" || isPlaceholderData;
 
   const renderCustomer = useCallback(
     (customer: CustomerSummary) => (

@@ -2,6 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { listCustomers } from "@/lib/db/customers";
 import { addCollectionScenario } from "@/testing/collection-scenario";
+import { removeInactiveQueries } from "@/testing/query-cache";
 import { renderScreen } from "@/testing/render-screen";
 import { createTestLedger } from "@/testing/test-ledger";
 import { pressControl, typeText } from "@/testing/user-actions";
@@ -39,6 +40,18 @@ it("keeps the search box when nothing matches", async () => {
   await pressControl("Clear search");
   expect(screen.getByLabelText("Name or phone")).toBeOnTheScreen();
   expect(screen.queryByText("No customers yet")).toBeNull();
+});
+
+it("keeps the search box when a search is cleared after the cache has expired", async () => {
+  await renderCustomers();
+  const searchField = screen.getByLabelText("Name or phone");
+  await typeText("Name or phone", "zzz");
+  await screen.findByText("No results");
+  removeInactiveQueries();
+
+  await pressControl("Clear search");
+
+  expect(searchField).toBeOnTheScreen();
 });
 
 it("filters the overdue customers", async () => {

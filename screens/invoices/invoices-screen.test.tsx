@@ -1,6 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { addCustomer, addPayment, addSale } from "@/testing/ledger-scenario";
+import { removeInactiveQueries } from "@/testing/query-cache";
 import { renderScreen } from "@/testing/render-screen";
 import { createSaleScenario } from "@/testing/sale-scenario";
 import { chooseOption, fillFields, pressControl } from "@/testing/user-actions";
@@ -43,6 +44,18 @@ it("finds an invoice by a receipt number", async () => {
 
   await waitFor(() => expect(screen.queryByText("Samsung fridge")).not.toBeOnTheScreen());
   expect(screen.getByText("Washer")).toBeOnTheScreen();
+});
+
+it("keeps the search box when a search is cleared after the cache has expired", async () => {
+  await openList();
+  const searchField = screen.getByLabelText("Customer, item or number");
+  await fillFields({ "Customer, item or number": "zzz" });
+  await screen.findByText("No results");
+  removeInactiveQueries();
+
+  await pressControl("Clear search");
+
+  expect(searchField).toBeOnTheScreen();
 });
 
 it("opens an invoice", async () => {

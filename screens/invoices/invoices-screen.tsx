@@ -36,10 +36,12 @@ export function InvoicesScreen({ route, navigation }: ScreenProps<"Invoices">): 
   const { limit, loadMore } = usePageLimit(`${filter}:${search}`);
   const isByDueDate = filter === "active" || filter === "overdue";
   const invoices = useInvoices({ ...scope, sort: isByDueDate ? "due_date" : "newest", limit });
-  const { data: totals, isPending: areTotalsPending } = useInvoiceTotals(scope);
+  const { data: totals, isPending: areTotalsPending, isPlaceholderData } = useInvoiceTotals(scope);
   // The summary stands above the rows, which would move under a finger if they came first.
   const rows = areTotalsPending ? undefined : invoices.data;
-  const hasNoInvoices = totals?.counts.all === 0 && search === "" && filter === "all";
+  // Placeholder totals are those of the previous search.
+  const hasNoInvoices =
+    totals?.counts.all === 0 && !isPlaceholderData && search === "" && filter === "all";
   const newSale = { label: t("sales:title"), onPress: () => navigation.navigate("NewSale") };
 
   const renderInvoice = useCallback(
