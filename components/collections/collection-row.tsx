@@ -33,7 +33,7 @@ export function CollectionRow({ item, onCollect }: CollectionRowProps): ReactEle
   const { formatDate } = useFormat();
   const navigation = useNavigation();
   const { fontScale, fittingFontScale } = useAppearance();
-  const hasRoomForAvatar = fontScale <= fittingFontScale;
+  const showsAvatar = fontScale <= fittingFontScale;
   const isDueToday = item.dueDate === useToday();
   const { customerId, name, dueDate, daysOverdue } = item;
   const tone = daysOverdue > 0 ? "danger" : isDueToday ? "warning" : "muted";
@@ -47,7 +47,7 @@ export function CollectionRow({ item, onCollect }: CollectionRowProps): ReactEle
   return (
     <ListRow
       title={name}
-      leading={hasRoomForAvatar ? <Avatar name={name} /> : undefined}
+      leading={showsAvatar ? <Avatar name={name} /> : undefined}
       subtitle={
         <>
           <Text variant="caption" tone={tone} className="max-w-full">

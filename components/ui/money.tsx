@@ -69,9 +69,9 @@ export const Money = memo(function Money({
   const { fontSize, fittingLength } = MONEY_SIZES[size];
   const scale = Math.min(1, fittingLength / figures.length);
   // Only a short amount in a row has room to grow. Any other would break between two digits.
-  const hasRoom =
+  const canScale =
     fontSize <= MONEY_SIZES.md.fontSize && figures.length <= MONEY_SIZES.md.fittingLength;
-  const maxFontScale = hasRoom ? 1.3 : fittingFontScale;
+  const maxFontScale = canScale ? 1.3 : fittingFontScale;
   return (
     <Text
       testID={testID}
