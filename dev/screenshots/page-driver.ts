@@ -17,7 +17,7 @@ const NEUTRAL_ROUTE = { path: "/settings/about", text: en.privacy.about.purpose.
 const MAX_LEAVE_ATTEMPT_COUNT = 4;
 const TOAST_SELECTOR = "[data-testid=toastAnimatedContainer] [role=status]:not([aria-hidden=true])";
 const SCROLL_DISTANCE = 640;
-const FAULTY_ROUTE_PATTERN = /\/(sync|sessions)(\?|$)/;
+const FAULTY_ROUTE_PATTERN = /\/(sync|sessions|identities)(\?|$)/;
 
 export interface PageDriver {
   /** Runs one step of a target. `scripts/screenshots.ts` describes their syntax. */

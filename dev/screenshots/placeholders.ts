@@ -27,7 +27,7 @@ export function createRecordPlaceholders(ledger: Ledger): Placeholders {
     getFirstId(listCustomers(ledger, { search }));
   const findInvoice = async (): Promise<{ id: string; customerId: string } | undefined> => {
     const [demoInvoice] = await listInvoices(ledger, { search: LOGINS.customer.name });
-    const search = demoInvoice ? "Samsung fridge" : "";
+    const search = demoInvoice ? "Samsung fridge" : "refrigerator";
     return (await listInvoices(ledger, { search }))[0];
   };
   return {

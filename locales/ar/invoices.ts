@@ -36,7 +36,7 @@ export const invoices: Translation<typeof source> = {
     emptyMessage: "سجّل بيعاً جديداً أو أدخل عقداً قائماً.",
   },
   card: {
-    paidCount: "المدفوع {{paid}} من {{total}}",
+    paidCount: "دُفع {{paid}} من {{total}}",
     next: "القادم {{date}}",
     dueToday: "مستحق اليوم",
   },
