@@ -13,6 +13,9 @@ import { createPhone } from "@/testing/sign-in";
 
 import { LOGINS, SHARED_PHONE } from "./logins";
 
+/** The demo customer's invoice, the one with long text, or else any. */
+const INVOICE_SEARCHES = ["Samsung fridge", "refrigerator", ""];
+
 /** Reads the value of each `:name` in a target, at the time that a step needs it. */
 export type Placeholders = Record<string, () => Promise<string | undefined>>;
 
@@ -26,9 +29,11 @@ export function createRecordPlaceholders(ledger: Ledger): Placeholders {
   const findCustomerId = (search: string): Promise<string | undefined> =>
     getFirstId(listCustomers(ledger, { search }));
   const findInvoice = async (): Promise<{ id: string; customerId: string } | undefined> => {
-    const [demoInvoice] = await listInvoices(ledger, { search: LOGINS.customer.name });
-    const search = demoInvoice ? "Samsung fridge" : "refrigerator";
-    return (await listInvoices(ledger, { search }))[0];
+    for (const search of INVOICE_SEARCHES) {
+      const [invoice] = await listInvoices(ledger, { search });
+      if (invoice) return invoice;
+    }
+    return undefined;
   };
   return {
     invoiceId: async () => (await findInvoice())?.id,
