@@ -64,7 +64,7 @@ export function AttachmentRow({ attachment }: { attachment: AttachmentSummary })
       message: t("delete.message"),
       confirmLabel: t("common:actions.delete"),
     });
-    if (isConfirmed) await showFeedback(deleteAttachment.mutateAsync(id), t("delete.done"));
+    if (isConfirmed) await showFeedback(deleteAttachment(id), t("delete.done"));
   }
 
   const refusal = REFUSAL_CODES.find((code) => code === errorCode) ?? "other";
@@ -94,7 +94,7 @@ export function AttachmentRow({ attachment }: { attachment: AttachmentSummary })
                 plain
                 icon="refresh"
                 label={t("common:actions.retry")}
-                onPress={() => void showFeedback(retryUpload.mutateAsync(id), t("status.waiting"))}
+                onPress={() => void showFeedback(retryUpload(id), t("status.waiting"))}
               />
             )}
             {canDelete && (

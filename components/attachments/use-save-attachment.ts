@@ -11,7 +11,7 @@ export function useSaveAttachment(): (owner: AttachmentOwner, file: AttachmentFi
   const showFailure = (message: string): void =>
     showToast(t("saveFailed"), { tone: "danger", message });
   return (owner, file) =>
-    void addAttachment.mutateAsync({ owner, file }).then(
+    void addAttachment({ owner, file }).then(
       (result) => result.ok || showFailure(t(`errors.${result.error.code}`)),
       (error: unknown) => {
         console.error("addAttachment threw", error);

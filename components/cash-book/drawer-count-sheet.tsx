@@ -39,7 +39,7 @@ export function DrawerCountSheet(props: DrawerCountSheetProps): ReactElement {
         showToast(t("count.matches"));
         return onClose();
       }
-      return finishSave(createEntry.mutateAsync({ ...entry, currency, note: t("count.note") }));
+      return finishSave(createEntry({ ...entry, currency, note: t("count.note") }));
     },
   });
   const counted = parseAmount(useWatch({ control: form.control, name: "amount" }), currency);

@@ -46,7 +46,7 @@ function ClearButton({
       message: t("clear.message"),
       confirmLabel: t("clear.confirm"),
     });
-    if (isConfirmed) await reportWrite(clearThread.mutateAsync(thread), t("clear.done"));
+    if (isConfirmed) await reportWrite(clearThread(thread), t("clear.done"));
   }
 
   return (

@@ -31,7 +31,7 @@ export function useConversation(thread: ChatThread): Conversation {
   const reportWrite = useWriteFeedback();
   const [limit, setLimit] = useState(PAGE_LENGTH);
   const messages = useChatMessages(thread, limit);
-  const saveQuestion = useSaveQuestion();
+  const saveQuestion = useMutation({ mutationFn: useSaveQuestion() });
   // A second tap can arrive before the pending state has rendered.
   const isSaving = useRef(false);
   const mutationKey = ["chatAnswer", thread];

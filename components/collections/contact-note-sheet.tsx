@@ -35,7 +35,7 @@ export function ContactNoteSheet({
     schema: (rules) =>
       z.object({ text: rules.longText, promiseDate: rules.optional(rules.date(today)) }),
     onSubmit: async (note) => {
-      const result = await createNote.mutateAsync({ customerId, ...note });
+      const result = await createNote({ customerId, ...note });
       if (result.ok) {
         showToast(t("contactNote.saved"));
         onClose();

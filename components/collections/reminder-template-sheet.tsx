@@ -42,7 +42,7 @@ export function ReminderTemplateSheet({
     schema: (rules) => z.object({ reminderTemplate: rules.longText }),
     onSubmit: async ({ reminderTemplate }) => {
       // The standard message is not stored, so that it follows each device's language.
-      const result = await updateShop.mutateAsync({
+      const result = await updateShop({
         reminderTemplate: reminderTemplate === defaultTemplate ? null : reminderTemplate,
       });
       if (result.ok) {

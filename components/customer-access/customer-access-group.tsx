@@ -33,14 +33,14 @@ export function CustomerAccessGroup({ customer }: { customer: CustomerDetail }):
   const holder = sharers.find((sharer) => sharer.isPhoneHolder);
 
   function assignRepresentative(choice: string): void {
-    const write = updateCustomer.mutateAsync({ id, repId: choice === UNASSIGNED ? null : choice });
+    const write = updateCustomer({ id, repId: choice === UNASSIGNED ? null : choice });
     void reportWrite(write, t("representatives:assign.saved"));
   }
 
   function chooseHolder(holderId: string): void {
     const sharer = sharers.find((other) => other.id === holderId);
     if (!sharer || sharer.isPhoneHolder) return;
-    void reportWrite(claimPhone.mutateAsync(holderId), t("holder.saved", { name: sharer.name }));
+    void reportWrite(claimPhone(holderId), t("holder.saved", { name: sharer.name }));
   }
 
   return (

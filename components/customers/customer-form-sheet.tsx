@@ -82,12 +82,12 @@ export function CustomerFormSheet({
     input: CustomerInput,
     values: CustomerValues,
   ): Promise<LedgerResult<{ id: string }>> {
-    if (!customer) return createCustomer.mutateAsync(input);
+    if (!customer) return createCustomer(input);
     // Only edited fields are sent, so that a change synced while the form was open survives.
     const changes = Object.entries(values).filter(
       ([field, text]) => text !== defaultValues[field as keyof CustomerValues],
     );
-    const result = await updateCustomer.mutateAsync({
+    const result = await updateCustomer({
       ...Object.fromEntries(changes),
       id: customer.id,
     });

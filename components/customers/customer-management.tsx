@@ -23,7 +23,7 @@ export function CustomerManagement({ customer, onDeleted }: CustomerManagementPr
 
   function setBlocked(isBlocked: boolean): void {
     void reportWrite(
-      updateCustomer.mutateAsync({ id, isBlocked }),
+      updateCustomer({ id, isBlocked }),
       t(isBlocked ? "block.blocked" : "block.unblocked"),
     );
   }
@@ -36,8 +36,7 @@ export function CustomerManagement({ customer, onDeleted }: CustomerManagementPr
       tone: "danger",
       icon: "delete",
     });
-    if (isConfirmed && (await reportWrite(deleteCustomer.mutateAsync(id), t("delete.done"))))
-      onDeleted();
+    if (isConfirmed && (await reportWrite(deleteCustomer(id), t("delete.done")))) onDeleted();
   }
 
   return (

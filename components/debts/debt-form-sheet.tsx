@@ -68,7 +68,7 @@ export function DebtFormSheet(props: DebtFormSheetProps): ReactElement {
       });
     },
     onSubmit: (debt) =>
-      finishSave(createDebt.mutateAsync(debt), ({ id }) => attachments.save({ type: "debt", id })),
+      finishSave(createDebt(debt), ({ id }) => attachments.save({ type: "debt", id })),
   });
   const [debtorType, date] = useWatch({ control: form.control, name: ["debtorType", "date"] });
   const { field, fieldState } = useController({ control: form.control, name: "customerId" });

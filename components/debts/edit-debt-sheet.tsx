@@ -24,7 +24,7 @@ export function EditDebtSheet({ debt, onClose }: EditDebtSheetProps): ReactEleme
         note: rules.optional(rules.longText),
       }),
     onSubmit: ({ dueDate = null, note = null }) =>
-      finishSave(updateDebt.mutateAsync({ id: debt.id, dueDate, note })),
+      finishSave(updateDebt({ id: debt.id, dueDate, note })),
   });
   return (
     <FormSheet form={form} title={t("edit")} subtitle={debt.name} onClose={onClose}>

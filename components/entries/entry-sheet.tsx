@@ -100,7 +100,7 @@ export function EntrySheet(props: EntrySheetProps): ReactElement {
     schema: (rules, values) => createEntrySchema(rules, values, today),
     onSubmit: async (entry) =>
       (await confirmOverdraft(entry))
-        ? finishSave(createEntry.mutateAsync({ ...entry, partyId, repId }))
+        ? finishSave(createEntry({ ...entry, partyId, repId }))
         : undefined,
   });
   const values = { ...form.getValues(), ...useWatch({ control: form.control }) };

@@ -22,7 +22,7 @@ export function VoidPrompt({ id, write, ...sheet }: VoidPromptProps): ReactEleme
       message={t("void.message")}
       confirmLabel={t("common:actions.delete")}
       onConfirm={async (reason) => {
-        const result = await write.mutateAsync({ id, reason });
+        const result = await write({ id, reason });
         if (result.ok) showToast(t("void.badge"));
         return result;
       }}

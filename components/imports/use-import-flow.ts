@@ -36,8 +36,8 @@ export interface ImportFlow {
 export function useImportFlow(): ImportFlow {
   const ledger = useLedger();
   const { filePicker } = useServices();
-  const saveImport = useSaveImport().mutateAsync;
-  const undoImport = useUndoImport().mutateAsync;
+  const saveImport = useSaveImport();
+  const undoImport = useUndoImport();
   const [step, showStep] = useState(START_STEP);
   const [progress, setProgress] = useState<ImportProgress>();
 

@@ -42,7 +42,7 @@ export function CancelInvoiceSheet({ invoice, onClose }: InvoiceSheetProps): Rea
         refund: rules.amountOrZero(currency),
         refundMethod: METHOD_RULE,
       }),
-    onSubmit: (cancellation) => finishSave(cancelInvoice.mutateAsync({ ...cancellation, id })),
+    onSubmit: (cancellation) => finishSave(cancelInvoice({ ...cancellation, id })),
   });
   const refund = useWatch({ control: form.control, name: "refund" });
   const refundOptions = [

@@ -49,8 +49,7 @@ export function useClearanceAction({ id, status, clearance }: InvoiceDetail): Cl
   const canIssue = canIssueClearance && status === "settled" && !isInForce;
 
   async function openClearance(): Promise<void> {
-    if (canIssue && !(await reportWrite(issueClearance.mutateAsync(id), t("clearance.saved"))))
-      return;
+    if (canIssue && !(await reportWrite(issueClearance(id), t("clearance.saved")))) return;
     navigation.navigate("Clearance", { invoiceId: id });
   }
 

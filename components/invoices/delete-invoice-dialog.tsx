@@ -20,7 +20,7 @@ export function DeleteInvoiceDialog({
   const { downPayment, currency, number } = invoice;
 
   async function confirmDeletion(): Promise<void> {
-    const write = deleteInvoice.mutateAsync(invoice.id);
+    const write = deleteInvoice(invoice.id);
     const isDeleted = await reportWrite(write, t("delete.done", { number }));
     onClose();
     if (isDeleted) onDeleted();

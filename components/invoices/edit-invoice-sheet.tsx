@@ -40,7 +40,7 @@ export function EditInvoiceSheet({ invoice, onClose }: InvoiceSheetProps): React
       const isChanged = (name: "item" | "cost" | "purchaseId" | "notes"): boolean =>
         form.getFieldState(name).isDirty;
       return finishSave(
-        updateInvoice.mutateAsync({
+        updateInvoice({
           id,
           ...(isChanged("item") && { item }),
           ...(isChanged("notes") && { notes }),

@@ -78,7 +78,7 @@ export function RescheduleSheet({ invoice, onClose }: InvoiceSheetProps): ReactE
   const form = useZodForm({
     defaultValues,
     schema: (rules, values) => createSchema(rules, values, currency),
-    onSubmit: (change) => finishSave(rescheduleInvoice.mutateAsync({ ...change, id })),
+    onSubmit: (change) => finishSave(rescheduleInvoice({ ...change, id })),
   });
   const values = { ...defaultValues, ...useWatch({ control: form.control }) };
   // The preview depends on the plan alone, so it does not wait for the reason.

@@ -36,7 +36,7 @@ export function NewsFormSheet({ onClose }: { onClose: () => void }): ReactElemen
           .array(z.string())
           .min(values.audience === "selected" ? 1 : 0, t("form.noRecipients")),
       }),
-    onSubmit: (input) => finishSave(createNews.mutateAsync(input)),
+    onSubmit: (input) => finishSave(createNews(input)),
   });
   const audience = useWatch({ control: form.control, name: "audience" });
   const recipients = useController({ control: form.control, name: "customerIds" });

@@ -7,10 +7,10 @@ import { useMarkNotificationsRead } from "@/lib/queries/notifications";
 /** Returns a function that marks a notification as read and opens what it is about. */
 export function useOpenNotification(): (notification: Notification) => void {
   const navigation = useNavigation();
-  const markRead = useMarkNotificationsRead().mutate;
+  const markRead = useMarkNotificationsRead();
   return useCallback(
     ({ id, content: { type, parameters } }) => {
-      markRead([id]);
+      markRead([id]).catch((error: unknown) => console.error("markRead threw", error));
       switch (type) {
         case "payment_recorded":
         case "discount_recorded":

@@ -61,7 +61,7 @@ export function DistributionSheet(props: DistributionSheetProps): ReactElement {
         currency: z.enum(CURRENCIES),
       }),
     onSubmit: ({ amount, currency, ...period }) =>
-      finishSave(distributeProfit.mutateAsync({ amount, currency, period })),
+      finishSave(distributeProfit({ amount, currency, period })),
   });
   const [startDate, endDate, amountText, currency] = useWatch({
     control: form.control,

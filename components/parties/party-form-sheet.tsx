@@ -43,10 +43,8 @@ export function PartyFormSheet(props: PartyFormSheetProps): ReactElement {
       }),
     onSubmit: ({ phone = null, notes = null, ...fields }) =>
       party
-        ? finishSave(updateParty.mutateAsync({ ...fields, phone, notes, id: party.id }))
-        : finishSave(createParty.mutateAsync({ ...fields, phone, notes, kind }), ({ id }) =>
-            onCreated?.(id),
-          ),
+        ? finishSave(updateParty({ ...fields, phone, notes, id: party.id }))
+        : finishSave(createParty({ ...fields, phone, notes, kind }), ({ id }) => onCreated?.(id)),
   });
   return (
     <FormSheet form={form} title={t(party ? `${kind}.edit` : `${kind}.add`)} onClose={onClose}>

@@ -28,9 +28,7 @@ function OpeningBalanceForm({ target, payable, ...sheet }: PayableFormProps): Re
     defaultValues: { amount: "" },
     schema: (rules) => z.object({ amount: rules.amount(currency) }),
     onSubmit: ({ amount }) =>
-      finishSave(
-        recordPayment.mutateAsync({ target, amount, kind: "opening_balance", date: saleDate }),
-      ),
+      finishSave(recordPayment({ target, amount, kind: "opening_balance", date: saleDate })),
   });
   return (
     <FormSheet {...sheet} form={form}>

@@ -54,7 +54,7 @@ function PaymentForm({
     defaultValues: getDefaultPaymentValues(formatPlainAmount(defaultAmount, currency), today),
     schema: (rules, values) => createPaymentSchema(rules, values, { currency, today }),
     onSubmit: async (payment) => {
-      const result = await recordPayment.mutateAsync({ ...payment, target, installmentIndex });
+      const result = await recordPayment({ ...payment, target, installmentIndex });
       if (result.ok) {
         attachments.save({ type: "receipt", id: result.value.id });
         sheet.onClose();

@@ -49,7 +49,7 @@ function SettlementForm({ target, payable, ...sheet }: PayableFormProps): ReactE
         date: rules.pastDate(today),
       }),
     onSubmit: async (settlement) => {
-      const result = await settle.mutateAsync({ ...settlement, target });
+      const result = await settle({ ...settlement, target });
       if (result.ok) {
         sheet.onClose();
         showReceipt(result.value.id);

@@ -24,7 +24,7 @@ export function VoidReceiptPrompt({ receipt, onClose }: VoidReceiptPromptProps):
       })}
       confirmLabel={t("void.action")}
       onConfirm={async (reason) => {
-        const result = await voidReceipt.mutateAsync({ id: receipt.id, reason });
+        const result = await voidReceipt({ id: receipt.id, reason });
         if (result.ok) showToast(t("void.done"));
         return result;
       }}

@@ -23,7 +23,7 @@ export function WriteOffSheet(props: TargetSheetProps): ReactElement {
             })}
             confirmLabel={t("writeOff.confirm", { amount })}
             onConfirm={async (note) => {
-              const result = await recordPayment.mutateAsync({
+              const result = await recordPayment({
                 target,
                 kind: "write_off",
                 amount: remainingAmount,

@@ -24,7 +24,7 @@ export function AssignmentSheet({
   const assignCustomers = useAssignCustomers();
 
   async function saveAssignment({ addedIds, removedIds }: CustomerSelection): Promise<void> {
-    const write = assignCustomers.mutateAsync({ repId, addedIds, removedIds });
+    const write = assignCustomers({ repId, addedIds, removedIds });
     if (await reportWrite(write, t("assign.saved"))) onClose();
   }
 

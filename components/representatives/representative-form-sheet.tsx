@@ -36,11 +36,11 @@ export function RepresentativeFormSheet(props: RepresentativeFormSheetProps): Re
     onSubmit: (input) =>
       finishSave(
         original
-          ? updateRepresentative.mutateAsync({
+          ? updateRepresentative({
               id: original.id,
               ...pickChangedFields(input, original),
             })
-          : createRepresentative.mutateAsync(input),
+          : createRepresentative(input),
         ({ id }) => props.onSaved?.(id),
       ),
   });

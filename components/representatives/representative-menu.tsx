@@ -40,7 +40,7 @@ export function RepresentativeMenu({
       tone: "danger",
       icon: "person-remove",
     });
-    if (isConfirmed) await reportWrite(removeRepresentative.mutateAsync(id), t("remove.done"));
+    if (isConfirmed) await reportWrite(removeRepresentative(id), t("remove.done"));
   }
 
   return (

@@ -20,7 +20,7 @@ export function ReminderDaysSheet({
   const form = useZodForm({
     defaultValues: { reminderDays: String(dayCount) },
     schema: (rules) => z.object({ reminderDays: rules.count(REMINDER_DAYS_RANGE) }),
-    onSubmit: (changes) => finishSave(updateShop.mutateAsync(changes)),
+    onSubmit: (changes) => finishSave(updateShop(changes)),
   });
   return (
     <FormSheet form={form} title={t("reminders.title")} onClose={onClose}>

@@ -25,7 +25,7 @@ export function ShopGroup(): ReactNode {
 
   const closeSheet = (): void => setOpenSheet(null);
   const saveChanges = (changes: ShopChanges): void =>
-    void reportWrite(updateShop.mutateAsync(changes), t("saved"));
+    void reportWrite(updateShop(changes), t("saved"));
   const timeZoneOptions = Object.entries(t("timeZones", { returnObjects: true })).map(
     ([value, label]) => ({ value, label }),
   );

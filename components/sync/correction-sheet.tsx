@@ -59,7 +59,7 @@ export function CorrectionSheet({ item, correction, onClose }: CorrectionSheetPr
     defaultValues: { value: formatValue(correction) },
     schema: (rules) => z.object({ value: getRule(rules, correction, today) }),
     onSubmit: ({ value }) =>
-      finishSave(correct.mutateAsync({ id: item.id, mutation: correction.apply(value) })),
+      finishSave(correct({ id: item.id, mutation: correction.apply(value) })),
   });
   const field = { form, name: "value" } as const;
   return (

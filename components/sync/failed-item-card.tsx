@@ -31,7 +31,7 @@ export function RetryActions({
         <Button
           variant={variant}
           label={t("common:actions.retry")}
-          onPress={() => reportWrite(retry.mutateAsync(item.id), t("failed.retried"))}
+          onPress={() => reportWrite(retry(item.id), t("failed.retried"))}
         />
         {correction && (
           <Button
@@ -60,8 +60,7 @@ export function FailedItemCard({ item }: { item: FailedItem }): ReactElement {
   const reportWrite = useWriteFeedback();
 
   async function discardItem(): Promise<void> {
-    if (await confirmDiscard())
-      await reportWrite(discard.mutateAsync(item.id), t("failed.discarded"));
+    if (await confirmDiscard()) await reportWrite(discard(item.id), t("failed.discarded"));
   }
 
   return (

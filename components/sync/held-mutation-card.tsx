@@ -18,7 +18,7 @@ export function HeldMutationCard({ item }: { item: HeldMutationReview }): ReactE
 
   async function discardItem(): Promise<void> {
     if (await confirmDiscard())
-      await reportWrite(decide.mutateAsync({ id, decision: "discard" }), t("failed.discarded"));
+      await reportWrite(decide({ id, decision: "discard" }), t("failed.discarded"));
   }
 
   return (
@@ -28,9 +28,7 @@ export function HeldMutationCard({ item }: { item: HeldMutationReview }): ReactE
     >
       <Button
         label={t("held.apply")}
-        onPress={() =>
-          reportWrite(decide.mutateAsync({ id, decision: "apply" }), t("held.applied"))
-        }
+        onPress={() => reportWrite(decide({ id, decision: "apply" }), t("held.applied"))}
       />
       <Button variant="secondary" label={t("failed.discard")} onPress={discardItem} />
     </ReviewCard>

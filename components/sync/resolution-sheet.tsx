@@ -88,7 +88,7 @@ export function ResolutionSheet({
       mode === "duplicate"
         ? { type: "duplicate" }
         : { type: "returned", method: returnMethod, byRepId };
-    const write = resolve.mutateAsync({
+    const write = resolve({
       id: payment.id,
       targetIds,
       otherCustomerId,

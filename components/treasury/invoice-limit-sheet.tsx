@@ -24,8 +24,7 @@ export function InvoiceLimitSheet(props: InvoiceLimitSheetProps): ReactElement {
   const form = useZodForm({
     defaultValues: { amount: limit ? formatPlainAmount(limit, currency) : "" },
     schema: (rules) => z.object({ amount: rules.optional(rules.amount(currency)) }),
-    onSubmit: ({ amount }) =>
-      finishSave(updateShop.mutateAsync({ [LIMIT_FIELDS[currency]]: amount ?? null })),
+    onSubmit: ({ amount }) => finishSave(updateShop({ [LIMIT_FIELDS[currency]]: amount ?? null })),
   });
   return (
     <FormSheet form={form} title={t("limit.title")} onClose={onClose}>

@@ -53,8 +53,7 @@ export function TrustReceiptFormSheet(props: TrustReceiptFormSheetProps): ReactE
         date: rules.pastDate(today),
         isOpeningBalance: z.boolean(),
       }),
-    onSubmit: (receipt) =>
-      finishSave(createReceipt.mutateAsync(receipt), ({ id }) => onCreated(id)),
+    onSubmit: (receipt) => finishSave(createReceipt(receipt), ({ id }) => onCreated(id)),
   });
   const isOpeningBalance = useWatch({ control: form.control, name: "isOpeningBalance" });
   return (

@@ -27,7 +27,7 @@ export function TrustReturnSheet({ receipt, onClose }: TrustReturnSheetProps): R
   const form = useZodForm({
     defaultValues: { method: "cash" as PaymentMethod, date: today },
     schema: (rules) => z.object({ method: METHOD_RULE, date: rules.pastDate(today, receipt.date) }),
-    onSubmit: (fields) => finishSave(returnReceipt.mutateAsync({ ...fields, id })),
+    onSubmit: (fields) => finishSave(returnReceipt({ ...fields, id })),
   });
   return (
     <FormSheet

@@ -20,7 +20,7 @@ afterEach(() => jest.useRealTimers());
 test("a list shows a write", async () => {
   const { result } = renderWithLedger(await createTestLedger(), () => ({
     customers: useCustomers().data,
-    create: useCreateCustomer().mutateAsync,
+    create: useCreateCustomer(),
   }));
   await waitFor(() => expect(result.current.customers).toEqual([]));
 

@@ -6,6 +6,7 @@ import { useOpenNotification } from "@/components/notifications/use-open-notific
 import { IconButton, ListScreen } from "@/components/ui";
 import { usePageLimit } from "@/hooks/use-page-limit";
 import { useSyncNow } from "@/hooks/use-sync-status";
+import { useWriteFeedback } from "@/hooks/use-write-feedback";
 import { useLedger } from "@/lib/queries";
 import {
   useMarkNotificationsRead,
@@ -31,6 +32,7 @@ export function InboxScreen(props: ScreenProps<"Inbox">): ReactElement {
   const isMerchant = useLedger().account.role === "merchant";
   const syncNow = useSyncNow();
   const openNotification = useOpenNotification();
+  const reportWrite = useWriteFeedback();
   const markRead = useMarkNotificationsRead();
   const { limit, loadMore } = usePageLimit("notifications");
   const query = useNotifications({ limit });
@@ -46,7 +48,7 @@ export function InboxScreen(props: ScreenProps<"Inbox">): ReactElement {
           <IconButton
             icon="done-all"
             label={t("markAllRead")}
-            onPress={() => markRead.mutate("all")}
+            onPress={() => void reportWrite(markRead("all"))}
           />
         )
       }

@@ -68,7 +68,7 @@ function PartyAccount({ party, onDeleted }: PartyAccountProps): ReactElement {
       title: t("deleteTitle", { name }),
       confirmLabel: t("common:actions.delete"),
     });
-    if (isConfirmed && (await showFeedback(deleteParty.mutateAsync(id), t("entries:void.badge")))) {
+    if (isConfirmed && (await showFeedback(deleteParty(id), t("entries:void.badge")))) {
       onDeleted();
     }
   }

@@ -69,7 +69,7 @@ function NewSale({ defaultValues, navigation }: NewSaleProps): ReactElement {
     setAlerts(newAlerts);
     if (newAlerts.length > 0) return undefined;
 
-    const result = await createInvoice.mutateAsync(sale);
+    const result = await createInvoice(sale);
     if (!result.ok) {
       setReview(undefined);
       return result;

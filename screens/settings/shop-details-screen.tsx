@@ -48,9 +48,9 @@ function ShopDetailsForm({ shop }: { shop: ShopDetail }): ReactElement {
   const { allowLeaving } = useDiscardGuard(form.isDirty);
   const logo = useWatch({ control: form.control, name: "logo" });
 
-  async function saveDetails(): ReturnType<typeof updateShop.mutateAsync> {
+  async function saveDetails(): ReturnType<typeof updateShop> {
     // An untouched field stays out, where it would undo an edit that has arrived since the form opened.
-    const result = await updateShop.mutateAsync(pickChangedFields(form.getValues(), initialValues));
+    const result = await updateShop(pickChangedFields(form.getValues(), initialValues));
     if (result.ok) {
       showToast(t("saved"));
       allowLeaving();
