@@ -1,14 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactElement } from "react";
+import { memo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { CollectPayment } from "@/components/payments/collect-payment";
 import { ActionGrid, type Action } from "@/components/ui";
+import { useSectionActions } from "@/navigation/use-section-actions";
 
-/** `sectionActions` follow New sale and Payment. */
-export function QuickActions({ sectionActions }: { sectionActions: Action[] }): ReactElement {
+export const QuickActions = memo(function QuickActions(): ReactElement {
   const { t } = useTranslation("home");
   const navigation = useNavigation();
+  const sectionActions = useSectionActions().filter((section) => section.isQuickAction);
   const [isPaymentOpen, setIsPaymentOpen] = useState(false);
   const actions: Action[] = [
     {
@@ -30,4 +31,4 @@ export function QuickActions({ sectionActions }: { sectionActions: Action[] }): 
       {isPaymentOpen && <CollectPayment onClose={() => setIsPaymentOpen(false)} />}
     </>
   );
-}
+});
