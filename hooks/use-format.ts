@@ -33,6 +33,7 @@ export interface Formatters {
   formatDate: (date: string, style?: DateStyle) => string;
   formatTime: (instant: Instant) => string;
   formatDateTime: (instant: Instant) => string;
+  /** With no-break spaces, which keep the number on one line. */
   formatPhone: (e164Phone: string) => string;
   /** Wraps text in Unicode isolates. Values that `t` interpolates are wrapped already. */
   isolate: (text: string) => string;
@@ -59,7 +60,7 @@ export function createFormatters({ direction, areAmountsHidden }: Appearance): F
     formatDate: (date, style) => formatDate(date, language, style),
     formatTime,
     formatDateTime: (instant) => formatDateTime(instant, language),
-    formatPhone: (e164Phone) => isolate(formatPhone(e164Phone)),
+    formatPhone: (e164Phone) => isolate(formatPhone(e164Phone).replaceAll(" ", "\u00a0")),
     isolate,
     joinParts: (...parts) => joinTextParts(parts, direction),
   };

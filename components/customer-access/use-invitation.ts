@@ -2,9 +2,9 @@ import { useTranslation } from "react-i18next";
 
 import { showToast } from "@/components/ui";
 import { useAccountNames } from "@/hooks/use-account-names";
-import { useFormat } from "@/hooks/use-format";
 import { useServices } from "@/hooks/use-services";
 import { escapeMessageMarkup } from "@/lib/documents/message-markup";
+import { formatPhone } from "@/lib/ledger";
 
 const TEXT_KEYS = {
   customer: "customerAccess:invitationText",
@@ -16,7 +16,6 @@ export function useInvitation(
   role: keyof typeof TEXT_KEYS,
 ): (person: { name: string; phone: string }) => void {
   const { t } = useTranslation(["toCollect", "customerAccess", "representatives"]);
-  const { formatPhone } = useFormat();
   const { links, serverUrl } = useServices();
   const { shopName } = useAccountNames();
   return ({ name, phone }) => {

@@ -29,9 +29,7 @@ export function useAuthApi(): AuthApi {
 
 export function useFormatDestination(): (destination: string) => string {
   const { formatPhone } = useFormat();
-  // No-break spaces keep a phone number on one line of a sentence.
-  return (destination) =>
-    destination.includes("@") ? destination : formatPhone(destination).replaceAll(" ", "\u00a0");
+  return (destination) => (destination.includes("@") ? destination : formatPhone(destination));
 }
 
 /** A form that sends a one-time code to the phone or e-mail address typed into it. */

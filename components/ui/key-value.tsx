@@ -16,7 +16,7 @@ interface KeyValueProps {
 export function KeyValue({ label, value, testID }: KeyValueProps): ReactElement {
   const { fontScale } = useAppearance();
   // Enlarged text moves the value to a line of its own before it breaks a word of the label.
-  const labelBasis = fontScale > 1 ? 90 * fontScale : 0;
+  const labelBasis = fontScale > 1 ? 110 * fontScale : 0;
   return (
     <View testID={testID} className="flex-row flex-wrap items-center justify-end gap-x-3">
       <Text
