@@ -5,7 +5,7 @@ import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
 import { z } from "zod";
 
-/** Leaves the previous step the time to read and render, and the user a gap for input. */
+/** The delay before each step, in which the previous one renders and input is handled. */
 const PRELOAD_INTERVAL_MS = 400;
 
 /** Metro evaluates a module when one of its exports is first read. */
@@ -20,22 +20,18 @@ function loadFormLibraries(): unknown[] {
 export function Preloader(): null {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
+  // Step 0 loads the libraries, and each later step mounts one tab.
   const [stepIndex, setStepIndex] = useState(0);
 
   useEffect(() => {
     const state = navigation.getState();
     if (!isFocused || !state) return;
-    const tabSteps = state.routes
-      .filter((_, index) => index !== state.index)
-      .map(
-        ({ name, params }) =>
-          () =>
-            navigation.dispatch(CommonActions.preload(name, params)),
-      );
-    const runStep = [loadFormLibraries, ...tabSteps][stepIndex];
-    if (!runStep) return;
+    const otherTabs = state.routes.filter((_, index) => index !== state.index);
+    if (stepIndex > otherTabs.length) return;
+    const tab = otherTabs[stepIndex - 1];
     const timer = setTimeout(() => {
-      runStep();
+      if (tab) navigation.dispatch(CommonActions.preload(tab.name, tab.params));
+      else loadFormLibraries();
       setStepIndex(stepIndex + 1);
     }, PRELOAD_INTERVAL_MS);
     return () => clearTimeout(timer);

@@ -68,7 +68,7 @@ export const Money = memo(function Money({
   const figures = isHidden ? HIDDEN_AMOUNT : `${sign}${formatAmount(amount, currency)}`;
   const { fontSize, fittingLength } = MONEY_SIZES[size];
   const scale = Math.min(1, fittingLength / figures.length);
-  // Only a short amount in a row has room to grow. Any other would break between two digits.
+  // Only a short amount in a row still fits when scaled. Any other would break between two digits.
   const canScale =
     fontSize <= MONEY_SIZES.md.fontSize && figures.length <= MONEY_SIZES.md.fittingLength;
   const maxFontScale = canScale ? 1.3 : fittingFontScale;

@@ -22,7 +22,7 @@ export async function configureConnection(db: Database): Promise<void> {
   ]);
 }
 
-async function fitsInPageCache(db: Database): Promise<boolean> {
+async function isSmallerThanPageCache(db: Database): Promise<boolean> {
   const { rows } = await sql<{ kibibytes: number }>`
     SELECT page_count * page_size / 1024 AS kibibytes FROM pragma_page_count(), pragma_page_size()
   `.execute(db);
@@ -34,7 +34,7 @@ async function fitsInPageCache(db: Database): Promise<boolean> {
  * before its next use, so its memory is better left to the sorts.
  */
 export async function runSequentialPass(db: Database, work: () => Promise<void>): Promise<void> {
-  if (await fitsInPageCache(db)) return work();
+  if (await isSmallerThanPageCache(db)) return work();
   await setPageCacheSize(db, SMALL_PAGE_CACHE_KIBIBYTES);
   try {
     await work();

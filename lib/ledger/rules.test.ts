@@ -74,7 +74,7 @@ test("a new plan cannot start before the paid rows end", () => {
   });
 });
 
-describe("a new plan after 130 paid rows, which leave room for 110", () => {
+describe("a new plan after 130 paid rows, with a limit of 110 more", () => {
   const longInvoice = {
     ...invoice,
     paidTotal: new Decimal(130),

@@ -2,22 +2,19 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { CollectionCard } from "@/components/collections/collection-card";
-import { ContactNoteSheet } from "@/components/collections/contact-note-sheet";
 import { ReminderTemplateSheet } from "@/components/collections/reminder-template-sheet";
 import {
   RepresentativeFilter,
   type RepresentativeScope,
 } from "@/components/collections/representative-filter";
-import { useContactActions } from "@/components/collections/use-contact-actions";
+import { useCollectionCards } from "@/components/collections/use-collection-cards";
 import { CurrencyFilter, parseCurrencyFilter } from "@/components/home/currency-filter";
-import { PaymentSheet } from "@/components/payments/payment-sheet";
 import { HeroCard, IconButton, ListScreen, MoneyTotals, SegmentedControl } from "@/components/ui";
 import { useFormat } from "@/hooks/use-format";
 import { usePageLimit } from "@/hooks/use-page-limit";
 import { usePermission } from "@/hooks/use-permission";
 import { useSyncNow } from "@/hooks/use-sync-status";
-import type { CollectionItem, CollectionPeriod } from "@/lib/db/to-collect";
+import type { CollectionPeriod } from "@/lib/db/to-collect";
 import { useToday } from "@/lib/queries";
 import { useShop } from "@/lib/queries/shop";
 import { useToCollect } from "@/lib/queries/to-collect";
@@ -25,24 +22,21 @@ import type { ScreenProps } from "@/navigation/route";
 
 const PERIODS: readonly CollectionPeriod[] = ["due", "overdue", "today", "week"];
 
-type OpenSheet = { type: "payment" | "note"; item: CollectionItem } | { type: "template" };
-
 export function ToCollectScreen({ navigation, route }: ScreenProps<"ToCollect">): ReactElement {
   const { t } = useTranslation("toCollect");
   const { formatDate } = useFormat();
   const today = useToday();
   const shop = useShop().data;
   const syncNow = useSyncNow();
-  const contactActions = useContactActions();
+  const cards = useCollectionCards();
   const canEditTemplate = usePermission("editReminderTemplate");
   const canViewRepresentatives = usePermission("viewRepresentatives");
   const period = PERIODS.find((candidate) => candidate === route.params?.period) ?? "due";
   const currency = parseCurrencyFilter(route.params?.currency);
   const [repId, setRepId] = useState<RepresentativeScope>();
-  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const [isTemplateOpen, setIsTemplateOpen] = useState(false);
   const { limit, loadMore } = usePageLimit([period, currency, String(repId)].join());
   const { data, isError, refetch } = useToCollect({ period, currency, repId, limit });
-  const closeSheet = (): void => setSheet(null);
 
   return (
     <ListScreen
@@ -53,7 +47,7 @@ export function ToCollectScreen({ navigation, route }: ScreenProps<"ToCollect">)
           <IconButton
             icon="rate-review"
             label={t("reminder.edit")}
-            onPress={() => setSheet({ type: "template" })}
+            onPress={() => setIsTemplateOpen(true)}
           />
         )
       }
@@ -85,14 +79,7 @@ export function ToCollectScreen({ navigation, route }: ScreenProps<"ToCollect">)
       }
       query={{ data: data?.items, isError, refetch }}
       getKey={(item) => item.key}
-      renderItem={(item) => (
-        <CollectionCard
-          item={item}
-          contactActions={contactActions}
-          onCollect={() => setSheet({ type: "payment", item })}
-          onAddNote={() => setSheet({ type: "note", item })}
-        />
-      )}
+      renderItem={cards.renderCard}
       empty={{
         icon: "task-alt",
         tone: "success",
@@ -102,18 +89,9 @@ export function ToCollectScreen({ navigation, route }: ScreenProps<"ToCollect">)
       onRefresh={syncNow}
       onEndReached={() => loadMore(data?.items.length)}
     >
-      {sheet?.type === "payment" && (
-        <PaymentSheet target={sheet.item.target} amount={sheet.item.amount} onClose={closeSheet} />
-      )}
-      {sheet?.type === "note" && sheet.item.customerId !== undefined && (
-        <ContactNoteSheet
-          customerId={sheet.item.customerId}
-          customerName={sheet.item.name}
-          onClose={closeSheet}
-        />
-      )}
-      {sheet?.type === "template" && shop && (
-        <ReminderTemplateSheet shop={shop} onClose={closeSheet} />
+      {cards.sheet}
+      {isTemplateOpen && shop && (
+        <ReminderTemplateSheet shop={shop} onClose={() => setIsTemplateOpen(false)} />
       )}
     </ListScreen>
   );

@@ -7,7 +7,7 @@ import { sql } from "kysely";
 import type { Database } from "./index";
 
 const INDEXES = {
-  /** Records arrive nearly in their order, or rarely belong to them, so they are cheap to maintain. */
+  /** Records arrive nearly in their order, or rarely belong to them, so inserts update few pages. */
   beforeRecords: {
     invoices_by_sale_date: "invoices (sale_date, created_at, customer_id, id, search_text)",
     invoices_by_creation: "invoices (created_at)",
